@@ -1,0 +1,1 @@
+"""Todoku's server."""

@@ -1,0 +1,1 @@
+"""Turns a page image into text lines with boxes and scores."""
