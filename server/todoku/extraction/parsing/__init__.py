@@ -1,0 +1,1 @@
+"""Japanese text to dates, periods and yen amounts."""
