@@ -1,0 +1,65 @@
+"""The declarative base, the engine and the per-request session."""
+
+from collections.abc import Iterator
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = sessionmaker[Session]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text(),
+            list[str]: ARRAY(Text()),
+            datetime: DateTime(timezone=True),
+            # Stored as text, so that a new member needs no migration.
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        database_url,
+        pool_pre_ping=True,
+        # Parameters hold letter text and addresses, which must stay out of tracebacks.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+def get_session(connection: HTTPConnection) -> Iterator[Session]:
+    """Yield a session that rolls back whatever the request has not committed."""
+    with connection.app.state.session_factory() as session:
+        yield session
+
+
+# The function scope returns the connection to the pool before the response is sent.
+DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]

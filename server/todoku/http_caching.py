@@ -1,0 +1,7 @@
+"""Conditional requests."""
+
+
+def matches_etag(if_none_match: str | None, etag: str) -> bool:
+    """Compare weakly, because a proxy that compresses a response marks its ETag as weak."""
+    client_etags = (if_none_match or "").split(",")
+    return etag.removeprefix("W/") in {tag.strip().removeprefix("W/") for tag in client_etags}
