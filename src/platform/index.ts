@@ -1,0 +1,17 @@
+export type * from './appConfig';
+export type * from './appleSignIn';
+export type * from './billing';
+export type * from './camera';
+export type * from './datePicker';
+export * from './fileCache';
+export * from './imageCompressor';
+export type * from './localNotifications';
+export type * from './multipart';
+export type * from './network';
+export type * from './photoLibrary';
+export * from './PlatformProvider';
+export type * from './platformServices';
+export type * from './push';
+export type * from './secureStore';
+export type * from './systemLinks';
+export type * from './types';
