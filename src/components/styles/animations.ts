@@ -1,0 +1,26 @@
+import type {
+  CSSAnimationProperties,
+  CSSTransitionProperties,
+} from 'react-native-reanimated';
+
+import { durations } from '../../theme';
+
+export const fadeInAnimation: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: durations.fade,
+};
+
+export const pulseAnimation: CSSAnimationProperties = {
+  animationName: {
+    from: { opacity: 1 },
+    '50%': { opacity: 0.5 },
+    to: { opacity: 1 },
+  },
+  animationDuration: durations.skeletonPulse,
+  animationIterationCount: 'infinite',
+};
+
+export const checkboxTransition: CSSTransitionProperties = {
+  transitionProperty: 'opacity',
+  transitionDuration: durations.checkbox,
+};
