@@ -1,0 +1,1 @@
+"""Readings, romaji and dictionary look-ups for Japanese text."""
