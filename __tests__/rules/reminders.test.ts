@@ -1,0 +1,63 @@
+import vectors from '../../server/tests/vectors/reminder-times.json';
+import {
+  getReminderTimes,
+  planLocalReminders,
+} from '../../src/rules/reminders';
+import { addCalendarDays } from '../../src/utils/calendarDate';
+import { createAccount, createDocument } from '../support/fixtures';
+
+const NOW = new Date('2027-01-08T00:00:00Z');
+const account = createAccount();
+
+test.each(vectors)('$name', ({ deadline, leadDays, now, expected }) => {
+  expect(getReminderTimes(deadline, leadDays, new Date(now))).toEqual(
+    expected.map(time => new Date(time)),
+  );
+});
+
+test('40 open documents yield the 20 soonest reminders', () => {
+  const documents = Array.from({ length: 40 }, (_, index) =>
+    createDocument({
+      id: String(index),
+      deadline: addCalendarDays('2027-02-01', index * 7),
+    }),
+  );
+
+  const reminders = planLocalReminders(documents.toReversed(), account, NOW);
+
+  expect(reminders.map(({ documentId }) => documentId)).toEqual(
+    documents.slice(0, 10).flatMap(({ id }) => [id, id]),
+  );
+});
+
+test('a reminder states the action as of the day it fires', () => {
+  const reminders = planLocalReminders([createDocument()], account, NOW);
+
+  expect(reminders.map(({ body }) => body)).toEqual([
+    'Pay ¥4,820 by Mon 1 Feb.',
+    'Pay ¥4,820 today.',
+  ]);
+});
+
+test('a reminder for an unverified document states the doubt', () => {
+  const document = createDocument({ confidence: 0.4 });
+
+  const [reminder] = planLocalReminders([document], account, NOW);
+
+  expect(reminder.body).toContain('Please verify');
+});
+
+test.each([{ done: true }, { remindersOn: false }, { deadline: null }])(
+  'a document with %j has no reminder',
+  fields => {
+    expect(planLocalReminders([createDocument(fields)], account, NOW)).toEqual(
+      [],
+    );
+  },
+);
+
+test('an account with notifications off has no reminder', () => {
+  const mutedAccount = createAccount({ notificationsOn: false });
+
+  expect(planLocalReminders([createDocument()], mutedAccount, NOW)).toEqual([]);
+});

@@ -1,0 +1,94 @@
+import type { Account, DeadlineKind, Document } from '../api/types';
+import type { ScheduledNotification } from '../platform';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getJapanDate,
+  getJapanInstant,
+} from '../utils/calendarDate';
+import { formatShortDate } from '../utils/formatDate';
+import { formatYen } from '../utils/formatNumber';
+import {
+  getPayableYen,
+  isOpenDocument,
+  needsVerification,
+} from './documentStatus';
+
+const REMINDER_TIME = '09:00';
+
+// Phones cap an app's scheduled notifications at 26 to 64.
+const MAX_LOCAL_REMINDER_COUNT = 20;
+
+/** The verb that starts a sentence about a deadline: "Pay by Mon 1 Feb". */
+export const DEADLINE_VERBS: Record<DeadlineKind, string> = {
+  pay: 'Pay',
+  reply: 'Reply',
+  submit: 'Submit',
+  visit: 'Visit',
+  none: 'Act',
+};
+
+/**
+ * Returns the reminder times after `now`. The server applies the same rule, and
+ * both are tested with server/tests/vectors/reminder-times.json.
+ */
+export function getReminderTimes(
+  deadline: CalendarDate,
+  leadDays: number,
+  now: Date,
+): Date[] {
+  return [addCalendarDays(deadline, -leadDays), deadline]
+    .map(date => getJapanInstant(date, REMINDER_TIME))
+    .filter(fireAt => fireAt > now);
+}
+
+function formatReminderBody(
+  document: Document,
+  deadline: CalendarDate,
+  fireAt: Date,
+): string {
+  const fireDate = getJapanDate(fireAt);
+  const payableYen = getPayableYen(document);
+  const verb = DEADLINE_VERBS[document.deadlineKind];
+  const action =
+    document.deadlineKind === 'pay' && payableYen > 0
+      ? `${verb} ${formatYen(payableYen)}`
+      : verb;
+  const sentence =
+    fireDate === deadline
+      ? `${action} today.`
+      : `${action} by ${formatShortDate(deadline, fireDate)}.`;
+  return needsVerification(document)
+    ? `${sentence} Please verify this against the letter.`
+    : sentence;
+}
+
+/** Returns the soonest reminders of `documents`, for the phone to schedule. */
+export function planLocalReminders(
+  documents: readonly Document[],
+  account: Pick<Account, 'notificationsOn' | 'reminderLeadDays'>,
+  now: Date,
+): ScheduledNotification[] {
+  if (!account.notificationsOn) {
+    return [];
+  }
+  return documents
+    .filter(document => isOpenDocument(document) && document.remindersOn)
+    .flatMap(document => {
+      const { deadline } = document;
+      return deadline === null
+        ? []
+        : getReminderTimes(deadline, account.reminderLeadDays, now).map(
+            fireAt => ({ document, deadline, fireAt }),
+          );
+    })
+    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
+    .slice(0, MAX_LOCAL_REMINDER_COUNT)
+    .map(({ document, deadline, fireAt }) => ({
+      id: `${document.id}:${getJapanDate(fireAt)}`,
+      documentId: document.id,
+      title: document.titleEn,
+      body: formatReminderBody(document, deadline, fireAt),
+      fireAt,
+    }));
+}

@@ -1,0 +1,30 @@
+import type { AccountEdit, DocumentEdit } from '../../api/types';
+import { editQueued, type EditRequest } from '../slices/editQueueSlice';
+import type { AppThunk } from '../types';
+import { syncEdits } from './syncThunks';
+
+/** Shows `request` as applied at once, and sends it when the server is reachable. */
+export function queueEdit(request: EditRequest): AppThunk<void> {
+  return (dispatch, getState) => {
+    dispatch(editQueued(request));
+    // After a failure, the scheduled retry sends the whole queue.
+    if (getState().sync.consecutiveFailureCount === 0) {
+      dispatch(syncEdits());
+    }
+  };
+}
+
+export function editDocument(
+  documentId: string,
+  edit: DocumentEdit,
+): AppThunk<void> {
+  return queueEdit({ kind: 'editDocument', documentId, edit });
+}
+
+export function deleteDocument(documentId: string): AppThunk<void> {
+  return queueEdit({ kind: 'deleteDocument', documentId });
+}
+
+export function editAccount(edit: AccountEdit): AppThunk<void> {
+  return queueEdit({ kind: 'editAccount', edit });
+}
