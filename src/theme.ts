@@ -26,6 +26,9 @@ const lightColors = {
   highlight: '#facc1540',
   highlightBorder: '#b7791f',
   overlay: '#11182780',
+  /** Apple requires a pure black or white sign-in button. */
+  appleButton: '#000000',
+  onAppleButton: '#ffffff',
 };
 
 export type Colors = typeof lightColors;
@@ -54,6 +57,8 @@ const darkColors: Colors = {
   highlight: '#facc1540',
   highlightBorder: '#b7791f',
   overlay: '#000000a6',
+  appleButton: '#ffffff',
+  onAppleButton: '#000000',
 };
 
 /** Colors of the app icon and of drawn paper, identical in both themes. */

@@ -19,7 +19,7 @@ interface ScreenProps {
   scrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Side margins and home-bar clearance for a list that reaches the bottom of the screen. */

@@ -10,7 +10,7 @@ export type RootStackParamList = {
   EmailEntry: undefined;
   CodeEntry: { email: string };
   Tracker: undefined;
-  Capture: undefined;
+  Capture: { retakeIndex: number | null } | undefined;
   Processing: undefined;
   DocumentDetail: { documentId: string };
   EditFields: { documentId: string };

@@ -1,12 +1,13 @@
-import { createThemedStyles, radius, sizes } from '../../theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = createThemedStyles(({ colors }) => ({
+import { radius, sizes } from '../../theme';
+
+export const styles = StyleSheet.create({
   tile: {
     width: sizes.compactControl,
     height: sizes.compactControl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
-    backgroundColor: colors.surfaceMuted,
   },
-}));
+});

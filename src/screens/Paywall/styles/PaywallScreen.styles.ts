@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  icon: { marginTop: spacing.md, marginBottom: spacing.md },
+  pitch: { gap: spacing.sm, marginTop: spacing.sm },
+  banner: { marginTop: spacing.lg },
+  plans: { gap: spacing.sm },
+  unavailable: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    padding: spacing.lg,
+  },
+  footer: { gap: spacing.xs },
+  renewalNote: { marginBottom: spacing.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  restoreLink: { marginRight: 'auto' },
+});

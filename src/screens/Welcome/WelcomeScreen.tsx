@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppIcon } from '../../components/AppIcon';
+import { Button } from '../../components/Button';
+import { DISCLAIMER_TEXT } from '../../components/Disclaimer';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+import { BAR_MAX_FONT_SCALE } from '../../theme';
+import { AppleButton } from './components/AppleButton';
+import { ScanExample } from './components/ScanExample';
+import { WelcomeNotice } from './components/WelcomeNotice';
+import {
+  MIN_HEIGHT_WITH_LETTER,
+  useStyles,
+} from './styles/WelcomeScreen.styles';
+import { useWelcomeViewModel } from './viewmodel/useWelcomeViewModel';
+
+export function WelcomeScreen(): ReactElement {
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const viewModel = useWelcomeViewModel();
+
+  return (
+    <Screen scrollable contentStyle={styles.content}>
+      <View style={styles.brand}>
+        <AppIcon size={44} />
+        <Typography
+          variant="title"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.brandName}
+        >
+          Todoku
+        </Typography>
+        <Button
+          variant="text"
+          icon="book-open-variant-outline"
+          label="Guides"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          onPress={viewModel.openGuides}
+          style={styles.guidesLink}
+        />
+      </View>
+
+      <View style={styles.group}>
+        <Typography role="heading" variant="display">
+          {'Japanese mail,\nin plain English.'}
+        </Typography>
+        <Typography color="textSecondary">
+          Know what it is, what to pay and by when.
+        </Typography>
+      </View>
+
+      {viewModel.notice && (
+        <WelcomeNotice
+          kind={viewModel.notice}
+          onManageSubscription={viewModel.openSubscriptionPage}
+        />
+      )}
+      {!viewModel.notice && (
+        <ScanExample
+          showsLetter={height / fontScale >= MIN_HEIGHT_WITH_LETTER}
+        />
+      )}
+
+      <View style={styles.group}>
+        {viewModel.isAppleAvailable && (
+          <AppleButton
+            loading={viewModel.isSigningIn}
+            onPress={viewModel.startAppleSignIn}
+          />
+        )}
+        <Button
+          variant={viewModel.isAppleAvailable ? 'secondary' : 'primary'}
+          icon="email-outline"
+          label="Sign in by e-mail code"
+          onPress={viewModel.openEmailEntry}
+        />
+        <Typography
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.disclaimer}
+        >
+          {DISCLAIMER_TEXT}
+        </Typography>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { Banner, type BannerProps } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import type { WelcomeNoticeKind } from '../viewmodel/useWelcomeViewModel';
+
+const ACCOUNT_DELETED: BannerProps = {
+  tone: 'success',
+  title: 'Your account has been deleted',
+};
+
+const NOTICES: Record<WelcomeNoticeKind, BannerProps> = {
+  expired: {
+    tone: 'info',
+    title: 'Your session has expired',
+    message: 'Sign in again. Your documents and changes are kept.',
+  },
+  accountDeleted: ACCOUNT_DELETED,
+  premiumAccountDeleted: {
+    ...ACCOUNT_DELETED,
+    message: 'Cancel your subscription in the store.',
+  },
+  appleSignInFailed: {
+    tone: 'danger',
+    title: 'We could not sign you in with Apple',
+    message: 'Check your connection and try again, or sign in by e-mail code.',
+  },
+};
+
+interface WelcomeNoticeProps {
+  kind: WelcomeNoticeKind;
+  onManageSubscription: () => void;
+}
+
+export function WelcomeNotice({
+  kind,
+  onManageSubscription,
+}: WelcomeNoticeProps): ReactElement {
+  return (
+    <Banner {...NOTICES[kind]}>
+      {kind === 'premiumAccountDeleted' && (
+        <Button
+          compact
+          variant="surface"
+          icon="open-in-new"
+          label="Manage subscription"
+          onPress={onManageSubscription}
+        />
+      )}
+    </Banner>
+  );
+}

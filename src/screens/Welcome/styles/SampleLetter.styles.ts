@@ -1,0 +1,55 @@
+import {
+  artworkColors,
+  createThemedStyles,
+  fontWeights,
+  radius,
+  spacing,
+  typography,
+} from '../../../theme';
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  paper: {
+    width: '84%',
+    maxWidth: 304,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    paddingBottom: spacing.xl,
+    borderWidth: 1,
+    borderColor: artworkColors.paperEdge,
+    borderRadius: radius.sm,
+    backgroundColor: artworkColors.paper,
+    transform: [{ rotate: '-3deg' }],
+  },
+  heading: {
+    ...typography.body,
+    fontWeight: fontWeights.bold,
+    color: artworkColors.ink,
+  },
+  smallPrint: { ...typography.caption, color: artworkColors.ink },
+  table: {
+    marginTop: spacing.rowPadding,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: artworkColors.tableRule,
+  },
+  row: { height: 35, flexDirection: 'row' },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: artworkColors.tableRule,
+  },
+  labelCell: { flex: 3, backgroundColor: artworkColors.tableHeader },
+  valueCell: { flex: 5 },
+  value: { ...typography.bodySmall, color: artworkColors.ink },
+  bold: { fontWeight: fontWeights.bold },
+  highlight: {
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.highlightBorder,
+    borderRadius: radius.sm,
+    backgroundColor: colors.highlight,
+  },
+}));
