@@ -1,1 +1,3 @@
 """Todoku's server."""
+
+__version__ = "1.0.0"

@@ -1,6 +1,6 @@
 """The declarative base, the engine and the per-request session."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -12,6 +12,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
+IDLE_CONNECTION_COUNT = 10
+MAX_CONNECTION_COUNT = 20
 
 SessionFactory = sessionmaker[Session]
 
@@ -44,6 +46,8 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         database_url,
+        pool_size=IDLE_CONNECTION_COUNT,
+        max_overflow=MAX_CONNECTION_COUNT - IDLE_CONNECTION_COUNT,
         pool_pre_ping=True,
         # Parameters hold letter text and addresses, which must stay out of tracebacks.
         hide_parameters=True,
@@ -55,9 +59,21 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
-def get_session(connection: HTTPConnection) -> Iterator[Session]:
+async def reserve_session_factory(connection: HTTPConnection) -> AsyncIterator[SessionFactory]:
+    """Wait on the event loop until the pool has room for this request.
+
+    Requests that waited in the pool itself could occupy every thread, and deadlock with the
+    requests that hold a connection and need a thread to finish.
+    """
+    async with connection.app.state.session_semaphore:
+        yield connection.app.state.dependencies.session_factory
+
+
+def get_session(
+    session_factory: Annotated[SessionFactory, Depends(reserve_session_factory, scope="function")],
+) -> Iterator[Session]:
     """Yield a session that rolls back whatever the request has not committed."""
-    with connection.app.state.session_factory() as session:
+    with session_factory() as session:
         yield session
 
 

@@ -59,6 +59,13 @@ class ApiError(Exception):
         self.retry_after_seconds = retry_after_seconds
 
 
+class PageError(ApiError):
+    """A refusal that names the page to retake."""
+
+    def __init__(self, page_index: int, reason: str) -> None:
+        super().__init__(f"page_index={page_index}: {reason}", page_index=page_index)
+
+
 class ValidationFailedError(ApiError):
     status_code = 422
     code = ErrorCode.VALIDATION_FAILED
@@ -119,7 +126,7 @@ class TooManyPagesError(ApiError):
     code = ErrorCode.TOO_MANY_PAGES
 
 
-class PageTooLargeError(ApiError):
+class PageTooLargeError(PageError):
     status_code = 413
     code = ErrorCode.PAGE_TOO_LARGE
 
@@ -129,12 +136,12 @@ class BodyTooLargeError(ApiError):
     code = ErrorCode.BODY_TOO_LARGE
 
 
-class NotAnImageError(ApiError):
+class NotAnImageError(PageError):
     status_code = 422
     code = ErrorCode.NOT_AN_IMAGE
 
 
-class PageTooSmallError(ApiError):
+class PageTooSmallError(PageError):
     status_code = 422
     code = ErrorCode.PAGE_TOO_SMALL
 

@@ -1,4 +1,7 @@
-"""Conditional requests."""
+"""Cache headers and conditional requests."""
+
+# A phone's HTTP cache would keep an account's data after sign-out or deletion.
+NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 
 def matches_etag(if_none_match: str | None, etag: str) -> bool:

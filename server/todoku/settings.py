@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import EmailStr, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SESSION_SECRET_LENGTH = 32
@@ -10,9 +10,11 @@ MIN_SESSION_SECRET_LENGTH = 32
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgresql(\+psycopg)?://")]
 
 
-class DatabaseSettings(BaseSettings):
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: DatabaseUrl
 
 
@@ -20,7 +22,7 @@ class BrokerSettings(DatabaseSettings):
     broker_url: str | None = None
 
 
-class StorageSettings(BrokerSettings):
+class StorageSettings(EnvironmentSettings):
     s3_bucket: str
     s3_access_key_id: str
     s3_secret_access_key: SecretStr
@@ -28,19 +30,27 @@ class StorageSettings(BrokerSettings):
     s3_endpoint_url: str | None = None
 
 
-class WorkerSettings(StorageSettings):
-    pass
-
-
-class ApiSettings(StorageSettings):
-    session_secret: SecretStr = Field(min_length=MIN_SESSION_SECRET_LENGTH)
-    apple_bundle_id: str
-    mail_sender: str
+class SmtpSettings(EnvironmentSettings):
+    mail_sender: EmailStr
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+
+class ExtractorSettings(EnvironmentSettings):
+    pass
+
+
+class WorkerSettings(BrokerSettings, StorageSettings, ExtractorSettings):
+    pass
+
+
+class ApiSettings(BrokerSettings, StorageSettings, SmtpSettings):
+    session_secret: SecretStr = Field(min_length=MIN_SESSION_SECRET_LENGTH)
+    apple_bundle_id: str
+    apple_keys_url: str = "https://appleid.apple.com/auth/keys"
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

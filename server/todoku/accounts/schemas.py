@@ -2,13 +2,16 @@
 
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from todoku.camel_model import CamelModel
+from todoku.storable_text import StorableText
 
+PlanId = Literal["monthly", "yearly"]
+PushToken = Annotated[str, Field(min_length=1, max_length=4096), StorableText]
 ReminderLeadDays = Literal[1, 3, 7]
 
 
@@ -25,7 +28,7 @@ class QuotaResponse(CamelModel):
 
 
 class SubscriptionResponse(CamelModel):
-    plan_id: Literal["monthly", "yearly"]
+    plan_id: PlanId
     will_renew: bool
 
 
@@ -47,4 +50,4 @@ class AccountEdit(CamelModel):
 
     reminder_lead_days: ReminderLeadDays | None = None
     notifications_on: bool | None = None
-    push_token: str | None = Field(default=None, min_length=1, max_length=4096)
+    push_token: PushToken | None = None

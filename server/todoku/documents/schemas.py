@@ -21,9 +21,13 @@ from todoku.extraction.result import (
     ServiceDeskPhrase,
     SourceRegion,
 )
+from todoku.reminders.schemas import ReminderResponse
+from todoku.storable_text import StorableText
 
-Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
-Note = Annotated[str, StringConstraints(max_length=2000)]
+Title = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120), StorableText
+]
+Note = Annotated[str, StringConstraints(max_length=2000), StorableText]
 
 
 class DocumentStatus(StrEnum):
@@ -42,8 +46,15 @@ class EditableField(StrEnum):
     IS_SUSPECTED_SCAM = "isSuspectedScam"
 
 
+class PageSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
 class FailureReason(CamelModel):
-    code: FailureCode
+    code: FailureCode | Literal["quota_exceeded"] = Field(
+        description="`quota_exceeded`: a parallel scan took the month's last free scan."
+    )
     page_index: int | None
 
 
@@ -67,12 +78,6 @@ class NextStepResponse(ExtractedStep):
 
 class GlossaryTermResponse(ExtractedTerm):
     id: UUID
-
-
-class ReminderResponse(CamelModel):
-    id: UUID
-    fire_at: datetime
-    state: Literal["scheduled", "sent", "cancelled"]
 
 
 class DocumentResponse(CamelModel):

@@ -1,0 +1,67 @@
+"""Revocable sessions: a signed token names a row, and is valid only while that row exists."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, update
+from sqlalchemy.orm import Session
+
+from todoku.accounts.locking import lock_account
+from todoku.accounts.models import User
+from todoku.accounts.service import load_account
+from todoku.auth.models import AuthSession
+from todoku.auth.schemas import SessionResponse
+from todoku.errors import UnauthorizedError
+
+# Some users get an official letter only every month or two.
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+def start_session(session: Session, user: User, secret: str) -> SessionResponse:
+    auth_session = AuthSession(user=user, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
+    session.add(auth_session)
+    session.commit()
+    return build_session_response(session, auth_session, secret)
+
+
+def renew_session(session: Session, auth_session: AuthSession, secret: str) -> SessionResponse:
+    session.execute(
+        update(AuthSession)
+        .where(AuthSession.id == auth_session.id)
+        .values(expires_at=datetime.now(UTC) + SESSION_LIFETIME)
+    )
+    session.commit()
+    return build_session_response(session, auth_session, secret)
+
+
+def end_session(session: Session, auth_session: AuthSession) -> None:
+    user = lock_account(session, auth_session.user_id)
+    user.push_token = None
+    session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+    session.commit()
+
+
+def authenticate_token(session: Session, token: str, secret: str) -> AuthSession:
+    try:
+        claims = jwt.decode(
+            token, secret, algorithms=[TOKEN_ALGORITHM], options={"require": ["exp", "sid"]}
+        )
+    except jwt.PyJWTError as error:
+        raise UnauthorizedError("token is invalid or expired") from error
+    auth_session = session.get(AuthSession, UUID(claims["sid"]))
+    if auth_session is None or auth_session.expires_at <= datetime.now(UTC):
+        raise UnauthorizedError("token belongs to a session that has ended")
+    return auth_session
+
+
+def build_session_response(
+    session: Session, auth_session: AuthSession, secret: str
+) -> SessionResponse:
+    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
+    return SessionResponse(
+        token=jwt.encode(claims, secret, algorithm=TOKEN_ALGORITHM),
+        expires_at=auth_session.expires_at,
+        account=load_account(session, auth_session.user),
+    )

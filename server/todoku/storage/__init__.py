@@ -1,0 +1,1 @@
+"""Keeps object storage in agreement with the database."""
