@@ -1,0 +1,71 @@
+import pytest
+
+from tests.extraction.selection.layouts import (
+    FORM,
+    INFORMATION,
+    UNKNOWN_TYPE,
+    create_lines,
+    select_from_layout,
+    select_from_lines,
+)
+from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
+from todoku.extraction.selection.selected_fields import Doubt
+
+AMOUNT_ROW = "ご請求金額 | 10,623円\n"
+DEADLINE_ROW = "お支払期限 | 2027年1月29日\n"
+CLEAR_BILL = AMOUNT_ROW + DEADLINE_ROW
+
+
+def test_clear_bill_is_confident():
+    assert select_from_layout(CLEAR_BILL).confidence >= LOW_CONFIDENCE_THRESHOLD
+
+
+def test_recognized_notice_that_asks_nothing_is_confident():
+    assert select_from_layout("医療費のお知らせ", priors=INFORMATION).doubts == set()
+
+
+def test_unknown_type_is_below_the_threshold():
+    fields = select_from_layout(CLEAR_BILL, priors=UNKNOWN_TYPE)
+
+    assert fields.confidence < LOW_CONFIDENCE_THRESHOLD
+    assert fields.doubts == {Doubt.UNKNOWN_DOCUMENT_TYPE}
+
+
+@pytest.mark.parametrize(
+    ("layout", "expected"),
+    [
+        (AMOUNT_ROW, Doubt.DEADLINE_MISSING),
+        (DEADLINE_ROW, Doubt.AMOUNT_MISSING),
+        (AMOUNT_ROW + "お支払期限 | 2027年1月29日(月)", Doubt.WEEKDAY_MISMATCH),
+        (CLEAR_BILL + "お振込期限 | 2027年2月12日", Doubt.DEADLINE_UNCERTAIN),
+        (CLEAR_BILL + "ご請求額 | 18,623円", Doubt.AMOUNT_UNCERTAIN),
+        (DEADLINE_ROW + "ご請求金額 | 12,OOO円", Doubt.AMOUNT_UNCERTAIN),
+        (DEADLINE_ROW + "小計 | ¥780\n合計 | 4780", Doubt.AMOUNT_UNCERTAIN),
+        (
+            CLEAR_BILL + "口座から振り替えます。\n窓口でお支払いください。",
+            Doubt.AMOUNT_KIND_UNCERTAIN,
+        ),
+    ],
+)
+def test_names_the_doubt(layout, expected):
+    assert expected in select_from_layout(layout).doubts
+
+
+def test_form_without_its_deadline_is_doubted():
+    assert select_from_layout("現況届", priors=FORM).doubts == {Doubt.DEADLINE_MISSING}
+
+
+def test_low_ocr_scores_are_doubted():
+    fields = select_from_lines(create_lines(CLEAR_BILL, score=0.6))
+
+    assert fields.doubts == {Doubt.DEADLINE_UNCERTAIN, Doubt.AMOUNT_UNCERTAIN}
+
+
+def test_slip_that_repeats_the_values_makes_up_for_low_ocr_scores():
+    assert select_from_lines(create_lines(CLEAR_BILL, CLEAR_BILL, score=0.6)).doubts == set()
+
+
+def test_letter_without_text_gives_no_values():
+    fields = select_from_lines([])
+
+    assert (fields.deadline, fields.amount_yen, fields.issuer_ja) == (None, None, "")

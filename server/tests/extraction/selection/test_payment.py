@@ -1,0 +1,178 @@
+from datetime import date
+
+import pytest
+
+from tests.extraction.selection.layouts import (
+    RECEIPT,
+    REFUND_NOTICE,
+    UNKNOWN_TYPE,
+    select_from_layout,
+)
+from todoku.extraction.result import AmountKind
+
+TAX_NOTICE = """
+    納付額 | 12,400円
+    納期限 | 令和9年2月1日
+"""
+
+
+@pytest.mark.parametrize(
+    "layout",
+    [
+        "ご請求金額 \\12,340",
+        "ご請求金額 12,340",
+        "お支払いいただく金額(税込) | 12,340円",
+        "お客様番号 | ご請求金額\n20458 | 12340",
+        "未納の12,340円を至急お支払いください。",
+    ],
+)
+def test_label_or_request_marks_the_amount(layout):
+    assert select_from_layout(layout).amount_yen == 12_340
+
+
+def test_this_bill_is_told_from_the_last_one_and_from_included_tax():
+    fields = select_from_layout("""
+        前月ご請求金額 | 7,759円
+        ご請求金額 | 10,623円
+        うち消費税 | 965円
+    """)
+
+    assert fields.amount_yen == 10_623
+
+
+def test_total_includes_the_fees():
+    fields = select_from_layout("""
+        納付額 | 19,700円
+        督促手数料 | 100円
+        合計 | 19,800円
+    """)
+
+    assert fields.amount_yen == 19_800
+
+
+def test_total_row_of_an_arrears_table_gives_the_unpaid_column():
+    fields = select_from_layout("""
+        期別 | 保険料額 | 納付済額 | 未納額
+        6月期 | 9,400 | 5,000 | 4,400
+        7月期 | 9,000 | 0 | 9,000
+        合計 | 18,400 | 5,000 | 13,400
+    """)
+
+    assert fields.amount_yen == 13_400
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "納期限の日にご指定の口座から振り替えます。",
+        "納付方法 | 口座振替",
+        "ご登録のクレジットカードにて決済いたします。",
+        "毎月の給与から差し引かれます。",
+    ],
+)
+def test_automatic_collection_has_a_transfer_date_and_no_deadline(statement):
+    fields = select_from_layout(TAX_NOTICE + statement)
+
+    assert fields.amount_kind == AmountKind.DIRECT_DEBIT
+    assert (fields.deadline, fields.transfer_date) == (None, date(2027, 2, 1))
+
+
+@pytest.mark.parametrize(
+    "boilerplate",
+    [
+        "納付には便利な口座振替をご利用ください。",
+        "口座振替をご利用の方は、納期限の日に引き落とします。",
+        "口座振替をお申し込みいただくと、毎月自動で引き落とされます。",
+        "お支払方法 | □口座振替 □クレジットカード",
+    ],
+)
+def test_boilerplate_about_direct_debit_leaves_the_amount_due(boilerplate):
+    assert select_from_layout(TAX_NOTICE + boilerplate).amount_kind == AmountKind.DUE
+
+
+def test_failed_debit_is_due():
+    fields = select_from_layout("""
+        残高不足のため口座振替ができませんでした。
+        1月20日までにお振込みください。
+        振替日 | 12月28日
+        振替金額 | 32,920円
+    """)
+
+    assert (fields.amount_kind, fields.deadline) == (AmountKind.DUE, date(2027, 1, 20))
+
+
+def test_failed_debit_with_a_second_attempt_is_a_debit():
+    fields = select_from_layout("""
+        残高不足のため口座振替ができませんでした。
+        再振替日 | 1月20日
+        振替金額 | 32,920円
+    """)
+
+    assert fields.amount_kind == AmountKind.DIRECT_DEBIT
+
+
+def test_meter_slip_gives_the_coming_debit_and_not_the_receipt():
+    fields = select_from_layout("""
+        請求予定金額 | 7,020円
+        振替予定日 | 1月6日
+        ご指定の口座から振替させていただきます。
+        領収金額 | 5,243円
+        振替日 | 12月4日
+        上記金額を領収いたしました。
+    """)
+
+    assert (fields.amount_yen, fields.transfer_date) == (7020, date(2027, 1, 6))
+
+
+def test_salary_deduction_gives_the_first_month():
+    fields = select_from_layout("""
+        差引納付額 | 47,600
+        6月分 | 16,000
+        7月分 | 15,800
+        8月分 | 15,800
+        この税額は毎月の給与から差し引かれます。
+    """)
+
+    assert fields.amount_yen == 16_000
+
+
+@pytest.mark.parametrize("layout", ["還付額 3,200円", "合計 ▲3,200円", "ご請求金額 | -3,200円"])
+def test_credit_is_never_due(layout):
+    assert select_from_layout(layout).amount_kind != AmountKind.DUE
+
+
+def test_refund_that_must_be_claimed_keeps_its_deadline():
+    fields = select_from_layout(
+        "還付額 | 12,300円\n請求書を2月5日までに提出してください。", priors=REFUND_NOTICE
+    )
+
+    assert (fields.amount_kind, fields.deadline) == (AmountKind.REFUND, date(2027, 2, 5))
+
+
+def test_receipt_is_paid():
+    fields = select_from_layout("領収証\n金19,800円也\n上記正に領収いたしました", priors=RECEIPT)
+
+    assert (fields.amount_yen, fields.amount_kind) == (19_800, AmountKind.PAID)
+
+
+def test_unstamped_receipt_of_a_payment_slip_is_due():
+    fields = select_from_layout(
+        TAX_NOTICE + "上記の金額を領収しました。\n領収日付印のないものは無効です。", priors=RECEIPT
+    )
+
+    assert fields.amount_kind == AmountKind.DUE
+
+
+@pytest.mark.parametrize(
+    "layout",
+    [
+        "金額 | 　円",
+        "ご請求金額 | 2億500万円",
+        "還付金詐欺にご注意ください。\n市内の被害額 | 3,200万円",
+        "「医療費の還付金が23,000円あります」という電話は詐欺です。",
+        "区分 | 保険料額\n全額 | 17,920円\n半額 | 8,960円\n4分の1 | 4,480円",
+        "【計算例】\n所得割 | 91,200円\n均等割 | 42,500円\n合計 | 133,700円",
+    ],
+)
+def test_finds_no_amount(layout):
+    assert select_from_layout(layout, priors=UNKNOWN_TYPE).amount_yen is None

@@ -1,0 +1,75 @@
+"""Find time limits that are counted from another day, such as "within 14 days of issue"."""
+
+import calendar
+import re
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from todoku.extraction.parsing.duration import Duration, DurationUnit
+from todoku.extraction.parsing.numerals import parse_number
+
+_UNITS = {
+    "日": DurationUnit.DAY,
+    "週": DurationUnit.WEEK,
+    "月": DurationUnit.MONTH,
+    "年": DurationUnit.YEAR,
+}
+# Example: 発行日の翌日から起算して14日以内, "within 14 days, counting from the day after issue".
+_PERIOD = re.compile(
+    r"""
+    (?P<origin>[^\s、。:(はに]{1,10}?)                # the origin, back to a particle or a comma
+    (?P<next_day>の?翌日)?                            # "the day after"
+    (?:から|より|後)、?\ ?                            # "from" or "after"
+    (?P<inclusive>起算して|数えて)?、?\ ?             # "counting from"
+    (?P<count>[0-9]{1,3}|[一二三四五六七八九十]{1,3})\ ?
+    (?:(?P<unit>[日週年])|[かヶケカヵ箇]月)間?        # days, weeks, years or months
+    (?=以内|まで|目|を経過|です|\)|$)                 # "within", "until", "-th day", "has passed"
+    """,
+    re.VERBOSE,
+)
+
+
+@dataclass(frozen=True)
+class PeriodMatch:
+    start: int
+    end: int
+    origin_text: str
+    """The words that name the day from which the period runs."""
+    duration: Duration
+    counts_origin_day: bool
+
+    def get_last_day(self, origin: date) -> date:
+        last_day = _add_duration(origin, self.duration)
+        return last_day - timedelta(days=1) if self.counts_origin_day else last_day
+
+
+def find_periods(text: str) -> list[PeriodMatch]:
+    return [
+        PeriodMatch(
+            start=match.start(),
+            end=match.end(),
+            origin_text=match["origin"],
+            duration=Duration(count, _UNITS[match["unit"] or "月"]),
+            counts_origin_day=bool(match["inclusive"]) and not match["next_day"],
+        )
+        for match in _PERIOD.finditer(text)
+        if (count := parse_number(match["count"]))
+    ]
+
+
+def _add_duration(origin: date, duration: Duration) -> date:
+    match duration.unit:
+        case DurationUnit.DAY:
+            return origin + timedelta(days=duration.count)
+        case DurationUnit.WEEK:
+            return origin + timedelta(weeks=duration.count)
+        case DurationUnit.MONTH:
+            return _add_months(origin, duration.count)
+        case DurationUnit.YEAR:
+            return _add_months(origin, 12 * duration.count)
+
+
+def _add_months(origin: date, month_count: int) -> date:
+    year, month_index = divmod(12 * origin.year + origin.month - 1 + month_count, 12)
+    day_count = calendar.monthrange(year, month_index + 1)[1]
+    return date(year, month_index + 1, min(origin.day, day_count))

@@ -1,0 +1,66 @@
+"""A value that could fill a field, and its score under a rule set."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
+from typing import Generic, Self, TypeVar
+
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.context import ValueContext
+from todoku.extraction.selection.labels import Label
+from todoku.extraction.selection.rules import Kind, Wording
+from todoku.extraction.selection.weights import load_weights
+
+Value_co = TypeVar("Value_co", covariant=True)
+Value = TypeVar("Value")
+
+
+@dataclass(frozen=True)
+class Candidate(Generic[Value_co]):
+    value: Value_co
+    cell: Cell
+    context: ValueContext
+    score: float = 0
+    kinds: tuple[Kind, ...] = ()
+    """The kinds that the value's wording allows, the most likely first. Empty allows all."""
+    label: Label | None = None
+    """The label that a rule recognized."""
+
+    def allows_kind(self, kind: Kind) -> bool:
+        return not self.kinds or kind in self.kinds
+
+    def shares_label(self, other: "Candidate[object]") -> bool:
+        """Both values are under one table header, or beside one row label."""
+        return (
+            self.label is not None
+            and other.label is not None
+            and self.label.page_box == other.label.page_box
+            and self.cell.line.page_index == other.cell.line.page_index
+        )
+
+    def has_label(self, wording: Wording) -> bool:
+        return any(wording.occurs_in(label.text) for label in self.context.labels)
+
+    def add_score(self, weight: float) -> Self:
+        return replace(self, score=self.score + weight)
+
+    def raise_score_to(self, min_score: float) -> Self:
+        return replace(self, score=max(self.score, min_score))
+
+
+def rank_candidates(candidates: Iterable[Candidate[Value]]) -> list[Candidate[Value]]:
+    """Return the best candidate for each distinct value, best first. Copies add to its score."""
+    copies_by_value: dict[Value, list[Candidate[Value]]] = {}
+    for candidate in candidates:
+        if candidate.score > 0:
+            copies_by_value.setdefault(candidate.value, []).append(candidate)
+    merged = map(_merge_copies, copies_by_value.values())
+    return sorted(merged, key=lambda candidate: candidate.score, reverse=True)
+
+
+def _merge_copies(copies: Sequence[Candidate[Value]]) -> Candidate[Value]:
+    weights = load_weights().scoring
+    best = max(copies, key=lambda candidate: candidate.score)
+    # Equal values under one table header are separate rows, not copies.
+    label_count = len({copy.label.page_box for copy in copies if copy.label})
+    repetition_count = min(max(label_count - 1, 0), weights.max_repetition_count)
+    return best.add_score(weights.repetition_bonus * repetition_count)

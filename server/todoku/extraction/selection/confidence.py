@@ -1,0 +1,109 @@
+"""Rate each way in which the selection could be wrong. Confidence is the lowest rating."""
+
+from collections.abc import Sequence
+
+from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD, AmountKind, DeadlineKind
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.deadline import AUTOMATIC_AMOUNT_KINDS
+from todoku.extraction.selection.legibility import check_weekday, get_digit_score
+from todoku.extraction.selection.priors import Priors
+from todoku.extraction.selection.selected_fields import Doubt
+from todoku.extraction.selection.value_selection import ValueSelection
+from todoku.extraction.selection.weights import load_weights
+
+# OCR can read the yen sign as one of these digits: ¥780 as 4780.
+YEN_SIGN_LOOKALIKES = "4"
+
+
+def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, float]:
+    """Return, for each possible doubt, the confidence from 0 to 1 that it does not apply."""
+    weights = load_weights().confidence
+    conflicts = {
+        Doubt.DEADLINE_MISSING: _is_deadline_missing(selection, priors),
+        Doubt.AMOUNT_MISSING: _is_amount_missing(selection, priors),
+        Doubt.WEEKDAY_MISMATCH: False in map(check_weekday, _list_due_dates(selection)),
+        Doubt.INSTALLMENTS_INCOMPLETE: selection.may_hide_installment,
+    }
+    ratings = {doubt: weights.conflict for doubt, applies in conflicts.items() if applies} | {
+        Doubt.UNKNOWN_DOCUMENT_TYPE: 1 if priors.is_recognized else weights.unknown_type,
+        Doubt.DEADLINE_UNCERTAIN: _rate_deadline(selection),
+        Doubt.AMOUNT_UNCERTAIN: _rate_amount(selection),
+        Doubt.AMOUNT_KIND_UNCERTAIN: _rate_surplus(
+            selection.payment.kind_margin - weights.sufficient_kind_margin
+        ),
+    }
+    return {
+        doubt: round(min(max(rating, weights.minimum), weights.maximum), 2)
+        for doubt, rating in ratings.items()
+    }
+
+
+def _is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
+    deadline, amount_kind = selection.deadline, selection.payment.kind
+    if deadline.candidate or deadline.arrival_period:
+        return False
+    if amount_kind in AUTOMATIC_AMOUNT_KINDS:
+        return priors.expects_deadline and priors.deadline_kind is not DeadlineKind.PAY
+    return priors.expects_deadline or amount_kind is AmountKind.DUE
+
+
+def _is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:
+    is_expected = priors.expects_amount or selection.deadline.kind is DeadlineKind.PAY
+    return is_expected and selection.payment.candidate is None
+
+
+def _list_due_dates(selection: ValueSelection) -> list[Candidate[object]]:
+    installment_dates = [installment.due_date for installment in selection.installments]
+    return list(filter(None, [selection.deadline.candidate, *installment_dates]))
+
+
+def _rate_deadline(selection: ValueSelection) -> float:
+    ratings = [_rate_margin(selection.deadline.margin)]
+    if deadline := selection.deadline.candidate:
+        sufficient_score = load_weights().confidence.sufficient_deadline_score
+        ratings.append(_rate_surplus(deadline.score - sufficient_score))
+    ratings += [
+        _rate_legibility(due_date, selection.dates.dates)
+        for due_date in _list_due_dates(selection)
+        if not check_weekday(due_date)
+    ]
+    return min(ratings)
+
+
+def _rate_amount(selection: ValueSelection) -> float:
+    weights = load_weights().confidence
+    amount = selection.payment.candidate
+    margin_rating = _rate_margin(selection.payment.amount_margin)
+    if amount is None:
+        return margin_rating
+    if _may_include_yen_sign(amount, selection.amounts):
+        return weights.conflict
+    ratings = [margin_rating, _rate_legibility(amount, selection.amounts)]
+    if not selection.installments:
+        ratings.append(_rate_surplus(amount.score - weights.sufficient_amount_score))
+    return min(ratings)
+
+
+def _may_include_yen_sign(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:
+    """The amount starts with a look-alike of ¥, and the rest of it is printed elsewhere."""
+    text, digits = amount.cell.text, str(amount.value)
+    is_unmarked = text[0] in YEN_SIGN_LOOKALIKES and text[-1].isdigit()
+    return is_unmarked and any(str(other.value) == digits[1:] for other in amounts)
+
+
+def _rate_legibility(value: Candidate[object], all_values: Sequence[Candidate[object]]) -> float:
+    """Rate the OCR score of `value`. Two copies are unlikely to be misread in the same way."""
+    error_probability = 1.0
+    for copy in all_values:
+        if copy.value == value.value:
+            error_probability *= 1 - get_digit_score(copy.cell.line, copy.cell.match)
+    tolerated_probability = 1 - load_weights().confidence.sufficient_ocr_score
+    return 1 - (1 - LOW_CONFIDENCE_THRESHOLD) * error_probability / tolerated_probability
+
+
+def _rate_margin(margin: float) -> float:
+    return _rate_surplus(margin - load_weights().confidence.sufficient_margin)
+
+
+def _rate_surplus(surplus: float) -> float:
+    return LOW_CONFIDENCE_THRESHOLD + surplus * load_weights().confidence.confidence_per_point

@@ -1,0 +1,49 @@
+"""Collect the words around a value, from which rules decide what the value means."""
+
+from dataclasses import dataclass
+
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.geometry import measure_horizontal_gap
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.labels import Label, Link, find_labels
+
+# Distances are in heights of the value.
+MAX_HEADING_DISTANCE = 12
+MAX_HEADING_OFFSET = 12
+
+
+@dataclass(frozen=True)
+class ValueContext:
+    labels: tuple[Label, ...]
+    text_before: str
+    """From the start of the value's sentence to the value."""
+    text_after: str
+    """From the value to the end of its sentence."""
+    headings: tuple[str, ...]
+    """The short texts a little above the value, one of which may name its section."""
+
+    @property
+    def is_in_matrix(self) -> bool:
+        """The row has several values, so the row and the column label both describe this one."""
+        return any(label.link is Link.ROW and label.skipped_values for label in self.labels)
+
+
+def describe_value(value: Cell, grid: Grid) -> ValueContext:
+    return ValueContext(
+        labels=tuple(find_labels(value, grid)),
+        text_before=value.line.text[: value.start].rpartition("。")[2],
+        text_after=value.line.text[value.end :].partition("。")[0],
+        headings=tuple(
+            cell.text for cell in grid.get_page_cells(value) if _is_heading_of(cell, value)
+        ),
+    )
+
+
+def _is_heading_of(cell: Cell, value: Cell) -> bool:
+    height = value.box.height
+    return (
+        0 < value.box.top - cell.box.center_y <= MAX_HEADING_DISTANCE * height
+        and measure_horizontal_gap(cell.box, value.box) <= MAX_HEADING_OFFSET * height
+        and not cell.is_in_prose
+        and cell.has_words
+    )

@@ -1,0 +1,33 @@
+# Words that give a value a role without scoring it.
+issue_origin:
+  meaning: the day on which this letter was issued
+  example: 本書発行日
+  pattern: (発行|作成|発送|発付|通知|請求|発した)の?日?$|(本書|本状|通知書?|書面)の?日付$
+arrival_origin:
+  meaning: the day on which this letter arrived
+  example: 本書到着
+  pattern: 到着|到達|受領|受取|届い|届き|送達|(通知|書)を受け
+installment_name:
+  meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
+  example: 第2期
+  pattern: 第[0-9一二三四五六七八九十]{1,2}[期回]|[0-9]{1,2}(期(?![限日間])|回目|月期|学期)|[前後]期(?!高齢|支援)|[春秋]学?期|随時|初回
+billing_month:
+  meaning: the month that a charge is for
+  example: 6月分
+  pattern: ^((令和|R)?[0-9]{1,4}年)?[0-9]{1,2}月分?$
+paid_mark:
+  meaning: paid
+  example: 納付済
+  pattern: ^\W*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替)?済み?|完納)\W*$
+paid_amount_label:
+  meaning: amount already paid
+  example: 納付済額
+  pattern: (納付|納入|支払|収納|入金)済み?の?(金|税)?額|既納
+schedule_total_label:
+  meaning: the total of all installments
+  example: 年税額
+  pattern: 年税額|年額|年間.{0,4}(保険[料税]|額)|(納付|納入|支払|分納|保険料|請求)額?(合計|総額)|^合計(金?額)?$
+contact_details:
+  meaning: a phone number, an inquiry desk or an invoice registration number
+  example: 電話03-1234-5678
+  pattern: 問合|電話|TEL|登録番号|0[0-9]{1,3}-[0-9]{2,4}-[0-9]{3,4}

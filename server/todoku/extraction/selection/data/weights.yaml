@@ -1,0 +1,70 @@
+# Scores share the scale of the vocabulary files: 0 is no evidence, about 10 is an explicit label.
+
+scoring:
+  prose_label_factor: 0.85 # A label inside a sentence, not in a table.
+  distant_label_factor: 0.9 # Other values lie between the label and this value.
+  second_evidence_factor: 0.15 # The share of a second label or phrase that is added to the best.
+  repetition_bonus: 0.6 # For each further labeled copy of a value, as on a payment slip.
+  max_repetition_count: 2
+
+deadline:
+  # The score that a date must beat, by what the document type leads us to expect.
+  threshold_if_expected: 2
+  threshold_if_usual: 3.5
+  threshold: 5
+  threshold_if_information_only: 8.2
+  before_issue_date: -4 # Such as the original due date on a demand letter.
+  usual_kind: 1 # The date asks for what this document type usually asks for.
+  payment_of_due_amount: 2 # A payment date, when the letter has an amount to pay.
+  min_transfer_date_score: 4
+  min_issue_date_score: 4
+
+amount:
+  currency_mark: 0.5
+  bare_number: -1.5 # Neither a currency mark nor a thousands separator.
+  min_plausible_yen: 100
+  implausibly_small: -5
+  list_item: -2.5 # One of `min_list_length` or more different amounts under one label.
+  min_list_length: 3
+  large_print: 1.5 # At least `large_print_ratio` times as tall as the median text.
+  large_print_ratio: 1.35
+  barcode: 4 # The digits under a payment barcode encode this amount.
+  total_over_addend: 1.5 # How far a verified total outranks its best addend.
+  min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
+  first_installment: 8 # The least score of the first installment or monthly deduction.
+
+payment:
+  threshold: 8 # The score of "no money changes hands", which an amount and its kind must beat.
+  usual_kind: 3 # The amount kind that this document type usually has.
+  usual_kind_if_broad: 1.5
+  other_payment_method: -1 # Added for due or direct debit, when the type usually has the other.
+  information_only: 1.5 # Added to `threshold` for a type that asks nothing.
+  specific_label: 1.5 # The label allows this amount kind and no other.
+  max_statement_score: 7 # The cap on the sum of payment_statements.yaml weights for one kind.
+
+installments:
+  min_date_score: 4
+  named_row_score: 6 # A date in a row named like "2nd installment", with no other label.
+  min_slip_amount_score: 4 # For an amount that is not in the row or column of its date.
+  distance_penalty: 0.05 # For each line height between a date and its amount.
+
+confidence:
+  # Evidence that is exactly sufficient gives the low-confidence threshold, 0.6.
+  sufficient_margin: 1
+  sufficient_kind_margin: 1.5
+  sufficient_deadline_score: 4.5
+  sufficient_amount_score: 4
+  confidence_per_point: 0.1
+  sufficient_ocr_score: 0.7
+  reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.
+  unknown_type: 0.5
+  conflict: 0.35 # A missing value, a wrong weekday or an incomplete installment table.
+  minimum: 0.2
+  maximum: 0.98
+
+issuer:
+  in_prose: -4
+  near_contact_details: 1.5 # Within `max_contact_distance` line heights of a phone number.
+  max_contact_distance: 4
+  repetition_bonus: 0.7
+  max_repetition_count: 3

@@ -1,0 +1,127 @@
+"""Select the date by which the reader must act, and the day of an automatic transfer."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+
+from todoku.extraction.parsing.duration import Duration
+from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.candidates import Candidate, Value, rank_candidates
+from todoku.extraction.selection.letter_dates import LetterDates
+from todoku.extraction.selection.priors import Priors
+from todoku.extraction.selection.scoring import score_candidate
+from todoku.extraction.selection.selected_fields import ArrivalPeriod
+from todoku.extraction.selection.spelling import canonicalize_text
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+AUTOMATIC_AMOUNT_KINDS = (AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID)
+
+
+@dataclass(frozen=True)
+class DeadlineChoice:
+    candidate: Candidate[date] | None
+    kind: DeadlineKind
+    margin: float
+    """The lead over the next best answer, which may be "no deadline"."""
+    arrival_period: ArrivalPeriod | None = None
+
+
+def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
+    """Score `candidate`. If its wording names no action, the next verb in its sentence does."""
+    vocabulary = load_vocabulary()
+    scored = score_candidate(candidate, vocabulary.deadline)
+    text = canonicalize_text(candidate.context.text_after)
+    verbs = [
+        (match.start(), rule.kinds)
+        for rule in vocabulary.deadline_verbs.rules
+        if (match := rule.search(text))
+    ]
+    if scored.kinds or not verbs:
+        return scored
+    return replace(scored, kinds=min(verbs, key=lambda verb: verb[0])[1])
+
+
+def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors) -> DeadlineChoice:
+    limits: list[Candidate[date | Duration]] = [*dates.dates, *dates.arrival_periods]
+    ranking = rank_candidates(
+        _apply_letter_evidence(candidate, dates.issue_date, amount_kind, priors)
+        for candidate in map(score_as_deadline, limits)
+        if candidate.score > 0 and _is_action_needed(candidate, amount_kind, priors)
+    )
+    threshold = _get_threshold(amount_kind, priors)
+    if not ranking or ranking[0].score <= threshold:
+        best_score = ranking[0].score if ranking else 0
+        return DeadlineChoice(None, DeadlineKind.NONE, threshold - best_score)
+
+    best, *rivals = ranking
+    margin = best.score - max([threshold, *(rival.score for rival in rivals)])
+    kind = _choose_kind(best, amount_kind, priors)
+    if isinstance(best.value, Duration):
+        return DeadlineChoice(None, DeadlineKind.NONE, margin, ArrivalPeriod(best.value, kind))
+    candidate = Candidate(best.value, best.cell, best.context, best.score, best.kinds, best.label)
+    return DeadlineChoice(candidate, kind, margin)
+
+
+def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candidate[date] | None:
+    """Return the day of the next debit or of the refund."""
+    if amount_kind not in (AmountKind.DIRECT_DEBIT, AmountKind.REFUND):
+        return None
+    rule_set = load_vocabulary().transfer_date
+    scored: Sequence[Candidate[date]] = [score_candidate(day, rule_set) for day in dates.dates]
+    ranking = rank_candidates(
+        candidate
+        for candidate in scored
+        if candidate.score >= load_weights().deadline.min_transfer_date_score
+        and candidate.allows_kind(amount_kind)
+        and candidate.value >= (dates.issue_date or date.min)
+    )
+    return next(iter(ranking), None)
+
+
+def _is_action_needed(
+    candidate: Candidate[object], amount_kind: AmountKind, priors: Priors
+) -> bool:
+    """A payment date asks nothing of a reader whose money moves automatically."""
+    is_payment_date = _choose_kind(candidate, amount_kind, priors) is DeadlineKind.PAY
+    return not (is_payment_date and amount_kind in AUTOMATIC_AMOUNT_KINDS)
+
+
+def _apply_letter_evidence(
+    candidate: Candidate[Value], issue_date: date | None, amount_kind: AmountKind, priors: Priors
+) -> Candidate[Value]:
+    weights = load_weights().deadline
+    if issue_date and isinstance(candidate.value, date) and candidate.value < issue_date:
+        candidate = candidate.add_score(weights.before_issue_date)
+    if amount_kind is AmountKind.DUE and candidate.allows_kind(DeadlineKind.PAY):
+        return candidate.add_score(weights.payment_of_due_amount)
+    if priors.deadline_kind is not DeadlineKind.NONE and candidate.allows_kind(
+        priors.deadline_kind
+    ):
+        return candidate.add_score(weights.usual_kind)
+    return candidate
+
+
+def _get_threshold(amount_kind: AmountKind, priors: Priors) -> float:
+    weights = load_weights().deadline
+    if amount_kind is AmountKind.DUE:
+        return weights.threshold_if_expected + weights.payment_of_due_amount
+    if priors.is_information_only or amount_kind in (AmountKind.DIRECT_DEBIT, AmountKind.PAID):
+        return weights.threshold_if_information_only
+    if priors.expects_deadline:
+        return weights.threshold_if_expected
+    has_usual_action = priors.deadline_kind is not DeadlineKind.NONE
+    return weights.threshold_if_usual if has_usual_action else weights.threshold
+
+
+def _choose_kind(
+    candidate: Candidate[object], amount_kind: AmountKind, priors: Priors
+) -> DeadlineKind:
+    """Return the most likely kind that the candidate's wording allows."""
+    usual_kind = priors.deadline_kind
+    if usual_kind is not DeadlineKind.NONE and candidate.allows_kind(usual_kind):
+        return usual_kind
+    if candidate.kinds:
+        return DeadlineKind(candidate.kinds[0])
+    is_bill = amount_kind in (AmountKind.DUE, AmountKind.DIRECT_DEBIT, AmountKind.PAID)
+    return DeadlineKind.PAY if is_bill else DeadlineKind.SUBMIT

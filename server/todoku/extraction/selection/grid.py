@@ -1,0 +1,103 @@
+"""Navigate a page's cells by row and column. Ruled lines are not needed."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from functools import cache
+
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.geometry import (
+    is_same_row,
+    measure_horizontal_gap,
+    measure_vertical_gap,
+)
+
+# Distances are in heights of the cell from which a step starts.
+MAX_ROW_GAP = 45
+MAX_COLUMN_GAP = 4.5
+# A right-aligned number need not overlap the centered header of its column.
+MAX_COLUMN_OFFSET = 8
+
+
+class Grid:
+    def __init__(self, cells: Sequence[Cell]) -> None:
+        self.cells = cells
+        self._cells_by_page: dict[int, list[Cell]] = defaultdict(list)
+        for cell in cells:
+            self._cells_by_page[cell.line.page_index].append(cell)
+        # Every value of a table walks over the same neighbors.
+        self.find_left = cache(self._find_left)
+        self.find_above = cache(self._find_above)
+
+    def get_page_cells(self, cell: Cell) -> Sequence[Cell]:
+        return self._cells_by_page[cell.line.page_index]
+
+    def walk_left(self, cell: Cell) -> Iterator[Cell]:
+        while neighbor := self.find_left(cell):
+            yield (cell := neighbor)
+
+    def walk_up(self, cell: Cell) -> Iterator[Cell]:
+        while neighbor := self.find_above(cell):
+            yield (cell := neighbor)
+
+    def walk_down(self, cell: Cell) -> Iterator[Cell]:
+        while neighbor := self._find_below(cell):
+            yield (cell := neighbor)
+
+    def list_row(self, cell: Cell) -> list[Cell]:
+        """Return the other cells at the height of `cell`."""
+        page_cells = self.get_page_cells(cell)
+        return [
+            other for other in page_cells if other is not cell and is_same_row(cell.box, other.box)
+        ]
+
+    def _find_left(self, cell: Cell) -> Cell | None:
+        box = cell.box
+        cells_left = [
+            other
+            for other in self.list_row(cell)
+            if other.box.center_x < box.left
+            and box.left - other.box.right <= MAX_ROW_GAP * box.height
+        ]
+        if not cells_left:
+            return None
+        nearest = max(cells_left, key=lambda other: other.box.right)
+        return min(
+            (other for other in cells_left if measure_horizontal_gap(nearest.box, other.box) < 0),
+            key=lambda other: (round(abs(other.box.center_y - box.center_y)), -other.box.right),
+            default=nearest,
+        )
+
+    def _find_below(self, cell: Cell) -> Cell | None:
+        return min(
+            (other for other in self.get_page_cells(cell) if self.find_above(other) is cell),
+            key=lambda other: measure_horizontal_gap(cell.box, other.box),
+            default=None,
+        )
+
+    def _find_above(self, cell: Cell) -> Cell | None:
+        box = cell.box
+        row = [other for other in self.list_row(cell) if other.line is not cell.line]
+        cells_above = [
+            other
+            for other in self.get_page_cells(cell)
+            if other.box.center_y < box.top
+            and measure_vertical_gap(box, other.box) <= MAX_COLUMN_GAP * box.height
+            and not is_same_row(box, other.box)
+            and _is_same_column(cell, other, row)
+        ]
+        if not cells_above:
+            return None
+        nearest = max(cells_above, key=lambda other: other.box.bottom)
+        return min(
+            (other for other in cells_above if is_same_row(nearest.box, other.box)),
+            key=lambda other: measure_horizontal_gap(box, other.box),
+        )
+
+
+def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
+    """`other` overlaps `cell` horizontally, or is near it and nearer than to the rest of `row`."""
+    gap = measure_horizontal_gap(cell.box, other.box)
+    return gap < 0 or (
+        gap <= MAX_COLUMN_OFFSET * cell.box.height
+        and all(measure_horizontal_gap(sibling.box, other.box) > gap for sibling in row)
+    )

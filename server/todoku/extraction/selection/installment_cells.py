@@ -1,0 +1,95 @@
+"""Find the cells that belong to one installment: its table row, table column or clause."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.geometry import is_same_row, measure_distance
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.labels import Link
+from todoku.extraction.selection.vocabulary import load_vocabulary
+
+
+def list_installment_cells(
+    due_date: Candidate[date], due_dates: Sequence[Candidate[date]], grid: Grid
+) -> list[Cell] | None:
+    """Return the cells of the installment that is due on `due_date`, or None outside a list."""
+    cell = due_date.cell
+    others = [other for other in due_dates if other.value != due_date.value]
+    if cell.is_in_prose:
+        return _list_clause_cells(due_date, grid)
+    if due_date.label and any(due_date.shares_label(other) for other in others):
+        # The label runs along the dates, so each installment runs across them.
+        is_column = due_date.label.link is Link.ROW
+    elif name_link := _find_name_link(due_date):
+        is_column = name_link is Link.COLUMN
+    else:
+        return None
+    return _list_column_cells(cell, grid) if is_column else _list_row_cells(cell, others, grid)
+
+
+def _find_name_link(due_date: Candidate[date]) -> Link | None:
+    """Return how a name such as "2nd installment" is tied to a date that is not on a slip."""
+    installment_name = load_vocabulary().markers.installment_name
+    is_on_slip = due_date.label is not None and due_date.label.link is Link.ROW
+    for label in due_date.context.labels:
+        if installment_name.occurs_in(label.text) and not is_on_slip:
+            return label.link
+    return Link.INLINE if installment_name.occurs_in(due_date.context.text_before) else None
+
+
+def _list_row_cells(cell: Cell, other_dates: Sequence[Candidate[date]], grid: Grid) -> list[Cell]:
+    """A long table is printed in two halves side by side; each starts at an installment name."""
+    row = [other for other in grid.list_row(cell) if not other.is_in_prose]
+    neighbors = [other.cell for other in other_dates if is_same_row(other.cell.box, cell.box)]
+    if not neighbors:
+        return row
+    name_positions = [other.box.left for other in row if _is_installment_name(other)]
+    if len(name_positions) <= len(neighbors):
+        return [other for other in row if _find_nearest(other, [cell, *neighbors]) is cell]
+
+    def get_half_index(other: Cell) -> int:
+        return sum(position <= other.box.left for position in name_positions)
+
+    return [other for other in row if get_half_index(other) == get_half_index(cell)]
+
+
+def _list_column_cells(cell: Cell, grid: Grid) -> list[Cell]:
+    """Return the cells below `cell`, and those above it up to the installment's name."""
+    column = []
+    for other in grid.walk_up(cell):
+        if other.is_in_prose or _is_installment_name(other):
+            break
+        column.append(other)
+    for other in grid.walk_down(cell):
+        if other.is_in_prose or _is_installment_name(other):
+            break
+        column.append(other)
+    return column
+
+
+def _list_clause_cells(due_date: Candidate[date], grid: Grid) -> list[Cell] | None:
+    """Return the cells from the installment name before `due_date` to the next name."""
+    clause: list[Cell] = []
+    for cell in grid.get_page_cells(due_date.cell):
+        if cell.line is not due_date.cell.line:
+            continue
+        if load_vocabulary().markers.installment_name.occurs_in(cell.text):
+            if due_date.cell in clause:
+                break
+            clause = [cell]
+        elif clause:
+            clause.append(cell)
+    return clause if due_date.cell in clause else None
+
+
+def _is_installment_name(cell: Cell) -> bool:
+    markers = load_vocabulary().markers
+    return cell.has_words and (
+        markers.installment_name.occurs_in(cell.text) or markers.billing_month.occurs_in(cell.text)
+    )
+
+
+def _find_nearest(cell: Cell, targets: Sequence[Cell]) -> Cell:
+    return min(targets, key=lambda target: measure_distance(cell.box, target.box))

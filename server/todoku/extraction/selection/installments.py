@@ -1,0 +1,147 @@
+"""Pair payment dates with their amounts, in a table or on separate payment slips."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.deadline import score_as_deadline
+from todoku.extraction.selection.geometry import measure_distance
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.installment_cells import list_installment_cells
+from todoku.extraction.selection.letter_dates import LetterDates
+from todoku.extraction.selection.spelling import list_label_stems
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+MIN_INSTALLMENT_COUNT = 2
+
+
+@dataclass(frozen=True)
+class Installment:
+    due_date: Candidate[date]
+    amount: Candidate[int]
+    is_paid: bool
+    is_in_table: bool
+
+
+@dataclass(frozen=True)
+class Schedule:
+    installments: tuple[Installment, ...] = ()
+    """In order of due date."""
+    unpaired_dates: tuple[Candidate[date], ...] = ()
+    """Due dates in a table for which no amount was read."""
+
+    @property
+    def unpaid_installments(self) -> list[Installment]:
+        return [installment for installment in self.installments if not installment.is_paid]
+
+
+def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: Grid) -> Schedule:
+    due_dates = _list_due_dates(dates)
+    if len({due_date.value for due_date in due_dates}) < MIN_INSTALLMENT_COUNT:
+        return Schedule()
+
+    pairs = []
+    unpaired_dates = []
+    for due_date in due_dates:
+        cells = list_installment_cells(due_date, due_dates, grid)
+        if installment := _pair_with_amount(due_date, cells, amounts):
+            pairs.append(installment)
+        elif cells is not None and not due_date.cell.is_in_prose:
+            unpaired_dates.append(due_date)
+    by_date = {pair.due_date.value: pair for pair in sorted(pairs, key=_rank_pair)}
+    installments = [by_date[day] for day in sorted(by_date) if by_date[day].amount.value > 0]
+    if not _is_schedule(installments, due_dates, dates.issue_date):
+        return Schedule()
+    return Schedule(
+        installments=tuple(installments),
+        unpaired_dates=tuple(day for day in unpaired_dates if day.value not in by_date),
+    )
+
+
+def _list_due_dates(dates: LetterDates) -> list[Candidate[date]]:
+    weights = load_weights().installments
+    due_dates = []
+    for candidate in map(score_as_deadline, dates.dates):
+        is_named = candidate.has_label(load_vocabulary().markers.installment_name)
+        if is_named and not candidate.label and candidate.score >= 0:
+            candidate = candidate.raise_score_to(weights.named_row_score)
+        if candidate.score >= weights.min_date_score and candidate.allows_kind(DeadlineKind.PAY):
+            due_dates.append(candidate)
+    return due_dates
+
+
+def _pair_with_amount(
+    due_date: Candidate[date], cells: Sequence[Cell] | None, amounts: Sequence[Candidate[int]]
+) -> Installment | None:
+    """Take the amount from `cells`, or from the date's payment slip if `cells` is None."""
+    weights = load_weights().installments
+    date_cell = due_date.cell
+    if cells is not None:
+        nearby = [amount for amount in amounts if amount.cell in cells]
+        min_score = load_weights().amount.bare_number
+    elif date_cell.is_in_prose:
+        return None
+    else:
+        page_index = date_cell.line.page_index
+        nearby = [amount for amount in amounts if amount.cell.line.page_index == page_index]
+        min_score = weights.min_slip_amount_score
+
+    def rank_amount(amount: Candidate[int]) -> float:
+        distance = measure_distance(date_cell.box, amount.cell.box) / date_cell.box.height
+        return -distance if cells is None else amount.score - weights.distance_penalty * distance
+
+    payable = [
+        amount
+        for amount in nearby
+        if amount.score >= min_score and amount.allows_kind(AmountKind.DUE)
+    ]
+    if not payable:
+        return None
+    amount = max(payable, key=rank_amount)
+    is_paid = cells is not None and _is_marked_paid(amount, cells, nearby)
+    return Installment(due_date, amount, is_paid, is_in_table=cells is not None)
+
+
+def _is_marked_paid(
+    amount: Candidate[int], cells: Sequence[Cell], row_amounts: Sequence[Candidate[int]]
+) -> bool:
+    markers = load_vocabulary().markers
+    has_paid_mark = any(markers.paid_mark.occurs_in(cell.text) for cell in cells)
+    paid_amounts = [other for other in row_amounts if other.has_label(markers.paid_amount_label)]
+    billed_yen = max(other.value for other in row_amounts)
+    return has_paid_mark or any(paid.value == amount.value == billed_yen for paid in paid_amounts)
+
+
+def _rank_pair(pair: Installment) -> tuple[bool, int]:
+    """For one due date, a table row beats a slip, and a slip beats a larger pay-ahead slip."""
+    return pair.is_in_table, -pair.amount.value
+
+
+def _is_schedule(
+    installments: Sequence[Installment],
+    due_dates: Sequence[Candidate[date]],
+    issue_date: date | None,
+) -> bool:
+    """Reject one bill that prints two dates, and a demand letter's list of missed payments."""
+    if not installments or len({item.amount.cell for item in installments}) < len(installments):
+        return False
+    table_rows = [item for item in installments if item.is_in_table]
+    if not table_rows:
+        return _are_sibling_slips(installments, issue_date)
+    last_row = table_rows[-1].due_date
+    if issue_date:
+        return last_row.value >= issue_date
+    strongest = max(due_dates, key=lambda due_date: due_date.score)
+    return strongest.value <= last_row.value
+
+
+def _are_sibling_slips(installments: Sequence[Installment], issue_date: date | None) -> bool:
+    """The slips of one schedule are printed from one form, so they label their dates alike."""
+    labels = [installment.due_date.label for installment in installments]
+    stems = {tuple(list_label_stems(label.text)[:1]) if label else () for label in labels}
+    is_current = installments[-1].due_date.value >= (issue_date or date.min)
+    return is_current and len(stems) < len(installments)

@@ -1,0 +1,61 @@
+"""Select the name of the organization that sent the letter."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+
+from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.selection.cells import Cell, split_into_cells
+from todoku.extraction.selection.geometry import measure_distance
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.rules import Scope
+from todoku.extraction.selection.scoring import sum_modifiers
+from todoku.extraction.selection.spelling import enlarge_small_kana
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+
+def select_issuer(paragraphs: Sequence[TextLine]) -> str:
+    """Return the sender's core name as printed, or an empty string if none is found."""
+    weights = load_weights().issuer
+    grid = Grid(split_into_cells(paragraphs))
+    scores: dict[str, float] = defaultdict(float)
+    for cell in grid.cells:
+        for name, score in _score_names(cell, grid):
+            if score > 0:
+                scores[name] = max(scores[name], score)
+
+    def rank_name(name: str) -> float:
+        repetition_count = sum(name in paragraph.text for paragraph in paragraphs) - 1
+        bonus = weights.repetition_bonus * min(repetition_count, weights.max_repetition_count)
+        return scores[name] + bonus
+
+    return max(scores, key=rank_name, default="")
+
+
+def _score_names(cell: Cell, grid: Grid) -> Iterator[tuple[str, float]]:
+    rules = load_vocabulary().issuer
+    for rule in rules.names:
+        # Unlike `canonicalize_text`, this keeps offsets, so the name is returned as printed.
+        if match := rule.search(enlarge_small_kana(cell.text)):
+            start, end = match.span("name")
+            label = grid.find_left(cell) or grid.find_above(cell)
+            texts_by_scope = {
+                Scope.LABEL: [cell.text[:start], label.text if label else ""],
+                Scope.AFTER: [cell.text[match.end() :]],
+                Scope.SENTENCE: [cell.text],
+            }
+            modifier_weight = sum_modifiers(rules.modifiers, texts_by_scope)
+            yield cell.text[start:end], rule.weight + modifier_weight + _weigh_position(cell, grid)
+
+
+def _weigh_position(cell: Cell, grid: Grid) -> float:
+    weights = load_weights().issuer
+    if cell.is_in_prose:
+        return weights.in_prose
+    max_distance = weights.max_contact_distance * cell.box.height
+    is_near_contact_details = any(
+        measure_distance(cell.box, other.box) <= max_distance
+        and load_vocabulary().markers.contact_details.occurs_in(other.line.text)
+        for other in grid.get_page_cells(cell)
+    )
+    return weights.near_contact_details * is_near_contact_details

@@ -1,0 +1,107 @@
+"""Find the text that may label a value: before it, to its left and above it."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+
+from todoku.extraction.ocr.text_line import Box, merge_boxes
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.geometry import measure_horizontal_gap, measure_vertical_gap
+from todoku.extraction.selection.grid import Grid
+
+MAX_INLINE_LABEL_LENGTH = 20
+# A value this near the start of a sentence may still be the value of a table row or a heading.
+MAX_PROSE_OFFSET = 8
+# The lines of one table cell are at most this many line heights apart.
+MAX_STACKED_LINE_GAP = 0.6
+MAX_STACKED_LINE_LENGTH = 10
+
+
+class Link(StrEnum):
+    """How a label is tied to its value."""
+
+    INLINE = "inline"
+    ROW = "row"
+    COLUMN = "column"
+
+
+@dataclass(frozen=True)
+class Label:
+    text: str
+    page_box: Box
+    link: Link
+    skipped_values: tuple[Cell, ...] = ()
+    """The values between the label and the labeled value, nearest to the value first."""
+
+
+def find_labels(value: Cell, grid: Grid) -> list[Label]:
+    """Return the possible labels of `value`, the most direct first."""
+    labels = [_find_inline_label(value, grid)]
+    if not value.is_in_prose or value.start <= MAX_PROSE_OFFSET:
+        labels.append(_find_table_label(value, grid.walk_left(value), Link.ROW, grid))
+        labels.append(_find_table_label(value, grid.walk_up(value), Link.COLUMN, grid))
+    return sorted(filter(None, labels), key=lambda label: bool(label.skipped_values))
+
+
+def _find_inline_label(value: Cell, grid: Grid) -> Label | None:
+    line = value.line
+    for cell in grid.get_page_cells(value):
+        if cell.line is line and cell.end == value.start and cell.has_words:
+            # A comma directly before the value is part of the label: 期限は、6月30日.
+            comma_index = line.text.rfind("、", 0, value.start - 1)
+            clause_start = max(comma_index, line.text.rfind("。", 0, value.start)) + 1
+            start = max(cell.start, clause_start, value.start - MAX_INLINE_LABEL_LENGTH)
+            if text := line.text[start : value.start]:
+                return Label(text, line.get_span_box(start, value.start), Link.INLINE)
+    return None
+
+
+def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid) -> Label | None:
+    skipped_values = []
+    for cell in path:
+        if cell.match:
+            skipped_values.append(cell)
+        if cell.line is value.line:
+            continue
+        if cell.is_in_prose:
+            return None
+        if cell.has_words:
+            if any(skipped.line is cell.line for skipped in skipped_values):
+                return None
+            parts = _find_stacked_lines(cell, value, link, grid)
+            return Label(
+                text="".join(part.text for part in parts),
+                page_box=merge_boxes(part.page_box for part in parts),
+                link=link,
+                skipped_values=tuple(skipped_values),
+            )
+    return None
+
+
+def _find_stacked_lines(label: Cell, value: Cell, link: Link, grid: Grid) -> Sequence[Cell]:
+    """Return both lines of a label that wraps inside its table cell, or else `label` alone."""
+    for other in grid.get_page_cells(label):
+        if other is label or not _is_stacked(label, other):
+            continue
+        if link is Link.ROW:
+            # A wrapped row label is centered on its value; the label of the next row is not.
+            merged_offset = abs(merge_boxes([label.box, other.box]).center_y - value.box.center_y)
+            is_same_label = merged_offset < abs(label.box.center_y - value.box.center_y)
+        else:
+            is_same_label = other.box.top < label.box.top
+        if is_same_label:
+            return sorted([label, other], key=lambda part: part.box.top)
+    return [label]
+
+
+def _is_stacked(label: Cell, other: Cell) -> bool:
+    max_gap = MAX_STACKED_LINE_GAP * min(label.box.height, other.box.height)
+    return (
+        measure_vertical_gap(label.box, other.box) <= max_gap
+        and measure_horizontal_gap(label.box, other.box) < 0
+        and other.has_words
+        and all(
+            cell.text == cell.line.text and len(cell.text) <= MAX_STACKED_LINE_LENGTH
+            for cell in (label, other)
+        )
+    )

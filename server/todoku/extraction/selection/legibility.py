@@ -1,0 +1,29 @@
+"""Judge whether the characters of a value were read correctly."""
+
+from datetime import date
+
+from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.parsing.amounts import AmountMatch
+from todoku.extraction.parsing.dates import DateMatch
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import ValueMatch
+
+
+def get_digit_score(line: TextLine, match: ValueMatch | None) -> float:
+    """Return the OCR score of the value's least certain digit, or 0 if the value is malformed."""
+    if match is None or (isinstance(match, AmountMatch) and match.is_malformed):
+        return 0
+    digit_scores = (
+        line.character_scores[index]
+        for index in range(match.start, match.end)
+        if line.text[index].isnumeric()
+    )
+    return min(digit_scores, default=0)
+
+
+def check_weekday(candidate: Candidate[object]) -> bool | None:
+    """Return whether the printed weekday agrees with the date, or None if none is printed."""
+    match, value = candidate.cell.match, candidate.value
+    if isinstance(match, DateMatch) and isinstance(value, date) and match.weekday is not None:
+        return match.weekday == value.weekday()
+    return None

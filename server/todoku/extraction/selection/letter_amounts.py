@@ -1,0 +1,52 @@
+"""Score every amount of a letter by its wording, its print and the arithmetic around it."""
+
+from collections.abc import Sequence
+from statistics import median
+
+from todoku.extraction.parsing.amounts import AmountMatch, find_barcode_amounts
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.context import describe_value
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.scoring import score_candidate
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+
+def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
+    """Return a scored candidate for each amount cell. A credit has a negative value."""
+    if not grid.cells:
+        return []
+    barcode_amounts = find_barcode_amounts(letter_text)
+    text_height = median(cell.box.height for cell in grid.cells)
+    amounts = []
+    for cell in grid.cells:
+        if isinstance(match := cell.match, AmountMatch):
+            yen = -match.yen if match.is_negative else match.yen
+            candidate = Candidate(yen, cell, describe_value(cell, grid))
+            scored = score_candidate(candidate, load_vocabulary().amount)
+            print_weight = _weigh_print(scored, match, text_height, barcode_amounts)
+            amounts.append(scored.add_score(print_weight))
+    return amounts
+
+
+def list_siblings(
+    candidate: Candidate[int], amounts: Sequence[Candidate[int]]
+) -> list[Candidate[int]]:
+    """Return the amounts that share the label of `candidate`, itself included."""
+    return [other for other in amounts if other.shares_label(candidate)]
+
+
+def _weigh_print(
+    candidate: Candidate[int], match: AmountMatch, text_height: float, barcode_amounts: list[int]
+) -> float:
+    weights = load_weights().amount
+    cell = candidate.cell
+    is_large = not cell.is_in_prose and cell.box.height >= weights.large_print_ratio * text_height
+    is_bare = not match.has_currency_mark and "," not in cell.text
+    return (
+        weights.currency_mark * match.has_currency_mark
+        + weights.bare_number * is_bare
+        + weights.implausibly_small * (0 < match.yen < weights.min_plausible_yen)
+        + weights.large_print * is_large
+        + weights.barcode * (match.yen in barcode_amounts)
+    )

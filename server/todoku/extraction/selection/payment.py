@@ -1,0 +1,86 @@
+"""Select the amount together with its kind, because each is evidence for the other."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+
+from todoku.extraction.result import AmountKind
+from todoku.extraction.selection.candidates import Candidate, rank_candidates
+from todoku.extraction.selection.periodic_debits import prefer_first_debit
+from todoku.extraction.selection.priors import Priors
+from todoku.extraction.selection.weights import load_weights
+
+_MONEY_KINDS = (AmountKind.DUE, AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID)
+
+
+@dataclass(frozen=True)
+class PaymentChoice:
+    candidate: Candidate[int] | None
+    kind: AmountKind
+    amount_margin: float
+    """The lead over the best answer with another amount, which may be "no amount"."""
+    kind_margin: float
+    """The lead over the best answer with another kind."""
+
+
+@dataclass(frozen=True)
+class _Hypothesis:
+    candidate: Candidate[int] | None
+    kind: AmountKind
+    score: float
+
+    @property
+    def yen(self) -> int | None:
+        return self.candidate.value if self.candidate else None
+
+
+def select_payment(
+    amounts: Sequence[Candidate[int]], statement_scores: Mapping[AmountKind, float], priors: Priors
+) -> PaymentChoice:
+    kind_scores = {kind: statement_scores[kind] + _weigh_prior(kind, priors) for kind in AmountKind}
+    if max(kind_scores, key=kind_scores.__getitem__) is AmountKind.DIRECT_DEBIT:
+        amounts = prefer_first_debit(amounts)
+    no_payment_score = load_weights().payment.threshold + kind_scores[AmountKind.NONE]
+    hypotheses = [_Hypothesis(None, AmountKind.NONE, no_payment_score)] + [
+        _Hypothesis(candidate, kind, candidate.score + kind_scores[kind])
+        for kind in _MONEY_KINDS
+        for candidate in rank_candidates(_list_candidates(amounts, kind))
+    ]
+    best = max(hypotheses, key=lambda hypothesis: hypothesis.score)
+    other_amount_scores = [other.score for other in hypotheses if other.yen != best.yen]
+    other_kind_scores = [other.score for other in hypotheses if other.kind is not best.kind]
+    return PaymentChoice(
+        candidate=best.candidate,
+        kind=best.kind,
+        amount_margin=best.score - max(other_amount_scores, default=0),
+        kind_margin=best.score - max(other_kind_scores, default=0),
+    )
+
+
+def _list_candidates(amounts: Sequence[Candidate[int]], kind: AmountKind) -> list[Candidate[int]]:
+    """Return the amounts that can be of `kind`, scored as that kind."""
+    if kind is AmountKind.REFUND:
+        amounts = [_convert_credit_to_refund(amount) for amount in amounts]
+    specific_label = load_weights().payment.specific_label
+    return [
+        amount.add_score(specific_label) if amount.kinds == (kind,) else amount
+        for amount in amounts
+        if amount.value > 0 and amount.score > 0 and amount.allows_kind(kind)
+    ]
+
+
+def _convert_credit_to_refund(amount: Candidate[int]) -> Candidate[int]:
+    """A negative total on a bill is money that the reader gets back."""
+    if amount.value >= 0:
+        return amount
+    return replace(amount, value=-amount.value, kinds=(AmountKind.REFUND,))
+
+
+def _weigh_prior(kind: AmountKind, priors: Priors) -> float:
+    weights = load_weights().payment
+    weight = weights.usual_kind_if_broad if priors.is_broad else weights.usual_kind
+    if {kind, priors.amount_kind} == {AmountKind.DUE, AmountKind.DIRECT_DEBIT}:
+        return weight + weights.other_payment_method
+    if not priors.is_recognized or kind is not priors.amount_kind:
+        return 0
+    asks_nothing = kind is AmountKind.NONE and priors.is_information_only
+    return weight + weights.information_only * asks_nothing

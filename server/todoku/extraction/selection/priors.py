@@ -1,0 +1,31 @@
+"""What the document type leads selection to expect. The page's own wording can outweigh it."""
+
+from dataclasses import dataclass
+
+from todoku.extraction.catalog.classification import Classification
+from todoku.extraction.result import AmountKind, DeadlineKind
+
+
+@dataclass(frozen=True)
+class Priors:
+    deadline_kind: DeadlineKind = DeadlineKind.NONE
+    amount_kind: AmountKind = AmountKind.NONE
+    expects_deadline: bool = False
+    expects_amount: bool = False
+    is_information_only: bool = False
+    is_broad: bool = False
+    is_recognized: bool = True
+
+
+def derive_priors(classification: Classification) -> Priors:
+    document_type = classification.document_type
+    if document_type is None:
+        return Priors(is_recognized=False)
+    return Priors(
+        deadline_kind=document_type.deadline_kind,
+        amount_kind=document_type.amount_kind,
+        expects_deadline=document_type.expects_deadline,
+        expects_amount=document_type.expects_amount,
+        is_information_only=document_type.is_information_only,
+        is_broad=document_type.is_broad,
+    )

@@ -1,0 +1,85 @@
+"""Run the stages that choose a letter's dates and amounts."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+
+from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import split_into_cells
+from todoku.extraction.selection.deadline import (
+    DeadlineChoice,
+    select_deadline,
+    select_transfer_date,
+)
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.installments import (
+    MIN_INSTALLMENT_COUNT,
+    Installment,
+    Schedule,
+    find_schedule,
+)
+from todoku.extraction.selection.letter_amounts import collect_amounts
+from todoku.extraction.selection.letter_dates import LetterDates, collect_dates
+from todoku.extraction.selection.payment import PaymentChoice, select_payment
+from todoku.extraction.selection.priors import Priors
+from todoku.extraction.selection.schedule_check import (
+    is_one_of_several_installments,
+    is_schedule_complete,
+)
+from todoku.extraction.selection.statements import score_statements
+from todoku.extraction.selection.totals import prefer_totals
+from todoku.extraction.selection.weights import load_weights
+
+
+@dataclass(frozen=True)
+class ValueSelection:
+    dates: LetterDates
+    amounts: Sequence[Candidate[int]]
+    payment: PaymentChoice
+    deadline: DeadlineChoice
+    transfer_date: Candidate[date] | None
+    installments: tuple[Installment, ...] = ()
+    may_hide_installment: bool = False
+
+
+def select_values(
+    paragraphs: Sequence[TextLine], priors: Priors, scan_date: date
+) -> ValueSelection:
+    grid = Grid(split_into_cells(paragraphs))
+    letter_text = "\n".join(paragraph.text for paragraph in paragraphs)
+    dates = collect_dates(grid, letter_text, scan_date)
+    amounts = collect_amounts(grid, letter_text)
+    schedule = find_schedule(dates, amounts, grid)
+    payable_amounts = prefer_totals(amounts, grid) + [
+        installment.amount.raise_score_to(load_weights().amount.first_installment)
+        for installment in schedule.unpaid_installments[:1]
+    ]
+    payment = select_payment(payable_amounts, score_statements(paragraphs, grid), priors)
+    selection = ValueSelection(
+        dates=dates,
+        amounts=amounts,
+        payment=payment,
+        deadline=select_deadline(dates, payment.kind, priors),
+        transfer_date=select_transfer_date(dates, payment.kind),
+    )
+    if payment.candidate is None or payment.kind is not AmountKind.DUE:
+        return selection
+    if schedule.unpaid_installments:
+        return _apply_schedule(selection, schedule)
+    is_installment = is_one_of_several_installments(payment.candidate, amounts)
+    return replace(selection, may_hide_installment=is_installment)
+
+
+def _apply_schedule(selection: ValueSelection, schedule: Schedule) -> ValueSelection:
+    """The first unpaid installment supplies the deadline and amount, so neither has a rival."""
+    unpaid = schedule.unpaid_installments
+    return replace(
+        selection,
+        payment=replace(selection.payment, candidate=unpaid[0].amount, amount_margin=math.inf),
+        deadline=DeadlineChoice(unpaid[0].due_date, DeadlineKind.PAY, margin=math.inf),
+        installments=schedule.installments if len(unpaid) >= MIN_INSTALLMENT_COUNT else (),
+        may_hide_installment=not is_schedule_complete(schedule, selection.amounts),
+    )

@@ -1,0 +1,55 @@
+"""The vocabulary that selection reads from `data/`, one field for each file."""
+
+from dataclasses import dataclass
+from functools import cache
+
+from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.selection.rules import Modifier, Rule, RuleSet, Wording
+from todoku.extraction.selection.weights import DATA_DIRECTORY
+
+
+class RuleList(DataModel):
+    rules: tuple[Rule, ...]
+
+
+class IssuerRules(DataModel):
+    names: tuple[Rule, ...]
+    """Each pattern captures the organization's core name in the group `name`."""
+    modifiers: tuple[Modifier, ...]
+
+
+class Markers(DataModel):
+    issue_origin: Wording
+    arrival_origin: Wording
+    installment_name: Wording
+    billing_month: Wording
+    paid_mark: Wording
+    paid_amount_label: Wording
+    schedule_total_label: Wording
+    contact_details: Wording
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    deadline: RuleSet
+    transfer_date: RuleSet
+    issue_date: RuleSet
+    amount: RuleSet
+    deadline_verbs: RuleList
+    payment_statements: RuleList
+    issuer: IssuerRules
+    markers: Markers
+
+
+@cache
+def load_vocabulary() -> Vocabulary:
+    return Vocabulary(
+        deadline=load_data_file(DATA_DIRECTORY / "deadline.yaml", RuleSet),
+        transfer_date=load_data_file(DATA_DIRECTORY / "transfer_date.yaml", RuleSet),
+        issue_date=load_data_file(DATA_DIRECTORY / "issue_date.yaml", RuleSet),
+        amount=load_data_file(DATA_DIRECTORY / "amount.yaml", RuleSet),
+        deadline_verbs=load_data_file(DATA_DIRECTORY / "deadline_verbs.yaml", RuleList),
+        payment_statements=load_data_file(DATA_DIRECTORY / "payment_statements.yaml", RuleList),
+        issuer=load_data_file(DATA_DIRECTORY / "issuer.yaml", IssuerRules),
+        markers=load_data_file(DATA_DIRECTORY / "markers.yaml", Markers),
+    )

@@ -1,0 +1,97 @@
+"""The schema of `data/weights.yaml`, where each number is explained."""
+
+from functools import cache
+from pathlib import Path
+
+from todoku.extraction.catalog.data_files import DataModel, load_data_file
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+
+class ScoringWeights(DataModel):
+    prose_label_factor: float
+    distant_label_factor: float
+    second_evidence_factor: float
+    repetition_bonus: float
+    max_repetition_count: int
+
+
+class DeadlineWeights(DataModel):
+    threshold_if_expected: float
+    threshold_if_usual: float
+    threshold: float
+    threshold_if_information_only: float
+    before_issue_date: float
+    usual_kind: float
+    payment_of_due_amount: float
+    min_transfer_date_score: float
+    min_issue_date_score: float
+
+
+class AmountWeights(DataModel):
+    currency_mark: float
+    bare_number: float
+    min_plausible_yen: int
+    implausibly_small: float
+    list_item: float
+    min_list_length: int
+    large_print: float
+    large_print_ratio: float
+    barcode: float
+    total_over_addend: float
+    min_total_score: float
+    first_installment: float
+
+
+class PaymentWeights(DataModel):
+    threshold: float
+    usual_kind: float
+    usual_kind_if_broad: float
+    other_payment_method: float
+    information_only: float
+    specific_label: float
+    max_statement_score: float
+
+
+class InstallmentWeights(DataModel):
+    min_date_score: float
+    named_row_score: float
+    min_slip_amount_score: float
+    distance_penalty: float
+
+
+class ConfidenceWeights(DataModel):
+    sufficient_margin: float
+    sufficient_kind_margin: float
+    sufficient_deadline_score: float
+    sufficient_amount_score: float
+    confidence_per_point: float
+    sufficient_ocr_score: float
+    reread_ocr_score: float
+    unknown_type: float
+    conflict: float
+    minimum: float
+    maximum: float
+
+
+class IssuerWeights(DataModel):
+    in_prose: float
+    near_contact_details: float
+    max_contact_distance: float
+    repetition_bonus: float
+    max_repetition_count: int
+
+
+class Weights(DataModel):
+    scoring: ScoringWeights
+    deadline: DeadlineWeights
+    amount: AmountWeights
+    payment: PaymentWeights
+    installments: InstallmentWeights
+    confidence: ConfidenceWeights
+    issuer: IssuerWeights
+
+
+@cache
+def load_weights() -> Weights:
+    return load_data_file(DATA_DIRECTORY / "weights.yaml", Weights)
