@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useExternalLinks } from '../../../navigation/useExternalLinks';
 import {
   type PermissionStatus,
   usePlatform,
@@ -74,7 +75,7 @@ function getProblem(
 }
 
 export function useCameraControls(isScreenFocused: boolean): CameraControls {
-  const { systemLinks } = usePlatform();
+  const { openAppSettings } = useExternalLinks();
   const isInForeground = useIsInForeground();
   const permission = useCameraPermission(isInForeground);
   const viewfinderRef = useRef<ViewfinderHandle>(null);
@@ -115,7 +116,7 @@ export function useCameraControls(isScreenFocused: boolean): CameraControls {
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     resolveProblem() {
       if (problem === 'denied') {
-        systemLinks.openAppSettings();
+        openAppSettings();
       } else {
         setSession({ status: 'starting' });
       }

@@ -1,9 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import {
   ROW_DIVIDER_INSET,
@@ -20,17 +19,15 @@ export function PhotoTips(): ReactElement {
   return (
     <>
       <SectionHeader title="For a clear photo" />
-      <Card padded={false}>
-        {TIPS.map(({ icon, title }, index) => (
-          <Fragment key={title}>
-            {index > 0 && <Divider inset={ROW_DIVIDER_INSET} />}
-            <ListRow
-              title={title}
-              leading={<Icon name={icon} size={ROW_ICON_SIZE} />}
-            />
-          </Fragment>
+      <RowGroup dividerInset={ROW_DIVIDER_INSET}>
+        {TIPS.map(({ icon, title }) => (
+          <ListRow
+            key={title}
+            title={title}
+            leading={<Icon name={icon} size={ROW_ICON_SIZE} />}
+          />
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 }

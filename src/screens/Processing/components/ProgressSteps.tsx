@@ -1,10 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatCount } from '../../../utils/formatNumber';
 import {
@@ -46,27 +45,25 @@ export function ProgressSteps({
         title="Progress"
         detail={`Step ${currentIndex + 1} of ${titles.length}`}
       />
-      <Card padded={false}>
+      <RowGroup dividerInset={ROW_DIVIDER_INSET}>
         {titles.map((title, index) => (
-          <Fragment key={title}>
-            {index > 0 && <Divider inset={ROW_DIVIDER_INSET} />}
-            <ListRow
-              title={title}
-              titleWeight={index === currentIndex ? 'semibold' : 'regular'}
-              disabled={index > currentIndex}
-              leading={
-                <View style={styles.rowIcon}>
-                  {index === currentIndex ? (
-                    currentStepIcon
-                  ) : (
-                    <StepIcon isComplete={index < currentIndex} />
-                  )}
-                </View>
-              }
-            />
-          </Fragment>
+          <ListRow
+            key={title}
+            title={title}
+            titleWeight={index === currentIndex ? 'semibold' : 'regular'}
+            disabled={index > currentIndex}
+            leading={
+              <View style={styles.rowIcon}>
+                {index === currentIndex ? (
+                  currentStepIcon
+                ) : (
+                  <StepIcon isComplete={index < currentIndex} />
+                )}
+              </View>
+            }
+          />
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 }

@@ -1,0 +1,14 @@
+import type { Network } from '../../src/platform';
+
+export const browserNetwork: Network = {
+  subscribe(listener) {
+    const notifyListener = (): void => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};
