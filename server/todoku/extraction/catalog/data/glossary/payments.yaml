@@ -1,5 +1,123 @@
+# Bills, payment slips, debits, refunds and receipts from any sender.
+# term | reading | importance and conditions | meaning | why it matters
 categories: []
 terms:
-  - 納期限/納付期限 | のうきげん/のうふ きげん | 4 | payment due date | The day by which this payment must reach the sender.
-  - 納付書 | のうふしょ | 4 | payment slip | A slip for paying by hand. With a barcode it works at a convenience store.
-  - 延滞金 | えんたいきん | 4 | late payment charge | Can be added when a payment is late, and grows with each day.
+  - 納期限/納付期限/納入期限/納付期日/納入期日 | のうきげん/のうふ きげん/のうにゅう きげん/のうふ きじつ/のうにゅう きじつ | 4 | due date | The day by which a payment must be made. After it, anything unpaid counts as late.
+  - 納期限/納付期限/納入期限 | のうきげん/のうふ きげん/のうにゅう きげん | 3 direct_debit | due date | The day a payment falls due. With direct debit, the money is usually taken on this day.
+  - 支払(い)期限/支払(い)期限日/支払(い)期日/払込期限/払込期日/振込期限/振込期日/入金期限 | しはらい きげん/しはらい きげんび/しはらい きじつ/はらいこみ きげん/はらいこみ きじつ/ふりこみ きげん/ふりこみ きじつ/にゅうきん きげん | 4 | payment deadline | The last day for a payment to count as on time. A fee or interest can follow a late one.
+  - 指定期限/指定納期限/指定期日/納付指定期日/納付指定期限 | してい きげん/してい のうきげん/してい きじつ/のうふ してい きじつ/のうふ してい きげん | 4 | date set by this letter | The sender has set this date itself. It can differ from the original due date.
+  - 最終支払期限/最終お支払(い)期限/最終期限/最終納付期限 | さいしゅう しはらい きげん/さいしゅう おしはらい きげん/さいしゅう きげん/さいしゅう のうふ きげん | 5 | final deadline | The sender may act after this date without writing to you again.
+  - 取扱期限/コンビニ取扱期限/コンビニ使用期限 | とりあつかい きげん/コンビニ とりあつかい きげん/コンビニ しよう きげん | 4 | last day the slip is accepted | The slip stops working after this day. It is not always the same as the due date.
+  - 使用期限 | しよう きげん | 4 | use-by date | The slip or ticket cannot be used after this day. On a bill, the due date can be earlier.
+  - 納期 | のうき | 2 | payment period | The period in which each instalment falls due.
+  - 期別 | きべつ | 3 | instalment number | Shows which part of the year's bill an amount or slip belongs to.
+  - 全期/全期前納 | ぜんき/ぜんき ぜんのう | 3 | whole year at once | Covers the same money as the separate instalments, so only one of the two is paid.
+  - 随時/随時期 | ずいじ/ずいじき | 1 | at any time | Outside the regular schedule.
+  - 納付書 | のうふしょ | 4 | payment slip | The slip used to pay a public bill by hand at a bank or, with a barcode, a convenience store.
+  - 納付書 | のうふしょ | 2 direct_debit | payment slip | A slip for paying by hand. It is not needed for money that is collected automatically.
+  - 納入通知書/納付通知書/納入告知書 | のうにゅう つうちしょ/のうふ つうちしょ/のうにゅう こくちしょ | 5 | official notice of a charge | The formal notice of how much has been charged and when it falls due.
+  - 払込票/払込用紙/振込用紙/払込書/支払用紙 | はらいこみひょう/はらいこみ ようし/ふりこみ ようし/はらいこみしょ/しはらい ようし | 3 | payment slip | A slip for paying by hand. Convenience stores accept it only if it has a barcode.
+  - 払込取扱票 | はらいこみ とりあつかいひょう | 4 | postal payment slip | A slip for paying at a post office counter or Japan Post Bank ATM.
+  - 振替払込請求書兼受領証 | ふりかえ はらいこみ せいきゅうしょ けん じゅりょうしょう | 3 | postal payment receipt | The part of a postal slip that you keep. It proves payment once it is stamped.
+  - 払込受領証/受領証/払込金受領証/受領書 | はらいこみ じゅりょうしょう/じゅりょうしょう/はらいこみきん じゅりょうしょう/じゅりょうしょ | 3 | receipt stub | The part that you keep. It is proof only once it has been stamped.
+  - 領収済通知書/納入済通知書/納付済通知書 | りょうしゅうずみ つうちしょ/のうにゅうずみ つうちしょ/のうふずみ つうちしょ | 3 | cashier's part of the slip | It says "received", but it is printed on unpaid slips too. It does not mean that you have paid.
+  - 領収証書 | りょうしゅう しょうしょ | 3 | official receipt | On a payment slip, this part proves payment only once the cashier has stamped it.
+  - 領収書/領収証 | りょうしゅうしょ/りょうしゅうしょう | 3 | receipt | Proof of a payment. If it is part of a payment slip, it counts only once stamped.
+  - 領収書/領収証 | りょうしゅうしょ/りょうしゅうしょう | 5 paid | receipt | Proof of a payment that has been made. Keep it in case the payment is questioned.
+  - 領収日付印/領収印/収納印 | りょうしゅう ひづけいん/りょうしゅういん/しゅうのういん | 2 | cashier's stamp | The cashier stamps this box on taking a payment. Paying by app leaves it empty.
+  - 請求書兼領収書/請求書兼領収証 | せいきゅうしょ けん りょうしゅうしょ/せいきゅうしょ けん りょうしゅうしょう | 5 | bill and receipt in one | It is a bill until it is stamped, and a receipt after that.
+  - 請求書 | せいきゅうしょ | 3 | bill or claim form | From a company it is a bill. At a public office it is often a form for claiming something.
+  - 請求金額/請求額/請求合計額 | せいきゅう きんがく/せいきゅうがく/せいきゅう ごうけいがく | 3 | amount billed | The sum charged, as opposed to the separate items that make it up.
+  - 今回請求額/今回御請求額/今回ご請求額/今回ご請求金額 | こんかい せいきゅうがく/こんかい ごせいきゅうがく/こんかい ごせいきゅうがく/こんかい ごせいきゅう きんがく | 4 | amount billed this time | The figure for this bill. The page may also show the previous one.
+  - 前回請求額/前回御請求額/前回ご請求額 | ぜんかい せいきゅうがく/ぜんかい ごせいきゅうがく/ぜんかい ごせいきゅうがく | 3 | amount billed last time | The previous bill, shown for reference.
+  - 請求予定額/請求予定金額 | せいきゅう よていがく/せいきゅう よてい きんがく | 4 | expected charge | What the sender expects to bill or debit later.
+  - 繰越額/繰越/繰越金額 | くりこしがく/くりこし/くりこし きんがく | 3 | amount carried over | A balance brought forward from an earlier period.
+  - 納付額/納付金額/納入額/納入金額 | のうふがく/のうふ きんがく/のうにゅうがく/のうにゅう きんがく | 2 | payment amount | The sum for the period or instalment printed beside it.
+  - 支払(い)金額/支払(い)額 | しはらい きんがく/しはらいがく | 2 | payment amount | The sum of a payment. The same word is used for money from you and money to you.
+  - 支払金額/支払額 | しはらい きんがく/しはらいがく | 4 refund | amount paid out | On a notice of money for you, this is what the sender pays out.
+  - 納付済(み)/納付済額/納入済額/収納済額/入金済(み)/支払済(み) | のうふずみ/のうふずみがく/のうにゅうずみがく/しゅうのうずみがく/にゅうきんずみ/しはらいずみ | 4 | already paid | Marks money that has been paid. A very recent payment may not show yet.
+  - 入金額/入金 | にゅうきんがく/にゅうきん | 2 | money paid in | Money that reaches an account. It can take some days to be recorded.
+  - 納付/納入 | のうふ/のうにゅう | 1 | payment | The formal word for paying a tax, premium or fee.
+  - 納付場所 | のうふ ばしょ | 1 | where to pay | Lists the banks, shops and counters that take the payment.
+  - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 3 | direct debit | A way of paying in which the money is taken from a bank account. It has to be set up first.
+  - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 5 direct_debit | direct debit | Money paid this way leaves your bank account automatically, so the balance must cover it.
+  - 振替日/振替予定日/口座振替日/引(き)落(と)(し)日/引(き)落(と)(し)予定日 | ふりかえび/ふりかえ よていび/こうざ ふりかえび/ひきおとしび/ひきおとし よていび | 4 | debit date | The day set for a direct debit. It works only if the money is in the account in time.
+  - 引(き)落(と)(し) | ひきおとし | 2 | debit | Money taken automatically from a bank account.
+  - 振替額/振替金額/振替予定額 | ふりかえがく/ふりかえ きんがく/ふりかえ よていがく | 3 | debit amount | The sum of a direct debit. Check which month it belongs to.
+  - 振替口座/指定口座/引(き)落(と)(し)口座 | ふりかえ こうざ/してい こうざ/ひきおとし こうざ | 2 | designated account | The bank account used for the payment. Part of its number is often hidden.
+  - 口座振替済/振替済 | こうざ ふりかえずみ/ふりかえずみ | 4 | already debited | A record of money that was taken from your account earlier. That part is not a new charge.
+  - 残高不足 | ざんだか ぶそく | 4 | not enough in the account | A direct debit fails if the balance is too low, and the bill then stays unpaid.
+  - 振替不能/口座振替不能 | ふりかえ ふのう/こうざ ふりかえ ふのう | 5 | failed direct debit | When a debit fails, the bill stays unpaid until it is paid another way or debited again.
+  - 再振替/再引(き)落(と)(し) | さいふりかえ/さいひきおとし | 4 | second debit attempt | Some senders try a failed debit again and others never do, so check before paying by hand.
+  - 口座振替依頼書/口座振替申込書 | こうざ ふりかえ いらいしょ/こうざ ふりかえ もうしこみしょ | 4 | direct debit form | Sets up automatic payment. It needs the seal or signature that your bank has on file.
+  - 振(り)込(み)/銀行振込/口座振込 | ふりこみ/ぎんこう ふりこみ/こうざ ふりこみ | 2 | bank transfer | Money sent to a bank account. Unlike a direct debit, the payer has to send it.
+  - 振込先/振込先口座/振込口座 | ふりこみさき/ふりこみさき こうざ/ふりこみ こうざ | 3 | receiving account | The bank account that the money is sent to.
+  - 振込手数料/払込手数料 | ふりこみ てすうりょう/はらいこみ てすうりょう | 3 | transfer fee | The charge for sending money. It usually falls on the payer, on top of the amount.
+  - 振込予定日/振込日/支給予定日/支給日 | ふりこみ よていび/ふりこみび/しきゅう よていび/しきゅうび | 4 | transfer date | The day set for the money to be sent to the account.
+  - 振込通知書/支払通知書 | ふりこみ つうちしょ/しはらい つうちしょ | 5 | notice of a payment to you | Tells you that money is being paid out, and how.
+  - 口座振込依頼書/振込依頼書 | こうざ ふりこみ いらいしょ/ふりこみ いらいしょ | 4 | bank transfer form | The form that says which account money should be sent to.
+  - 口座名義/口座名義人/名義人 | こうざ めいぎ/こうざ めいぎにん/めいぎにん | 2 | account holder's name | It must match the bank's record exactly, usually in katakana.
+  - 口座番号 | こうざ ばんごう | 1 | account number | Identifies a bank account, together with the bank and branch.
+  - 金融機関 | きんゆう きかん | 1 | bank | Any bank, credit union or similar institution.
+  - 加入者名 | かにゅうしゃめい | 3 | account or member name | On a postal payment slip, this is who receives the money.
+  - 通信欄 | つうしんらん | 3 | message box | Space for a note to the receiver, such as what a payment is for.
+  - 依頼人/払込人 | いらいにん/はらいこみにん | 3 | person making the request | On a payment slip, this box is for the payer's name and address.
+  - 収納代行 | しゅうのう だいこう | 2 | payment agent | A company that collects bills for the sender. Its name may appear on your receipt or statement.
+  - 収納手数料/決済手数料 | しゅうのう てすうりょう/けっさい てすうりょう | 3 | payment handling fee | A fee for collecting the payment, on top of the charge itself.
+  - 発行手数料 | はっこう てすうりょう | 3 | issuing fee | A fee for producing a paper bill, card or certificate.
+  - 事務手数料 | じむ てすうりょう | 3 | administration fee | The sender's own charge for the paperwork.
+  - 手数料 | てすうりょう | 2 | fee | A charge for handling a payment or an application.
+  - 収納機関番号/納付番号 | しゅうのう きかん ばんごう/のうふ ばんごう | 2 | Pay-easy number | One of the numbers typed in when paying by online banking or at an ATM.
+  - ペイジー | ペイジー | 2 | Pay-easy | A way to pay a slip by online banking or at an ATM, using the numbers on it.
+  - eL-QR/地方税統一QRコード | エル キューアール/ちほうぜい とういつ キューアール コード | 3 | local tax QR code | Lets a slip be paid with a payment app or online, which gives no paper receipt.
+  - コンビニ払い/コンビニ収納 | コンビニ ばらい/コンビニ しゅうのう | 2 | convenience store payment | The cashier scans the slip's barcode. Most shops take only cash for this.
+  - 前納/前払(い) | ぜんのう/まえばらい | 3 | paying in advance | One payment covers a period ahead, sometimes with a discount.
+  - 分納/分割納付/分割納入 | ぶんのう/ぶんかつ のうふ/ぶんかつ のうにゅう | 4 | paying in parts | Splitting a bill into smaller payments. The sender has to agree to it.
+  - 一括/一括払い | いっかつ/いっかつばらい | 2 | all at once | The whole sum in one payment, not in parts.
+  - 督促状 | とくそくじょう | 5 | formal demand | Sent when a payment is overdue. For tax and public insurance, it is the legal step before seizure.
+  - 督促 | とくそく | 3 | demand for payment | A formal reminder that is sent when a payment is late.
+  - 督促手数料 | とくそく てすうりょう | 4 | demand fee | A small fee that is added when a formal demand has to be sent.
+  - 催告書/催告状/催告 | さいこくしょ/さいこくじょう/さいこく | 5 | warning to pay | A strong request to settle a debt. Legal steps can follow if it gets no answer.
+  - 最終催告/最終催告書/最終催告状/最終通告/最終通知 | さいしゅう さいこく/さいしゅう さいこくしょ/さいしゅう さいこくじょう/さいしゅう つうこく/さいしゅう つうち | 5 | final warning | Wording for the last notice before further action.
+  - 延滞金 | えんたいきん | 4 | late payment charge | It can be added when a payment is late, and it grows until the bill is paid.
+  - 延滞利息/遅延利息/遅延損害金/延滞損害金 | えんたい りそく/ちえん りそく/ちえん そんがいきん/えんたい そんがいきん | 4 | late payment interest | Interest that can be charged for each day that a payment is late.
+  - 延滞事務手数料/回収事務手数料/再請求手数料/延滞手数料 | えんたい じむ てすうりょう/かいしゅう じむ てすうりょう/さいせいきゅう てすうりょう/えんたい てすうりょう | 4 | late handling fee | A fee that can be added each time the sender has to bill you again.
+  - 延滞 | えんたい | 3 | late payment | Paying after the due date, which can add charges.
+  - 未納/未払(い)/未入金 | みのう/みはらい/みにゅうきん | 4 | unpaid | Describes money that the sender has no record of receiving.
+  - 未納額/未納金額/未納料金/未払(い)料金/未払(い)額/未払金/未収金 | みのうがく/みのう きんがく/みのう りょうきん/みはらい りょうきん/みはらいがく/みはらいきん/みしゅうきん | 4 | unpaid amount | What is still open in the sender's records. A very recent payment may not be counted.
+  - 滞納/滞納額/滞納金額 | たいのう/たいのうがく/たいのう きんがく | 4 | arrears | Money left unpaid after its due date. Arrears can lead to extra charges and legal steps.
+  - 完納/完済 | かんのう/かんさい | 3 | payment in full | Everything that was owed has to be paid for this to apply.
+  - 行(き)違い/入れ違い | いきちがい/いれちがい | 3 | crossed in the post | The letter may have been sent before your own payment or reply was recorded.
+  - 納付相談/納税相談 | のうふ そうだん/のうぜい そうだん | 3 | advice on paying | If paying is hard, this is where to ask for more time or smaller payments.
+  - 減免 | げんめん | 3 | reduction or waiver | A charge can be lowered in cases such as hardship, usually only if you apply.
+  - 免除 | めんじょ | 3 | exemption | Being excused from a payment or duty. You usually have to apply for it.
+  - 猶予 | ゆうよ | 3 | postponement | More time is allowed, but the payment or duty does not go away.
+  - 還付/還付金/還付額/還付金額 | かんぷ/かんぷきん/かんぷがく/かんぷ きんがく | 4 | refund | Money given back when too much was paid. A real refund never needs you to operate an ATM.
+  - 還付請求書 | かんぷ せいきゅうしょ | 5 | refund claim form | Despite the word for "bill" in its name, this form asks for money to be paid to you.
+  - 還付通知書 | かんぷ つうちしょ | 5 | refund notice | Tells you that too much was paid and how it is given back.
+  - 過誤納金/過誤納/過納/過誤納額/過払(い) | かごのうきん/かごのう/かのう/かごのうがく/かばらい | 5 | overpayment | Money paid twice or above what was due. It is refunded or set against other bills.
+  - 充当/充当額 | じゅうとう/じゅうとうがく | 4 | set against another charge | Money that is used to cover something else instead of being paid back.
+  - 還付加算金 | かんぷ かさんきん | 4 | interest on a refund | Interest that the office adds for the time that it held your money.
+  - 返金/払(い)戻(し)/返金額 | へんきん/はらいもどし/へんきんがく | 3 | money back | Money that is returned to the person who paid it.
+  - 精算/清算 | せいさん | 3 | final settlement | Charges and payments are compared, and only the difference changes hands.
+  - 相殺 | そうさい | 3 | offset | What you owe and what you are owed are set against each other.
+  - 差額 | さがく | 2 | difference | The gap between two amounts, such as an old figure and a corrected one.
+  - 差引 | さしひき | 2 | after deductions | The figure left once other amounts have been taken off.
+  - 内訳/明細 | うちわけ/めいさい | 1 | breakdown | The separate items that make up a total. They are not extra charges.
+  - 合計/合計金額 | ごうけい/ごうけい きんがく | 1 | total | The sum of the items listed with it.
+  - 小計 | しょうけい | 1 | subtotal | A partial sum, often before tax or fees.
+  - 税込(み) | ぜいこみ | 2 | including tax | Consumption tax is already in this figure.
+  - 税抜(き)/税抜金額/税別 | ぜいぬき/ぜいぬき きんがく/ぜいべつ | 2 | before tax | Consumption tax is not in this figure, so the total is higher.
+  - 消費税 | しょうひぜい | 2 | consumption tax | Japan's sales tax. Bills often show how much of the total it makes up.
+  - 登録番号 | とうろく ばんごう | 2 | registration number | An official reference. On a bill or receipt, one that starts with T is the seller's tax number.
+  - 適格請求書 | てきかく せいきゅうしょ | 2 | tax invoice | A format that businesses need for consumption tax. It changes nothing for a private customer.
+  - 但/但し書き | ただし/ただしがき | 3 paid | paid for | On a receipt, the words after this say what the payment was for.
+  - 月額 | げつがく | 2 | monthly amount | The figure for one month.
+  - 年額 | ねんがく | 2 | yearly amount | The figure for the whole year, not for one instalment.
+  - 日割(り) | ひわり | 3 | charged by the day | Only the days used are counted, not the whole month.
+  - 実費 | じっぴ | 3 | actual cost | A cost that is passed on in full to the person concerned.
+  - 有料 | ゆうりょう | 2 | not free | There is a charge for this.
+  - 無料/無償 | むりょう/むしょう | 1 | free of charge | There is no charge for the item that this describes.
+  - 集金/集金袋 | しゅうきん/しゅうきんぶくろ | 3 | collection of money | Money gathered by the organiser, often as cash in an envelope.
+  - 見積書/見積(り) | みつもりしょ/みつもり | 4 | quotation | The expected price of work or goods. It is not a bill.
+  - 納品書 | のうひんしょ | 4 | delivery note | Lists what was supplied. It is not a bill by itself.

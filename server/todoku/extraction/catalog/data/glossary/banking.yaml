@@ -1,0 +1,46 @@
+# Bank accounts, cards and loans.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [bank]
+terms:
+  - 普通預金 | ふつう よきん | 2 | ordinary account | The everyday type of bank account. Transfer forms ask for the type.
+  - 定期預金 | ていき よきん | 3 | fixed-term deposit | Savings that are locked for a set period.
+  - 預金/預貯金/貯金 | よきん/よちょきん/ちょきん | 2 | savings | Money in a bank account.
+  - 残高 | ざんだか | 2 | balance | What is in an account, or what is left of a loan.
+  - 通帳 | つうちょう | 2 | bank book | Its first pages show the branch, account number and name that forms ask for.
+  - キャッシュカード | キャッシュ カード | 2 | bank card | The card for ATMs. Never hand it to someone who calls at your home.
+  - 届出印/届(け)印/銀行印 | とどけでいん/とどけいん/ぎんこういん | 3 | seal registered with the bank | The same seal that you used to open the account.
+  - 休眠預金 | きゅうみん よきん | 5 | dormant account | An account unused for ten years. You can still claim the money at the bank.
+  - 最終異動日 | さいしゅう いどうび | 4 | date of last activity | The time until an account counts as dormant is measured from this day.
+  - 預金保険機構 | よきん ほけん きこう | 4 | Deposit Insurance Corporation | The public body that protects savings and holds dormant ones.
+  - 移管 | いかん | 4 | transfer to another body | Another office or company takes over the matter or the money.
+  - 未利用口座管理手数料 | みりよう こうざ かんり てすうりょう | 5 | unused account fee | Some banks charge it on idle accounts. Using or closing the account stops it.
+  - 取引制限/取引の制限/利用制限/取引を制限 | とりひき せいげん/とりひき の せいげん/りよう せいげん/とりひき を せいげん | 5 | limits on your account | While they apply, you may be unable to use the account as usual.
+  - 取引目的 | とりひき もくてき | 4 | purpose of the account | Banks must ask what you use an account for, such as salary or living costs.
+  - お客さま情報/お客様情報/取引時確認 | おきゃくさま じょうほう/おきゃくさま じょうほう/とりひきじ かくにん | 3 topic | customer details check | Banks must keep these details up to date and can limit accounts that do not answer.
+  - マネー・ローンダリング/マネーローンダリング/マネーロンダリング | マネー ローンダリング/マネー ローンダリング/マネー ロンダリング | 3 | money laundering | The reason for routine checks on all customers. It is not an accusation.
+  - 犯罪収益移転防止法 | はんざい しゅうえき いてん ぼうしほう | 3 | anti-money-laundering law | It requires banks to confirm who their customers are.
+  - 居住地国 | きょじゅうちこく | 3 | country of tax residence | Banks must ask where you are liable to tax.
+  - 海外送金/外国送金/国外送金 | かいがい そうきん/がいこく そうきん/こくがい そうきん | 3 | international transfer | You can be asked what the money is for and where it came from.
+  - 利用代金明細書/利用明細/利用明細書/利用代金明細 | りよう だいきん めいさいしょ/りよう めいさい/りよう めいさいしょ/りよう だいきん めいさい | 4 | statement | Lists what was charged. Report anything that you do not recognise quickly.
+  - 支払(い)日/約定日/返済日 | しはらいび/やくじょうび/へんさいび | 3 | payment day | The day set for the money to move.
+  - 利用可能枠/利用限度額/利用可能額 | りよう かのうわく/りよう げんどがく/りよう かのうがく | 4 | credit limit | How much you are allowed to spend. It is not an amount that you owe.
+  - リボ払い/リボルビング払い/リボ | リボばらい/リボルビングばらい/リボ | 4 | revolving credit | You pay a fixed sum each month, and high interest is charged on the rest.
+  - 分割払い | ぶんかつばらい | 3 | paying in instalments | A price is spread over several months, often with a fee.
+  - 1回払い | いっかいばらい | 2 | single payment | The purchase is charged in full, with no interest.
+  - ボーナス払い | ボーナスばらい | 2 | bonus-season payment | The charge is put off until summer or winter.
+  - キャッシング | キャッシング | 3 | cash advance | Borrowing cash on a card. Interest runs from the first day.
+  - 実質年率/年率/金利/利率 | じっしつ ねんりつ/ねんりつ/きんり/りりつ | 2 | interest rate | The yearly percentage that is charged or earned.
+  - 利息 | りそく | 3 | interest | The cost of borrowing, or the return on savings.
+  - 元金/元本 | がんきん/がんぽん | 3 | principal | The sum itself, without interest or fees.
+  - 返済/返済額 | へんさい/へんさいがく | 3 | repayment | Paying back borrowed money.
+  - 返済予定表 | へんさい よていひょう | 4 | repayment schedule | Lists each future payment and what remains after it.
+  - 繰上返済/繰り上げ返済 | くりあげ へんさい | 3 | early repayment | Paying off a loan sooner, which saves interest.
+  - 借入残高/残債/残債務 | かりいれ ざんだか/ざんさい/ざんさいむ | 3 | debt remaining | What is left to repay in total.
+  - 残高証明書/年末残高 | ざんだか しょうめいしょ/ねんまつ ざんだか | 4 | certified balance | The bank's proof of a balance on a given day. It is not a bill.
+  - 住宅ローン | じゅうたく ローン | 3 | mortgage | A loan that is secured on your home.
+  - 信用情報機関/信用情報/個人信用情報機関 | しんよう じょうほう きかん/しんよう じょうほう/こじん しんよう じょうほう きかん | 4 | credit record | Late payments recorded there make cards, loans and phone instalments harder to get.
+  - 期限の利益 | きげん の りえき | 5 | right to pay in instalments | If you lose it by paying late, the whole debt falls due at once.
+  - 会員資格 | かいいん しかく | 3 | membership | If it is withdrawn, the card or service can no longer be used.
+  - 不正利用 | ふせい りよう | 4 | fraudulent use | If you suspect it, call the number on the back of your card.
+  - 更新カード | こうしん カード | 4 | replacement card | Services that charge your old card may need the new expiry date.
+  - 特定口座/年間取引報告書 | とくてい こうざ/ねんかん とりひき ほうこくしょ | 4 | investment account report | Shows gains and the tax taken. Keep it in case you file a return.

@@ -1,0 +1,58 @@
+# Resident registration, My Number, benefits and surveys.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [city_hall]
+terms:
+  - 市役所/区役所/町役場/村役場 | しやくしょ/くやくしょ/まちやくば/むらやくば | 1 | city hall | The local office for addresses, residence tax, health insurance and benefits.
+  - 世帯主 | せたいぬし | 4 | head of the household | The person registered as representing your home. Letters about any member can go to them.
+  - 世帯/世帯員 | せたい/せたいいん | 2 | household | The people registered as living together on a shared budget.
+  - 住民票/住民票の写し | じゅうみんひょう/じゅうみんひょう の うつし | 3 | residence record | The city's record of your address and household. City hall issues official copies.
+  - 住民登録/住民基本台帳 | じゅうみん とうろく/じゅうみん きほん だいちょう | 2 | resident register | The city's list of who lives there. Most local services depend on being in it.
+  - 住民票コード | じゅうみんひょう コード | 3 | resident record code | A number used inside government. It is not your My Number.
+  - 転入届/転入 | てんにゅうとどけ/てんにゅう | 3 | moving in | A move into a city has to be reported there within two weeks.
+  - 転出届/転出 | てんしゅつとどけ/てんしゅつ | 3 | moving out | A move to another city or country has to be reported before you go.
+  - 転居届/転居 | てんきょとどけ/てんきょ | 2 | moving house | City hall and the post office each need to be told about a new address.
+  - 転出証明書 | てんしゅつ しょうめいしょ | 4 | moving-out certificate | Your new city asks for it when you register there.
+  - 居住実態/実態調査 | きょじゅう じったい/じったい ちょうさ | 3 | check of the actual situation | An official check of the facts, such as whether someone really lives at an address.
+  - 職権消除 | しょっけん しょうじょ | 5 | removal from the register | The city can delete an address that it cannot confirm, which affects insurance and your visa.
+  - 戸籍/戸籍謄本 | こせき/こせき とうほん | 3 | family register | Only Japanese nationals have one. Others use birth or marriage certificates instead.
+  - 出生届 | しゅっしょうとどけ | 4 | birth registration | A birth in Japan must be reported to city hall within two weeks.
+  - 婚姻届 | こんいんとどけ | 4 | marriage registration | The form that makes a marriage legal in Japan.
+  - 印鑑登録/印鑑登録証明書/印鑑証明書/実印 | いんかん とうろく/いんかん とうろく しょうめいしょ/いんかん しょうめいしょ/じついん | 3 | registered seal | A seal recorded at city hall, used for major contracts.
+  - 通称 | つうしょう | 2 | commonly used name | A name used in daily life besides the official one.
+  - 個人番号/マイナンバー | こじん ばんごう/マイナンバー | 2 | My Number | Your personal number for tax and social security. Give it only to those entitled to ask.
+  - 個人番号カード/マイナンバーカード | こじん ばんごう カード/マイナンバー カード | 3 | My Number Card | Photo ID with a chip. For most foreign residents it expires with their period of stay.
+  - 個人番号通知書/通知カード | こじん ばんごう つうちしょ/つうち カード | 3 | My Number notice | The paper that told you your number. It is not ID.
+  - 交付通知書 | こうふ つうちしょ | 5 | collection notice | Says that a card is ready. It has to be shown when the card is collected.
+  - 交付申請書 | こうふ しんせいしょ | 3 | application for issue | The form for asking for a card, certificate or grant.
+  - 交付場所/受取場所 | こうふ ばしょ/うけとり ばしょ | 3 | where to collect it | The item is kept at this place only.
+  - 受取期限/受け取り期限/交付期限 | うけとり きげん/うけとり きげん/こうふ きげん | 4 | collect-by date | If you cannot go by this day, contact the sender and ask them to keep it.
+  - 電子証明書 | でんし しょうめいしょ | 4 | digital certificate | It is in your My Number Card's chip and has its own expiry date. Online services depend on it.
+  - 署名用電子証明書 | しょめいよう でんし しょうめいしょ | 3 | signing certificate | Signs online forms such as a tax return. It uses your longer password.
+  - 利用者証明用電子証明書 | りようしゃ しょうめいよう でんし しょうめいしょ | 3 | login certificate | Identifies you at clinics, online and at convenience store printers. It uses a four-digit PIN.
+  - 暗証番号 | あんしょう ばんごう | 4 | PIN | Your secret code. You type it in yourself, and real staff never ask you to tell them.
+  - マイナポータル | マイナポータル | 2 | Mynaportal | The government's online service. You sign in with your My Number Card.
+  - 電子申請/オンライン申請 | でんし しんせい/オンライン しんせい | 2 | online application | A way to apply without posting a form or visiting.
+  - 給付金/支援給付金/臨時特別給付金 | きゅうふきん/しえん きゅうふきん/りんじ とくべつ きゅうふきん | 4 | benefit payment | Money paid to people who qualify. It often has to be claimed by a set date.
+  - 支給要件確認書 | しきゅう ようけん かくにんしょ | 5 | benefit confirmation form | Confirms that you qualify and where the money should go. It has to be returned for payment.
+  - 支給要件/受給資格 | しきゅう ようけん/じゅきゅう しかく | 3 | conditions for a benefit | The money is paid only while these are met.
+  - 支給決定/支給決定通知書/交付決定 | しきゅう けってい/しきゅう けってい つうちしょ/こうふ けってい | 4 | decision to pay | The formal approval of a benefit or grant.
+  - 支給額/支給予定額/支給金額/給付額/支給決定額 | しきゅうがく/しきゅう よていがく/しきゅう きんがく/きゅうふがく/しきゅう けっていがく | 4 | amount paid out | Money for the person who qualifies. It is not a charge.
+  - 支給 | しきゅう | 2 | paying out | An office or employer giving money to someone.
+  - 受給者 | じゅきゅうしゃ | 3 | recipient | The person in whose name a benefit is paid.
+  - 受給者証 | じゅきゅうしゃしょう | 4 | benefit certificate | Show it at the clinic or service to get the reduced charge.
+  - 非課税世帯/住民税非課税世帯 | ひかぜい せたい/じゅうみんぜい ひかぜい せたい | 4 | tax-exempt household | A household in which nobody owes residence tax. Many benefits are limited to these.
+  - 物価高騰 | ぶっか こうとう | 2 | rising prices | The reason given for many one-off benefits and price changes.
+  - 公金受取口座 | こうきん うけとり こうざ | 3 | account for public payments | A bank account linked to your My Number for receiving benefits and refunds.
+  - 助成/助成金/補助金 | じょせい/じょせいきん/ほじょきん | 3 | subsidy | Help with a cost. You usually have to apply and keep your receipts.
+  - 所得制限 | しょとく せいげん | 3 | income limit | Where there is one, people who earn more get less or nothing.
+  - 生活保護 | せいかつ ほご | 2 | public assistance | Support for households that cannot cover basic living costs.
+  - 住居確保給付金 | じゅうきょ かくほ きゅうふきん | 4 | rent support | Short-term help with rent after losing a job or income.
+  - 障害者手帳 | しょうがいしゃ てちょう | 3 | disability certificate | Gives access to support, discounts and tax relief.
+  - 商品券 | しょうひんけん | 3 | shopping voucher | It can be spent only in certain shops, often until a set date.
+  - 調査票/アンケート | ちょうさひょう/アンケート | 4 | questionnaire | The sheet with the questions to answer.
+  - 意識調査 | いしき ちょうさ | 3 | opinion survey | Asks what people think, to help with planning.
+  - 国勢調査 | こくせい ちょうさ | 5 | national census | Everyone living in Japan must answer, whatever their nationality. It never asks for money.
+  - 無作為/無作為抽出 | むさくい/むさくい ちゅうしゅつ | 4 | chosen at random | People were picked by chance, not because of anything they did.
+  - 無記名 | むきめい | 3 | anonymous | You do not write your name.
+  - 投票所入場券/投票所 | とうひょうじょ にゅうじょうけん/とうひょうじょ | 4 | polling card or station | For voting in an election. Only Japanese nationals can vote in these.
+  - 期日前投票 | きじつぜん とうひょう | 3 | early voting | Lets a voter cast a ballot before election day.

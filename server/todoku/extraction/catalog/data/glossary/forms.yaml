@@ -1,0 +1,113 @@
+# Forms, replies, appointments and the stock phrases of official letters.
+# term | reading | importance and conditions | meaning | why it matters
+categories: []
+terms:
+  - お知らせ/ご案内 | おしらせ/ごあんない | 1 | notice | A general heading. It is used both for news and for letters that need action.
+  - お願い | おねがい | 1 | request | A polite heading. It can still describe something that you have to do.
+  - 通知書/通知 | つうちしょ/つうち | 1 | notification | A formal written notice.
+  - 決定通知書 | けってい つうちしょ | 3 | notice of a decision | The official record of what was decided. Keep it, as you may be asked to show it.
+  - 変更通知書/変更決定通知書/更正通知書 | へんこう つうちしょ/へんこう けってい つうちしょ/こうせい つうちしょ | 4 | notice of a change | It replaces the figures or details of an earlier notice.
+  - 重要 | じゅうよう | 1 | important | The sender's own label. Adverts use it too.
+  - 親展 | しんてん | 2 | confidential | Only the person that it is addressed to should open it.
+  - 至急/大至急 | しきゅう/だいしきゅう | 2 | urgently | The sender wants action straight away.
+  - 提出期限/提出締切/提出期日 | ていしゅつ きげん/ていしゅつ しめきり/ていしゅつ きじつ | 4 | deadline to hand in | The last day for handing in the papers. Allow time for the post.
+  - 提出期間 | ていしゅつ きかん | 4 | period for handing in | Papers are accepted between these dates. The last one is the deadline.
+  - 申請期限/申込期限/申込締切/申し込み期限/請求期限 | しんせい きげん/もうしこみ きげん/もうしこみ しめきり/もうしこみ きげん/せいきゅう きげん | 4 | deadline to apply | An application that comes after this day is usually refused.
+  - 申請期間/申込期間/受付期間/募集期間 | しんせい きかん/もうしこみ きかん/うけつけ きかん/ぼしゅう きかん | 4 | application period | Applications are taken only between these dates.
+  - 回答期限/返送期限/返信期限/連絡期限 | かいとう きげん/へんそう きげん/へんしん きげん/れんらく きげん | 4 | deadline to reply | The sender wants your answer by this day.
+  - 手続(き)期限/届出期限 | てつづき きげん/とどけで きげん | 4 | deadline for the procedure | The paperwork should be finished by this day.
+  - 締(め)切(り)/締切日 | しめきり/しめきりび | 3 | closing date | The last day on which something is accepted.
+  - 期限/期日 | きげん/きじつ | 1 | time limit | The day by which, or on which, something has to happen.
+  - 有効期限/有効期間 | ゆうこう きげん/ゆうこう きかん | 4 | period of validity | The card, ticket or certificate cannot be used once this has passed.
+  - 必着 | ひっちゃく | 4 | must arrive by | It has to reach them by that day. Posting it on the day is too late.
+  - 消印有効/当日消印有効 | けしいん ゆうこう/とうじつ けしいん ゆうこう | 4 | postmark date counts | It is in time if the post office stamps it by that day. Ask at the counter to be sure.
+  - 基準日 | きじゅんび | 3 | reference date | Your situation on this day decides what applies to you. It is not a deadline.
+  - 発行日/作成日/通知日 | はっこうび/さくせいび/つうちび | 1 | date of issue | The day the letter was made. It is not a deadline.
+  - 年度 | ねんど | 1 | fiscal year | Runs from April to March, so its last three months fall in the next calendar year.
+  - 過年度 | かねんど | 3 | earlier fiscal year | The item belongs to a past year, although it is dealt with now.
+  - 申請書/申込書/申込用紙 | しんせいしょ/もうしこみしょ/もうしこみ ようし | 3 | application form | The form for asking for something. Nothing starts until it is handed in.
+  - 申請/申(し)込(み) | しんせい/もうしこみ | 2 | application | Asking for something formally. Many benefits and services are given only on request.
+  - 届出/届出書/届け出 | とどけで/とどけでしょ/とどけで | 2 | report to an office | Telling an office about a change, such as a new address or job.
+  - 変更届 | へんこうとどけ | 3 | change form | The form for reporting that your details have changed.
+  - 同意書/承諾書 | どういしょ/しょうだくしょ | 4 | consent form | Signing it means that you agree, so make sure you know what it covers.
+  - 誓約書 | せいやくしょ | 4 | written promise | Signing it binds you to the conditions that it lists.
+  - 確認書 | かくにんしょ | 4 | confirmation form | A paper for checking details. It often has to be signed and returned.
+  - 申立書/理由書/説明書 | もうしたてしょ/りゆうしょ/せつめいしょ | 3 | written statement | A written explanation of facts or reasons.
+  - 回答書/回答票/回答用紙 | かいとうしょ/かいとうひょう/かいとう ようし | 4 | reply form | The part that you fill in with your answer.
+  - 照会書/照会 | しょうかいしょ/しょうかい | 3 | enquiry | A formal request to check or confirm something.
+  - 委任状 | いにんじょう | 3 | letter of authority | A note signed by you that lets someone else act for you.
+  - 代理人/法定代理人 | だいりにん/ほうてい だいりにん | 2 | representative | Someone who acts for another person. They usually need ID and proof of their role.
+  - 本人確認書類/身分証明書/本人確認資料 | ほんにん かくにん しょるい/みぶん しょうめいしょ/ほんにん かくにん しりょう | 4 | proof of identity | A residence card, My Number Card or driving licence is usually accepted.
+  - 本人確認 | ほんにん かくにん | 3 | identity check | A check that you are the person named, usually with photo ID.
+  - 本人 | ほんにん | 1 | the person themselves | The person concerned, not a relative or friend acting for them.
+  - 必要書類/提出書類/添付書類 | ひつよう しょるい/ていしゅつ しょるい/てんぷ しょるい | 3 | documents needed | The list of papers to provide. A missing one delays the procedure.
+  - 持ち物/持参/持参物 | もちもの/じさん/じさんぶつ | 3 | what to bring | Marks the things to take with you.
+  - 不備 | ふび | 4 | something missing or wrong | Paperwork with a gap or mistake is put on hold until it is corrected.
+  - 再提出 | さいていしゅつ | 4 | handing in again | The papers have to be corrected and sent once more.
+  - 提出 | ていしゅつ | 1 | handing in | Giving or sending papers to whoever asked for them.
+  - 提出先/送付先/返送先 | ていしゅつさき/そうふさき/へんそうさき | 2 | where to send it | The desk or address that receives the papers.
+  - 原本 | げんぽん | 3 | original | The paper itself, not a photocopy.
+  - 写し | うつし | 3 | copy | Usually a photocopy. For a residence certificate, it means the paper that city hall issues.
+  - 控え | ひかえ | 2 | copy to keep | The part kept as a record by the person or office named on it.
+  - 同封 | どうふう | 2 | enclosed | In the same envelope. Check that you have every sheet.
+  - 別紙 | べっし | 2 | separate sheet | The details are on another page.
+  - 裏面 | りめん | 1 | back of the page | The other side of a sheet or card.
+  - 返信用封筒/返送用封筒 | へんしんよう ふうとう/へんそうよう ふうとう | 3 | return envelope | An envelope for sending papers back. Check whether it needs a stamp.
+  - 返信用はがき/返信はがき/往復はがき | へんしんよう はがき/へんしん はがき/おうふく はがき | 3 | reply postcard | A postcard, or half of a double one, that carries the answer.
+  - 切手不要/料金受取人払 | きって ふよう/りょうきん うけとりにんばらい | 2 | no stamp needed | The receiver pays the postage.
+  - 返送 | へんそう | 2 | sending back | Returning something by post.
+  - 郵送 | ゆうそう | 1 | by post | Sent by post, not handed over or done online.
+  - 切(り)取(り)線/キリトリ | きりとりせん/キリトリ | 2 | cut here | The part beyond this line is meant to be cut off and handed in or kept.
+  - 記入例 | きにゅうれい | 2 | filled-in example | Shows how to complete the form. Its names and figures are not yours.
+  - 記入/必要事項 | きにゅう/ひつよう じこう | 1 | details to fill in | Information to write on a form, normally in black pen.
+  - 署名/自署 | しょめい/じしょ | 2 | signature | Your name, written by you by hand.
+  - 押印/捺印 | おういん/なついん | 3 | stamping with a seal | Marking a paper with a personal seal. If you have none, ask whether a signature will do.
+  - 印鑑/認印 | いんかん/みとめいん | 3 | personal seal | A name stamp used like a signature. If you have none, ask whether you can sign.
+  - 氏名 | しめい | 1 | full name | On a form, write it as it appears on your residence card.
+  - フリガナ/ふりがな | フリガナ/ふりがな | 1 | pronunciation | The box for how a name sounds, written in Japanese syllables.
+  - 生年月日 | せいねんがっぴ | 1 | date of birth | Written as year, month, day, sometimes with a Japanese era year.
+  - 住所/現住所 | じゅうしょ/げんじゅうしょ | 1 | address | If yours is wrong here, tell the sender so that later letters reach you.
+  - 住所変更 | じゅうしょ へんこう | 2 | change of address | Each company and office has to be told separately when you move.
+  - 続柄 | つづきがら | 2 | relationship | How one person is related to another, such as spouse or child.
+  - 連絡先/緊急連絡先 | れんらくさき/きんきゅう れんらくさき | 1 | contact details | A phone number or address at which someone can be reached.
+  - 問(い)合(わ)せ/問(い)合(わ)せ先 | といあわせ/といあわせさき | 1 | enquiries | Marks who to contact with questions. Have the letter with you when you call.
+  - 窓口 | まどぐち | 1 | service desk | The counter or team that deals with this matter.
+  - 受付時間/開庁時間/営業時間 | うけつけ じかん/かいちょう じかん/えいぎょう じかん | 2 | opening or check-in hours | The hours in which you can call or arrive.
+  - 平日 | へいじつ | 1 | weekdays | Monday to Friday, not counting public holidays.
+  - 年末年始 | ねんまつ ねんし | 2 | New Year holidays | Most offices and many services stop for several days around the New Year.
+  - 営業日/翌営業日 | えいぎょうび/よくえいぎょうび | 2 | business day | Weekends and holidays are not counted.
+  - 閉庁日/休業日/休館日 | へいちょうび/きゅうぎょうび/きゅうかんび | 2 | closed days | The days on which the office or building is shut.
+  - 通知書番号/整理番号/受付番号/管理番号 | つうちしょ ばんごう/せいり ばんごう/うけつけ ばんごう/かんり ばんごう | 2 | reference number | Quote it when you call or visit, so that staff can find your record.
+  - お客様番号/お客さま番号/契約番号/会員番号 | おきゃくさま ばんごう/おきゃくさま ばんごう/けいやく ばんごう/かいいん ばんごう | 2 | customer number | Identifies your account. You are asked for it when you call or sign in online.
+  - 対象者 | たいしょうしゃ | 2 | who it is for | The people that this applies to.
+  - 対象外 | たいしょうがい | 2 | not covered | Marks what, or who, this does not apply to.
+  - 対象期間 | たいしょう きかん | 2 | period covered | The time that the letter is about.
+  - 予約/予約制/事前予約/要予約 | よやく/よやくせい/じぜん よやく/ようよやく | 3 | booking | Where a booking is needed, you may be turned away without one.
+  - 日時/実施日/開催日 | にちじ/じっしび/かいさいび | 2 | when it takes place | The day of the event, visit or work.
+  - 会場 | かいじょう | 2 | venue | Where it takes place. This can differ from the sender's address.
+  - 来庁/来所/来店/来署 | らいちょう/らいしょ/らいてん/らいしょ | 3 | coming in person | Going to the office or branch yourself.
+  - 出欠 | しゅっけつ | 4 | attending or not | The organiser usually wants an answer either way.
+  - 出席/参加 | しゅっせき/さんか | 2 | attending | On a reply slip, circle this to say yes.
+  - 欠席/不参加 | けっせき/ふさんか | 3 | not attending | On a reply slip, circle this to say no.
+  - 辞退 | じたい | 3 | declining | Turning down an offer or benefit. Not replying in time can count as declining.
+  - 希望日/希望日時 | きぼうび/きぼう にちじ | 3 | preferred date | The day that you would like. It may still have to be confirmed.
+  - 定員 | ていいん | 3 | number of places | Only this many people can take part.
+  - 先着/先着順 | せんちゃく/せんちゃくじゅん | 3 | first come, first served | Places can run out before the closing date.
+  - 抽選 | ちゅうせん | 3 | chosen by lottery | Applying early gives no advantage, and not everyone is chosen.
+  - 任意 | にんい | 2 | optional | You can choose whether to do this.
+  - 必須 | ひっす | 2 | required | This part cannot be left out.
+  - 手続(き) | てつづき | 1 | procedure | The paperwork or steps needed to get something done.
+  - 更新/更新手続(き) | こうしん/こうしん てつづき | 3 | renewal | Extending a card, permit or contract beyond its end date.
+  - 再発行/再交付 | さいはっこう/さいこうふ | 3 | reissue | A new copy that replaces an earlier one.
+  - 交付 | こうふ | 2 | issue | An office handing over a card or certificate.
+  - 返納/返却 | へんのう/へんきゃく | 3 | handing back | Returning a card, key or other item to whoever issued it.
+  - 失効/無効 | しっこう/むこう | 4 | no longer valid | Once this happens, the card, right or contract cannot be used.
+  - 審査 | しんさ | 2 | assessment | A check of an application before a decision is made.
+  - 承認/認定 | しょうにん/にんてい | 2 | approval | The formal decision that the conditions are met.
+  - 却下/不承認/不支給 | きゃっか/ふしょうにん/ふしきゅう | 4 | refusal | A decision not to grant an application. You can ask for the reason.
+  - 取(り)消(し) | とりけし | 3 | cancellation | An earlier decision, booking or permission is taken back.
+  - 審査請求/不服申立(て) | しんさ せいきゅう/ふふく もうしたて | 2 | appeal | Standard wording about challenging a decision. Its time limit matters only if you disagree.
+  - 時効 | じこう | 4 | legal time limit | Once it has passed, the right to claim the money is lost.
+  - 個人情報 | こじん じょうほう | 1 | personal data | Details about you, such as your name and address.
+  - 保管 | ほかん | 1 | keeping | Storing something safely for later.
+  - 見本 | みほん | 2 | sample | An example only. Its details are not yours.

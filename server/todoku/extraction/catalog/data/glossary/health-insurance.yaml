@@ -1,0 +1,60 @@
+# Public health insurance and long-term care insurance.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [health_insurance]
+terms:
+  - 国民健康保険/国保 | こくみん けんこう ほけん/こくほ | 3 | National Health Insurance | The city's health cover for people not insured at work. Joining and leaving must be reported.
+  - 国民健康保険料 | こくみん けんこう ほけんりょう | 5 | National Health Insurance premium | The charge for the city's health cover. It follows last year's income and covers the household.
+  - 国民健康保険税/国保税/保険税 | こくみん けんこう ほけんぜい/こくほぜい/ほけんぜい | 5 | National Health Insurance tax | Some cities call the health insurance premium a tax. It is not a second charge.
+  - 健康保険/健康保険料 | けんこう ほけん/けんこう ほけんりょう | 2 | health insurance | Public cover that pays most of the cost of treatment.
+  - 保険料/保険料額 | ほけんりょう/ほけんりょうがく | 3 | premium | The price of insurance or pension cover.
+  - 被保険者 | ひほけんしゃ | 3 | insured person | The person who is covered. The bill can go to someone else.
+  - 被保険者番号/記号番号 | ひほけんしゃ ばんごう/きごう ばんごう | 2 | member number | Identifies your record. Quote it when you get in touch.
+  - 保険者/保険者番号 | ほけんしゃ/ほけんしゃ ばんごう | 1 | insurer | The city or association that runs the insurance.
+  - 被扶養者 | ひふようしゃ | 4 | dependant on your insurance | A relative covered through an employee's plan. Their income must stay under a limit.
+  - 被保険者証/保険証/健康保険証 | ひほけんしゃしょう/ほけんしょう/けんこう ほけんしょう | 3 | insurance card | Proof of cover. For health insurance, this now means a linked My Number Card or an eligibility certificate.
+  - マイナ保険証 | マイナ ほけんしょう | 4 | My Number Card as insurance card | Once the card is linked to your insurance, you show it at clinics and pharmacies.
+  - 資格確認書 | しかく かくにんしょ | 4 | eligibility certificate | Proves your health cover at a clinic if you do not use a My Number Card.
+  - 資格情報のお知らせ | しかく じょうほう の おしらせ | 4 | notice of insurance details | Not enough by itself at a clinic. It works only together with your My Number Card.
+  - 資格取得/資格取得日/適用開始年月日 | しかく しゅとく/しかく しゅとくび/てきよう かいし ねんがっぴ | 3 | start of cover | Premiums are counted from the month in which cover starts.
+  - 資格喪失/資格喪失日/喪失 | しかく そうしつ/しかく そうしつび/そうしつ | 4 | loss of cover or rights | Once cover or a right is lost, it can no longer be used.
+  - 資格喪失証明書 | しかく そうしつ しょうめいしょ | 4 | proof that cover ended | Shows when insurance through a job stopped. City hall asks for it when you join its plan.
+  - 脱退 | だったい | 3 | leaving a scheme | Ending your membership. National Health Insurance keeps billing until you report it.
+  - 加入 | かにゅう | 2 | joining | Being or becoming a member of a scheme.
+  - 医療分/医療給付費分/基礎賦課額 | いりょうぶん/いりょう きゅうふひぶん/きそ ふかがく | 3 | medical part | The main part of the premium, which pays for members' treatment.
+  - 後期高齢者支援金/後期高齢者支援金分/支援金分/支援分 | こうき こうれいしゃ しえんきん/こうき こうれいしゃ しえんきんぶん/しえんきんぶん/しえんぶん | 3 | elderly support part | Members of every age pay this part towards health care for older people.
+  - 介護分/介護納付金分 | かいごぶん/かいご のうふきんぶん | 3 | long-term care part | Added to the premium for members aged forty to sixty-four.
+  - 子育て支援金 | こそだて しえんきん | 2 topic | child support levy | A part of the premium that funds support for families.
+  - 平等割/平等割額 | びょうどうわり/びょうどうわりがく | 3 | per-household part | A fixed amount for each household, whatever its size.
+  - 賦課限度額 | ふか げんどがく | 2 | premium cap | The most that a household can be charged in a year.
+  - 軽減/軽減額 | けいげん/けいげんがく | 3 | reduction | A lower charge. Reductions for low income apply only if your income has been declared.
+  - 簡易申告書/所得申告書 | かんい しんこくしょ/しょとく しんこくしょ | 5 | short income form | Tells the city last year's income. Even an income of zero must be declared to get a reduction.
+  - 非自発的失業者 | ひじはつてき しつぎょうしゃ | 3 | person who lost a job | If you did not choose to leave, you can apply for a lower health premium.
+  - 自己負担/自己負担額/自己負担金/窓口負担 | じこ ふたん/じこ ふたんがく/じこ ふたんきん/まどぐち ふたん | 3 | your own share | The part of a cost that is not covered for you.
+  - 一部負担金 | いちぶ ふたんきん | 4 | patient's share | The part of an insured medical bill that the patient pays at the counter.
+  - 負担割合/自己負担割合 | ふたん わりあい/じこ ふたん わりあい | 4 | share of the cost | How a cost is split. For insured treatment, most working-age people pay three tenths.
+  - 高額療養費 | こうがく りょうようひ | 5 | high medical cost refund | Insurance pays back what you spend on covered treatment above a monthly limit.
+  - 自己負担限度額 | じこ ふたん げんどがく | 4 | monthly limit on your costs | The most you have to bear for covered treatment in a month. It depends on income.
+  - 限度額適用認定証 | げんどがく てきよう にんていしょう | 4 | limit certificate | Show it at a hospital to be charged only up to your monthly limit.
+  - 所得区分/適用区分 | しょとく くぶん/てきよう くぶん | 3 | income band | The band that you are in decides your limit or rate.
+  - 療養費 | りょうようひ | 4 | refund of treatment costs | The insured part of a bill that you paid in full and then claim back.
+  - 特別療養費 | とくべつ りょうようひ | 5 | paying in full at clinics | After long arrears, you can be made to pay the whole cost and claim the insured part back.
+  - 保険給付 | ほけん きゅうふ | 3 | insurance benefits | What the insurance pays for you.
+  - 給付制限 | きゅうふ せいげん | 4 | limit on benefits | Benefits are held back or reduced while this applies.
+  - 医療費のお知らせ/医療費通知 | いりょうひ の おしらせ/いりょうひ つうち | 5 | medical cost statement | A record of past treatment, not a bill. It can be used for a tax deduction.
+  - 医療費の総額/医療費総額/総医療費 | いりょうひ の そうがく/いりょうひ そうがく/そういりょうひ | 4 | full cost of treatment | Includes the part that insurance covers, so it is more than your own share.
+  - 診療年月/受診年月/診療月 | しんりょう ねんげつ/じゅしん ねんげつ/しんりょうづき | 2 | month of treatment | The month of the visit that the figures belong to.
+  - 不当利得/返還請求 | ふとう りとく/へんかん せいきゅう | 4 | money to be given back | Money or benefits received without a right to them, such as after cover ended.
+  - 任意継続/任意継続被保険者 | にんい けいぞく/にんい けいぞく ひほけんしゃ | 5 | continued cover after a job | You keep your old employer's plan at your own cost. A late payment can end it.
+  - 標準報酬月額 | ひょうじゅん ほうしゅう げつがく | 4 | standard monthly pay | The rounded salary used to work out premiums and benefits. It is not an amount to pay.
+  - 傷病手当金 | しょうびょう てあてきん | 4 | sick pay | Employee insurance replaces part of your pay while you are too ill to work.
+  - 出産育児一時金 | しゅっさん いくじ いちじきん | 4 | childbirth payment | A lump sum from health insurance, usually paid straight to the hospital.
+  - 出産手当金 | しゅっさん てあてきん | 4 | maternity pay | Employee insurance replaces part of your pay around the birth.
+  - 葬祭費/埋葬料 | そうさいひ/まいそうりょう | 3 | funeral payment | Health insurance pays this on application when a member dies.
+  - 第三者行為 | だいさんしゃ こうい | 4 | injury caused by someone else | Your insurer must be told if you use your cover after, for example, a traffic accident.
+  - ジェネリック医薬品/後発医薬品 | ジェネリック いやくひん/こうはつ いやくひん | 3 | generic medicine | A cheaper medicine with the same active ingredient. You can ask the pharmacist for it.
+  - 協会けんぽ/健康保険組合 | きょうかい けんぽ/けんこう ほけん くみあい | 2 | employee health insurer | Runs health insurance for company staff and their families.
+  - 後期高齢者医療 | こうき こうれいしゃ いりょう | 4 | health insurance for older people | The scheme that people move to at seventy-five, with its own premium.
+  - 高齢受給者証 | こうれい じゅきゅうしゃしょう | 4 | older patient's certificate | Shows the share of costs for a patient in their early seventies.
+  - 介護保険/介護保険料 | かいご ほけん/かいご ほけんりょう | 4 | long-term care insurance | Public insurance for nursing care. Residents pay into it from the age of forty.
+  - 要介護認定/要介護/要支援 | ようかいご にんてい/ようかいご/ようしえん | 4 | assessed need for care | The level that the city assigns decides which care services are covered.
+  - 所得段階/保険料段階 | しょとく だんかい/ほけんりょう だんかい | 3 | premium band | The band, based on household income, that sets the premium.

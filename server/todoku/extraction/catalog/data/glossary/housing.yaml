@@ -1,0 +1,42 @@
+# Renting and moving out.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [housing]
+terms:
+  - 賃貸借契約/賃貸借契約書 | ちんたいしゃく けいやく/ちんたいしゃく けいやくしょ | 4 | tenancy agreement | Your rental contract. It sets the rent, the fees and how much notice is needed.
+  - 定期借家/定期建物賃貸借 | ていき しゃっか/ていき たてもの ちんたいしゃく | 5 | fixed-term tenancy | It ends on its last day. Staying on needs a new contract.
+  - 家賃/賃料/賃料等 | やちん/ちんりょう/ちんりょうとう | 3 | rent | Normally paid each month in advance, often together with the service charge.
+  - 日割家賃/日割り家賃/日割賃料 | ひわり やちん/ひわり やちん/ひわり ちんりょう | 4 | rent by the day | Rent for part of a month, counted when you move in or out.
+  - 共益費/管理費 | きょうえきひ/かんりひ | 3 | service charge | A monthly charge for the shared parts of the building.
+  - 修繕積立金 | しゅうぜん つみたてきん | 4 | repair fund | Flat owners pay into it each month for major repairs.
+  - 更新料 | こうしんりょう | 5 | renewal fee | A fee for extending a contract. For a home it is on top of the rent and is not returned.
+  - 更新事務手数料/更新手数料 | こうしん じむ てすうりょう/こうしん てすうりょう | 4 | renewal handling fee | A charge for the paperwork of a renewal.
+  - 更新契約書 | こうしん けいやくしょ | 4 | renewal contract | The agreement for the next term. Check the price before you sign.
+  - 敷金 | しききん | 4 | deposit | Held by the landlord and returned after you leave, less unpaid rent and repairs charged to you.
+  - 礼金 | れいきん | 3 | key money | A one-off payment to the landlord that is not returned.
+  - 敷引(き) | しきびき | 4 | non-refundable part of the deposit | The contract lets the landlord keep this part whatever the state of the home.
+  - 仲介手数料 | ちゅうかい てすうりょう | 3 | agent's fee | The estate agent's charge for arranging a contract.
+  - 原状回復/原状回復費用/原状回復費 | げんじょう かいふく/げんじょう かいふく ひよう/げんじょう かいふくひ | 5 | move-out repairs | Tenants pay for damage that they caused. Normal wear is generally the landlord's cost.
+  - 経年劣化/通常損耗/経年変化 | けいねん れっか/つうじょう そんもう/けいねん へんか | 4 | normal wear | Ageing from ordinary use. In a rented home, it is generally not charged to the tenant.
+  - 借主負担/入居者負担/賃借人負担 | かりぬし ふたん/にゅうきょしゃ ふたん/ちんしゃくにん ふたん | 4 | tenant's share | The part of a cost that is charged to the tenant. You can ask how it was worked out.
+  - 貸主負担 | かしぬし ふたん | 3 | landlord's share | The part of a cost that the landlord bears.
+  - 差引返還額/返還額/返還金 | さしひき へんかんがく/へんかんがく/へんかんきん | 4 | amount to be returned | The sum that is given back, after any deductions.
+  - 精算書 | せいさんしょ | 4 | final statement | Sets the charges against what was paid and shows the difference.
+  - ハウスクリーニング/クリーニング費用/室内清掃 | ハウス クリーニング/クリーニング ひよう/しつない せいそう | 3 | professional cleaning | Many rental contracts charge this to the tenant on leaving.
+  - クロス | クロス | 2 topic | wallpaper | A tenant's share of replacing it generally falls the longer they lived there.
+  - 特約 | とくやく | 3 | special clause | An extra term that is added to the standard contract.
+  - 解約予告/解約通知/退去届/解約届 | かいやく よこく/かいやく つうち/たいきょとどけ/かいやくとどけ | 4 | notice to end the contract | It must be given in advance. Charges continue until the notice period ends.
+  - 退去/退去日 | たいきょ/たいきょび | 3 | moving out | Leaving the home empty and returning the keys.
+  - 明(け)渡(し) | あけわたし | 4 | giving up the home | Handing the home back. A landlord needs a court's decision to force a tenant out.
+  - 連帯保証人/保証人 | れんたい ほしょうにん/ほしょうにん | 4 | guarantor | A person who can be made to pay if you do not.
+  - 保証会社/家賃保証 | ほしょう がいしゃ/やちん ほしょう | 3 | guarantee company | It covers missed payments and then collects them from you.
+  - 保証委託契約 | ほしょう いたく けいやく | 4 | guarantee contract | Your agreement with the company that acts as your guarantor.
+  - 保証料/年間保証料/保証委託料/更新保証料 | ほしょうりょう/ねんかん ほしょうりょう/ほしょう いたくりょう/こうしん ほしょうりょう | 4 | guarantee fee | The guarantee company's own charge. It is not rent or a deposit.
+  - 代位弁済/立替 | だいい べんさい/たてかえ | 4 | payment on your behalf | When a company pays in your place, you owe the money to that company.
+  - 貸主/賃貸人/家主/大家 | かしぬし/ちんたいにん/やぬし/おおや | 2 | landlord | The owner who lets the home.
+  - 借主/賃借人 | かりぬし/ちんしゃくにん | 2 | tenant or borrower | The person who rents or borrows under the contract.
+  - 入居者/居住者 | にゅうきょしゃ/きょじゅうしゃ | 1 | resident | The people who live there.
+  - 管理会社 | かんり がいしゃ | 2 | management company | Your usual contact for repairs and questions about the building.
+  - 管理組合 | かんり くみあい | 3 | owners' association | The body of flat owners that runs the building.
+  - 物件/物件名 | ぶっけん/ぶっけんめい | 1 | property | The building or flat concerned.
+  - 収入申告/収入申告書 | しゅうにゅう しんこく/しゅうにゅう しんこくしょ | 4 | income report | In public housing it sets next year's rent. Without it, the highest rent can apply.
+  - 市営住宅/県営住宅/都営住宅/公営住宅 | しえい じゅうたく/けんえい じゅうたく/とえい じゅうたく/こうえい じゅうたく | 3 | public housing | Homes let by a local government at a rent based on income.

@@ -1,0 +1,46 @@
+# Immigration and status of residence.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [residence]
+terms:
+  - 在留カード | ざいりゅう カード | 4 | residence card | Your main ID in Japan. It shows your status and when your stay ends.
+  - 特別永住者証明書 | とくべつ えいじゅうしゃ しょうめいしょ | 2 | special permanent resident certificate | The card that special permanent residents hold instead of a residence card.
+  - 在留資格 | ざいりゅう しかく | 4 | status of residence | Your visa type, printed on your residence card. It decides what you may do in Japan.
+  - 在留期間 | ざいりゅう きかん | 4 | period of stay | How long you may stay in Japan. A renewal must be applied for before it ends.
+  - 在留期間満了日/在留期限/在留期間の満了日 | ざいりゅう きかん まんりょうび/ざいりゅう きげん/ざいりゅう きかん の まんりょうび | 4 | last day of your stay | It is printed on your residence card. Banks and city hall need the new date after a renewal.
+  - 在留期間更新許可申請/在留期間更新 | ざいりゅう きかん こうしん きょか しんせい/ざいりゅう きかん こうしん | 5 | visa renewal | The procedure for staying longer on the same status.
+  - 在留資格変更許可申請/在留資格変更 | ざいりゅう しかく へんこう きょか しんせい/ざいりゅう しかく へんこう | 5 | change of visa type | The procedure for moving to another status. The new activity must wait for permission.
+  - 在留資格認定証明書 | ざいりゅう しかく にんてい しょうめいしょ | 5 | Certificate of Eligibility | Used to get a visa before coming to Japan. It is valid for a limited time.
+  - 在留資格取得 | ざいりゅう しかく しゅとく | 4 | getting a first status | A foreign baby born in Japan needs this in order to stay.
+  - 在留資格取消 | ざいりゅう しかく とりけし | 5 | cancellation of status | Losing the right to stay. Get legal advice at once if this concerns you.
+  - 永住許可/永住許可申請/永住者 | えいじゅう きょか/えいじゅう きょか しんせい/えいじゅうしゃ | 4 | permanent residence | A status with no end date. The residence card itself still has to be renewed.
+  - 資格外活動許可/資格外活動 | しかくがい かつどう きょか/しかくがい かつどう | 4 | work outside your status | Students and dependants need permission before taking a part-time job.
+  - 就労資格証明書 | しゅうろう しかく しょうめいしょ | 4 | certificate of authorised work | Confirms which work your status allows.
+  - 再入国許可/みなし再入国許可 | さいにゅうこく きょか/みなし さいにゅうこく きょか | 4 | re-entry permission | Lets you leave Japan and return on the same status within a time limit.
+  - 特例期間 | とくれい きかん | 4 topic | grace period | If you applied in time, you may stay until the decision, for up to two months past your end date.
+  - 出入国在留管理局/出入国在留管理庁/入国管理局 | しゅつにゅうこく ざいりゅう かんりきょく/しゅつにゅうこく ざいりゅう かんりちょう/にゅうこく かんりきょく | 2 | immigration | The authority that decides on visas and issues residence cards.
+  - 収入印紙 | しゅうにゅう いんし | 2 | revenue stamp | A stamp for paying a national fee or tax. A box for one on a receipt is for the seller.
+  - 収入印紙 | しゅうにゅう いんし | 5 topic | revenue stamp | Immigration fees are paid with these stamps, not cash. Post offices sell them.
+  - 手数料納付書 | てすうりょう のうふしょ | 4 | fee payment form | The sheet that revenue stamps are stuck on.
+  - 旅券/パスポート | りょけん/パスポート | 3 | passport | Offices normally want to see the original, and it must be valid.
+  - 申請受付票/受付票 | しんせい うけつけひょう/うけつけひょう | 4 | application receipt | The slip that you were given when you applied. It carries your application number.
+  - 申請番号/申請受付番号 | しんせい ばんごう/しんせい うけつけ ばんごう | 3 | application number | Quote it on anything that you send and whenever you call.
+  - 資料提出通知書/追加資料/追加書類 | しりょう ていしゅつ つうちしょ/ついか しりょう/ついか しょるい | 5 | request for more documents | If the documents do not arrive in time, the application can be decided without them.
+  - 出頭 | しゅっとう | 4 | appearing in person | The formal word for going to the office yourself. It does not imply an offence.
+  - 不許可 | ふきょか | 5 | permission refused | If this happens, ask for the reason and whether you can apply again.
+  - 審査結果 | しんさ けっか | 3 | result of the application | The decision on what you applied for.
+  - 所属機関 | しょぞく きかん | 3 | your employer or school | Most workers and students must tell immigration when it changes.
+  - 身元保証書/身元保証人 | みもと ほしょうしょ/みもと ほしょうにん | 4 | personal guarantee | Someone vouches for you by signing a form.
+  - 経費支弁/経費支弁者 | けいひ しべん/けいひ しべんしゃ | 4 | who pays your costs | Immigration checks how your fees and living costs are covered.
+  - 申請取次/取次者 | しんせい とりつぎ/とりつぎしゃ | 2 | application through an agent | An approved lawyer, school or employer can deal with immigration for you.
+  - 技術・人文知識・国際業務 | ぎじゅつ じんぶん ちしき こくさい ぎょうむ | 3 | Engineer or Specialist in Humanities status | The usual work status for office, technical and language jobs.
+  - 特定技能 | とくてい ぎのう | 3 | Specified Skilled Worker | A work status for certain industries.
+  - 技能実習 | ぎのう じっしゅう | 3 | Technical Intern Training | A status tied to a training plan with one employer.
+  - 家族滞在 | かぞく たいざい | 3 | Dependent status | For the spouse or child of a worker or student. Working needs separate permission.
+  - 日本人の配偶者等 | にほんじん の はいぐうしゃとう | 3 | Spouse or Child of Japanese National | A status based on family ties, with no limit on the kind of work.
+  - 特定活動 | とくてい かつどう | 3 | Designated Activities | What this status allows is written on a paper attached to your passport.
+  - 不法残留/不法滞在 | ふほう ざんりゅう/ふほう たいざい | 4 | overstaying | Staying beyond your permitted period, which can lead to deportation.
+  - 退去強制 | たいきょ きょうせい | 5 | deportation | Being ordered to leave Japan. Get legal advice at once if this concerns you.
+  - 国籍 | こくせき | 2 | nationality | The country of your passport.
+  - 訳文/日本語訳/和訳/翻訳文 | やくぶん/にほんごやく/わやく/ほんやくぶん | 3 | Japanese translation | Papers in another language usually need one, with the translator's name.
+  - 通訳 | つうやく | 2 | interpreter | Ask in advance whether one is available in your language.
+  - 帰化 | きか | 3 | naturalisation | Becoming a Japanese citizen.

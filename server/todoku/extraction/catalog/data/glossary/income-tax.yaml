@@ -1,0 +1,64 @@
+# Income tax, tax returns and the year-end adjustment.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [tax]
+terms:
+  - 所得税 | しょとくぜい | 3 | income tax | The national tax on a calendar year's income. It is separate from residence tax.
+  - 復興特別所得税 | ふっこう とくべつ しょとくぜい | 3 | reconstruction surtax | A small addition to income tax that is collected with it.
+  - 確定申告/確定申告書 | かくてい しんこく/かくてい しんこくしょ | 4 | income tax return | The yearly return to the tax office. It settles your tax and is how most refunds are claimed.
+  - 還付申告 | かんぷ しんこく | 4 | return to claim a refund | A tax return filed to get back tax that you overpaid.
+  - 申告書/申告 | しんこくしょ/しんこく | 3 | declaration | A report of your own income or situation, which is used to work out tax, premiums or benefits.
+  - 申告期限/申告期間 | しんこく きげん/しんこく きかん | 4 | time limit for filing | Filing late can add charges and delay certificates and reductions.
+  - 修正申告/修正申告書 | しゅうせい しんこく/しゅうせい しんこくしょ | 4 | amended return | Corrects a return that showed too little tax. Doing it unprompted keeps penalties lower.
+  - 更正の請求 | こうせい の せいきゅう | 4 | claim to correct a return | Asks for money back when a return showed too much tax.
+  - 更正 | こうせい | 3 | official correction | The office has worked out an amount again.
+  - 期限後申告 | きげんご しんこく | 4 | late return | A return filed after the deadline. A penalty can be added.
+  - 未申告/無申告 | みしんこく/むしんこく | 4 | no declaration filed | Without a declaration, you can miss reductions and be unable to get tax certificates.
+  - 青色申告 | あおいろ しんこく | 3 | blue return | A return for self-employed people who keep full accounts, with extra deductions.
+  - 収支内訳書 | しゅうし うちわけしょ | 3 | income and expense statement | Goes with a return that has business or rental income.
+  - 予定納税/予定納税額 | よてい のうぜい/よてい のうぜいがく | 5 | advance income tax | A prepayment based on last year's tax. It is credited in your next return.
+  - 減額申請 | げんがく しんせい | 4 | application for a reduction | Asks for a lower amount, for example after your income has fallen.
+  - 振替納税 | ふりかえ のうぜい | 4 | national tax by direct debit | Once set up, the tax is taken from your account on a set day.
+  - 延滞税 | えんたいぜい | 4 | late charge on national tax | It is counted for each day that national tax is paid late.
+  - 加算税/過少申告加算税/無申告加算税 | かさんぜい/かしょう しんこく かさんぜい/むしんこく かさんぜい | 4 | penalty tax | It can be added when a return is late or shows too little tax.
+  - 税務署 | ぜいむしょ | 2 | national tax office | Deals with income tax. Residence tax is handled by city hall.
+  - 税務調査 | ぜいむ ちょうさ | 4 | tax audit | A formal check of your records by the tax office.
+  - 税理士 | ぜいりし | 2 | tax accountant | A licensed adviser who can file for you and speak to the tax office.
+  - 行政指導 | ぎょうせい しどう | 4 | administrative guidance | A request to act voluntarily, not a formal audit or order. One can follow if you do not answer.
+  - お尋ね | おたずね | 4 | enquiry | A request for information. It does not by itself mean that something is wrong.
+  - 国税還付金振込通知書/国税還付金 | こくぜい かんぷきん ふりこみ つうちしょ/こくぜい かんぷきん | 5 | national tax refund | Tax that you overpaid is given back to you by the tax office.
+  - 利用者識別番号 | りようしゃ しきべつ ばんごう | 3 | e-Tax user number | Your ID for filing national tax online.
+  - e-Tax | イータックス | 2 | online tax filing | The tax agency's service for filing without a visit.
+  - 源泉徴収票 | げんせん ちょうしゅうひょう | 4 | withholding slip | A record of a year's pay and the tax taken. You need it for a tax return or a new job.
+  - 源泉徴収税額/源泉徴収/源泉所得税 | げんせん ちょうしゅう ぜいがく/げんせん ちょうしゅう/げんせん しょとくぜい | 4 | tax withheld | Income tax that is taken before money is paid to you.
+  - 支払調書 | しはらい ちょうしょ | 4 | record of fees paid | Shows what a client paid you in a year and the tax taken. It helps with your return.
+  - 給与支払報告書 | きゅうよ しはらい ほうこくしょ | 3 | employer's report of pay | Your employer sends this to the city, which uses it to set residence tax.
+  - 年末調整 | ねんまつ ちょうせい | 4 | year-end tax adjustment | Your employer settles the year's income tax, so most employees need no tax return.
+  - 所得/所得金額 | しょとく/しょとく きんがく | 3 | assessed income | Income after expenses or the salary deduction. It is lower than gross pay.
+  - 合計所得金額/総所得金額 | ごうけい しょとく きんがく/そうしょとく きんがく | 3 | total assessed income | The figure that many taxes, premiums and benefits depend on. It is not an amount to pay.
+  - 前年所得/前年の所得/前年中の所得 | ぜんねん しょとく/ぜんねん の しょとく/ぜんねんちゅう の しょとく | 3 | last year's income | What counts is the previous calendar year, not what you earn now.
+  - 収入/給与収入/収入金額 | しゅうにゅう/きゅうよ しゅうにゅう/しゅうにゅう きんがく | 2 | gross income | Money received, before tax and deductions.
+  - 給与所得 | きゅうよ しょとく | 3 | salary income | Income from employment. For tax, it is your pay less a standard deduction.
+  - 給与所得控除/給与所得控除後の金額 | きゅうよ しょとく こうじょ/きゅうよ しょとく こうじょご の きんがく | 4 | salary deduction | A standard amount is taken off an employee's pay before tax is worked out.
+  - 事業所得 | じぎょう しょとく | 2 | business income | Profit from self-employment, which you declare yourself.
+  - 雑所得 | ざつしょとく | 3 | other income | Includes pensions, side jobs and gains on crypto assets.
+  - 譲渡所得 | じょうと しょとく | 3 | capital gains | Profit from selling property or shares.
+  - 所得控除/所得控除の額の合計額 | しょとく こうじょ/しょとく こうじょ の がく の ごうけいがく | 4 | deductions from income | Allowances, such as for dependants and insurance, that lower the income you are taxed on.
+  - 控除/控除額 | こうじょ/こうじょがく | 2 | deduction | An amount that is taken off another figure.
+  - 基礎控除/基礎控除申告書 | きそ こうじょ/きそ こうじょ しんこくしょ | 2 | basic deduction | The tax-free allowance that nearly everyone gets.
+  - 扶養控除 | ふよう こうじょ | 4 | dependant deduction | Lowers your tax if you support relatives on a low income. Relatives abroad need extra proof.
+  - 扶養控除等申告書 | ふよう こうじょとう しんこくしょ | 5 | dependants form | Your main employer needs it even if you have no dependants. Without it, more tax is withheld.
+  - 扶養親族/扶養 | ふよう しんぞく/ふよう | 3 | dependants | Relatives whom you support. They can affect your tax, insurance and benefits.
+  - 配偶者控除/配偶者特別控除 | はいぐうしゃ こうじょ/はいぐうしゃ とくべつ こうじょ | 3 | spouse deduction | Lowers your tax if your husband or wife has a low income.
+  - 配偶者 | はいぐうしゃ | 2 | spouse | A husband or wife.
+  - 国外居住親族 | こくがい きょじゅう しんぞく | 4 | relatives living abroad | To claim for them, you must prove the relationship and the money that you sent.
+  - 親族関係書類 | しんぞく かんけい しょるい | 4 | proof of family ties | A birth or marriage certificate, for example, with a Japanese translation.
+  - 送金関係書類 | そうきん かんけい しょるい | 4 | proof of money sent | Transfer records for each relative that you claim. Cash handed over does not count.
+  - 非居住者 | ひきょじゅうしゃ | 3 | non-resident | Someone who is treated as living outside Japan, for whom different rules apply.
+  - 社会保険料控除 | しゃかい ほけんりょう こうじょ | 4 | social insurance deduction | Pension and health premiums that you paid lower your taxable income if you declare them.
+  - 保険料控除/生命保険料控除/地震保険料控除/保険料控除申告書 | ほけんりょう こうじょ/せいめい ほけんりょう こうじょ/じしん ほけんりょう こうじょ/ほけんりょう こうじょ しんこくしょ | 4 | insurance deduction | Some premiums lower your tax. You claim with the certificate that the insurer sends.
+  - 控除証明書 | こうじょ しょうめいしょ | 5 | certificate for a tax deduction | Proves what you paid. Keep it for the year-end adjustment or your tax return.
+  - 医療費控除 | いりょうひ こうじょ | 4 | medical expense deduction | A year of high medical costs can lower your tax. It is claimed in a tax return.
+  - 寄附金控除/寄付金控除/寄附金税額控除 | きふきん こうじょ/きふきん こうじょ/きふきん ぜいがく こうじょ | 3 | donation deduction | Some donations lower your tax, so keep the receipt.
+  - 寄附金受領証明書 | きふきん じゅりょう しょうめいしょ | 5 | donation receipt | You need it to claim the donation in a tax return.
+  - 住宅借入金等特別控除/住宅ローン控除 | じゅうたく かりいれきんとう とくべつ こうじょ/じゅうたく ローン こうじょ | 3 | home loan tax credit | Lowers your tax while you repay a mortgage. The first year needs a tax return.
+  - 租税条約 | そぜい じょうやく | 4 | tax treaty | An agreement with another country that can lower Japanese tax if you apply.

@@ -1,0 +1,51 @@
+# Residence tax, property tax and the collection of unpaid tax.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [tax]
+terms:
+  - 納税通知書 | のうぜい つうちしょ | 5 | tax notice | The official statement of your tax for the year and when each part falls due.
+  - 税額決定通知書/税額通知書/税額決定 | ぜいがく けってい つうちしょ/ぜいがく つうちしょ/ぜいがく けってい | 4 | tax assessment | Shows how your tax was worked out. Keep it as a record of your income.
+  - 税額変更/税額変更通知書 | ぜいがく へんこう/ぜいがく へんこう つうちしょ | 4 | change to your tax | The figures replace those in an earlier notice.
+  - 住民税/市民税/県民税/市県民税/都民税/府民税/道民税/区民税/特別区民税/町民税/村民税/町県民税/市町村民税 | じゅうみんぜい/しみんぜい/けんみんぜい/しけんみんぜい/とみんぜい/ふみんぜい/どうみんぜい/くみんぜい/とくべつ くみんぜい/ちょうみんぜい/そんみんぜい/ちょうけんみんぜい/しちょうそんみんぜい | 3 | residence tax | Local tax on last year's income. The city and prefecture parts are collected together.
+  - 市税/町税/県税/地方税 | しぜい/ちょうぜい/けんぜい/ちほうぜい | 2 | local tax | Any tax collected by a city or prefecture, not by the national tax office.
+  - 森林環境税 | しんりん かんきょうぜい | 3 | forest tax | A small flat national tax that is collected together with residence tax.
+  - 普通徴収 | ふつう ちょうしゅう | 4 | paying it yourself | Under this method you pay by slip or direct debit. Nothing is taken from your salary or pension.
+  - 特別徴収/特別徴収税額 | とくべつ ちょうしゅう/とくべつ ちょうしゅう ぜいがく | 4 | deduction from pay | Under this method the money is taken from a salary or pension before you receive it.
+  - 特別徴収義務者 | とくべつ ちょうしゅう ぎむしゃ | 2 | employer who deducts the tax | The employer or pension payer that passes your tax on to the city.
+  - 一括徴収 | いっかつ ちょうしゅう | 4 | deduction in one go | The rest of the year's residence tax is taken from the final pay on leaving a job.
+  - 仮徴収/仮算定 | かりちょうしゅう/かりさんてい | 3 | provisional amount | An estimate that is used until last year's income is known, then corrected.
+  - 年税額 | ねんぜいがく | 3 | tax for the year | The total for the whole year, not the amount of one instalment.
+  - 税額/本税 | ぜいがく/ほんぜい | 2 | amount of tax | The tax itself, before any fee or late charge.
+  - 差引納付額 | さしひき のうふがく | 3 | tax left after credits | What remains once earlier payments and credits are taken off.
+  - 月割額 | つきわりがく | 3 | monthly share | The yearly amount divided over the months.
+  - 所得割/所得割額 | しょとくわり/しょとくわりがく | 4 | income-based part | This part follows last year's income, so it can be high even if you earn less now.
+  - 均等割/均等割額 | きんとうわり/きんとうわりがく | 4 | flat-rate part | A fixed amount for each person, charged in addition to the income-based part.
+  - 課税標準/課税標準額 | かぜい ひょうじゅん/かぜい ひょうじゅんがく | 3 | taxable base | The figure that the tax rate is applied to. It is not an amount to pay.
+  - 税率 | ぜいりつ | 1 | tax rate | The percentage used to work out the tax.
+  - 税額控除/調整控除 | ぜいがく こうじょ/ちょうせい こうじょ | 2 | tax credit | An amount taken straight off the tax.
+  - 定額減税 | ていがく げんぜい | 3 | flat tax cut | A one-off reduction for each taxpayer and dependant.
+  - 非課税 | ひかぜい | 3 | not taxed | No tax is charged on this person or item.
+  - 賦課期日 | ふか きじつ | 3 | assessment date | Your situation on this day decides who is charged for the year. It is not a deadline.
+  - 賦課 | ふか | 2 | assessment | The office's decision on how much to charge.
+  - 納税義務者/納付義務者 | のうぜい ぎむしゃ/のうふ ぎむしゃ | 3 | person liable | The person who is legally responsible for the payment.
+  - 納税管理人 | のうぜい かんりにん | 4 | tax agent | Someone you name to handle your tax if you leave Japan. A friend can do it.
+  - 課税証明書/所得証明書/非課税証明書 | かぜい しょうめいしょ/しょとく しょうめいしょ/ひかぜい しょうめいしょ | 4 | certificate of income and tax | Shows a year's income and residence tax. It comes from the city where you lived on New Year's Day.
+  - 納税証明書 | のうぜい しょうめいしょ | 4 | certificate of tax paid | Proves that a tax was paid. It can be needed for a visa, a loan or a vehicle inspection.
+  - 固定資産税 | こてい しさんぜい | 5 | property tax | A yearly tax on whoever owned the land or building on New Year's Day.
+  - 都市計画税 | とし けいかくぜい | 4 | city planning tax | An extra tax on property in built-up areas, billed together with property tax.
+  - 課税明細書 | かぜい めいさいしょ | 3 | list of taxed property | Shows each plot and building with its assessed value.
+  - 評価額 | ひょうかがく | 3 | assessed value | What something is judged to be worth. It is not an amount to pay.
+  - 家屋 | かおく | 2 | building | A house or flat, which is valued separately from its land.
+  - 償却資産 | しょうきゃく しさん | 2 | business equipment | Equipment used in a business, which is declared each year for property tax.
+  - 不動産取得税 | ふどうさん しゅとくぜい | 5 | property purchase tax | A one-off prefectural tax after buying or building property. Homes often qualify for a reduction.
+  - 個人事業税 | こじん じぎょうぜい | 5 | sole trader tax | A prefectural tax on business profit, separate from income tax and residence tax.
+  - ふるさと納税 | ふるさと のうぜい | 4 | hometown tax donation | A donation to a local government that can lower your tax if you claim it.
+  - ワンストップ特例 | ワンストップ とくれい | 4 | one-stop donation claim | Claims hometown donations without a tax return. Filing a return cancels it.
+  - 滞納処分 | たいのう しょぶん | 5 | forced collection | A public office can seize pay, savings or property for unpaid bills without going to court.
+  - 差(し)押(さ)(え) | さしおさえ | 5 | seizure | Pay, savings or property can be taken to cover a debt that stays unpaid.
+  - 差押予告/差押予告書/差押予告通知書/差押事前通知書 | さしおさえ よこく/さしおさえ よこくしょ/さしおさえ よこく つうちしょ/さしおさえ じぜん つうちしょ | 5 | warning of seizure | Usually the last notice before pay or savings are taken. Contacting the office can still help.
+  - 差押調書 | さしおさえ ちょうしょ | 5 | record of seizure | Lists property that has already been seized.
+  - 財産調査 | ざいさん ちょうさ | 4 | search for assets | The office can ask your bank and employer what you have, to prepare a seizure.
+  - 財産 | ざいさん | 2 | assets | Anything of value that you own, including pay and savings.
+  - 捜索 | そうさく | 3 | search | Officials can enter a home to look for property to seize.
+  - 公売/換価 | こうばい/かんか | 3 | sale of seized property | Seized things can be sold to cover the debt.
+  - 徴収猶予/納税の猶予/換価の猶予 | ちょうしゅう ゆうよ/のうぜい の ゆうよ/かんか の ゆうよ | 4 | postponed collection | After illness, disaster or hardship, you can apply for more time to pay.

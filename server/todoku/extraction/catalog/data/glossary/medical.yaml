@@ -1,0 +1,45 @@
+# Hospitals, check-ups and vaccinations.
+# term | reading | importance and conditions | meaning | why it matters
+categories: []
+terms:
+  - 健康診査/健康診断/健診 | けんこう しんさ/けんこう しんだん/けんしん | 4 | health check | A routine check-up. An invitation does not mean that anything is wrong.
+  - 特定健康診査/特定健診 | とくてい けんこう しんさ/とくてい けんしん | 5 | yearly check-up from forty | Your insurer covers all or most of the cost.
+  - がん検診/検診 | がん けんしん/けんしん | 4 | screening | A test for people without symptoms, to find illness early.
+  - 人間ドック | にんげん ドック | 3 | full medical check | An optional, thorough check-up. Insurers often pay a part.
+  - 受診券/受診票/クーポン券 | じゅしんけん/じゅしんひょう/クーポンけん | 4 | voucher | Take it with you. Without it you may be charged the full price.
+  - 受診期間/受診期限 | じゅしん きかん/じゅしん きげん | 4 | period for the check-up | The offer ends after this. Appointments fill up near the end.
+  - 受診 | じゅしん | 2 | seeing a doctor | A visit for treatment or a check-up.
+  - 問診票 | もんしんひょう | 4 | health questionnaire | Fill it in at home, where you have time to translate it.
+  - 予診票 | よしんひょう | 4 | pre-vaccination form | Health questions and your consent. The clinic needs it before giving the vaccine.
+  - 予防接種/ワクチン | よぼう せっしゅ/ワクチン | 4 | vaccination | Usually given by appointment at a clinic that works with your city.
+  - 定期接種/定期予防接種 | ていき せっしゅ/ていき よぼう せっしゅ | 4 | routine vaccination | Publicly funded, but only within the set ages and dates.
+  - 任意接種 | にんい せっしゅ | 4 | optional vaccination | Outside the public programme, so you normally pay for it yourself.
+  - 接種期限/接種期間 | せっしゅ きげん/せっしゅ きかん | 4 | time limit for the vaccination | After it, public funding normally ends.
+  - 接種券 | せっしゅけん | 4 | vaccination voucher | Take it to the appointment.
+  - 麻しん/風しん | ましん/ふうしん | 3 | measles or rubella | One combined vaccine, called MR, protects against both.
+  - 副反応 | ふくはんのう | 3 | side effects | Ask the doctor what to watch for after the vaccine.
+  - 公費 | こうひ | 3 | publicly funded | The government covers this part of the cost.
+  - 指定医療機関/実施医療機関/協力医療機関/委託医療機関 | してい いりょう きかん/じっし いりょう きかん/きょうりょく いりょう きかん/いたく いりょう きかん | 3 | participating clinics | The offer applies only at these clinics.
+  - 医療機関 | いりょう きかん | 1 | clinic or hospital | Any place that gives medical treatment.
+  - 保健センター/保健所 | ほけん センター/ほけんじょ | 2 | public health centre | Runs check-ups and gives health advice. It is often not in city hall.
+  - 尿検査/検尿/採尿 | にょう けんさ/けんにょう/さいにょう | 3 | urine test | The sample is often collected at home that morning.
+  - 精密検査/要精密検査/再検査/要再検査 | せいみつ けんさ/ようせいみつ けんさ/さいけんさ/ようさいけんさ | 4 | further test | Advised when a result needs a closer look. It is not a diagnosis.
+  - 経過観察 | けいか かんさつ | 3 | keep under review | No treatment for now, but it should be checked again.
+  - 異常なし | いじょう なし | 3 | nothing abnormal | The result that means no problem was found.
+  - 総合判定/判定 | そうごう はんてい/はんてい | 2 | assessment | The conclusion drawn from the results or figures.
+  - 保健指導/特定保健指導 | ほけん しどう/とくてい ほけん しどう | 3 | health advice | A talk with a nurse or dietitian.
+  - 診療費/医療費/入院費 | しんりょうひ/いりょうひ/にゅういんひ | 3 | medical costs | Keep the receipts. They can count towards a refund or a tax deduction.
+  - 初診料/再診料/初・再診料 | しょしんりょう/さいしんりょう/しょ さいしんりょう | 2 | consultation fee | The basic charge for seeing a doctor.
+  - 点数/診療報酬 | てんすう/しんりょう ほうしゅう | 3 topic | treatment points | Insured treatment is priced in points. They are not the amount that you pay.
+  - 保険外負担/自費/保険適用外/保険外 | ほけんがい ふたん/じひ/ほけん てきようがい/ほけんがい | 4 | not covered by insurance | These items are charged in full and do not count towards the monthly limit.
+  - 食事療養/食事療養費/標準負担額 | しょくじ りょうよう/しょくじ りょうようひ/ひょうじゅん ふたんがく | 4 | hospital meals | Charged per meal, separately from treatment.
+  - 差額ベッド代/室料差額 | さがく ベッドだい/しつりょう さがく | 3 | private room charge | Insurance does not cover it.
+  - 選定療養費 | せんてい りょうようひ | 4 | extra charge by choice | For example, for going to a large hospital without a referral.
+  - 入院 | にゅういん | 2 | hospital stay | Treatment with at least one night in hospital.
+  - 外来/通院 | がいらい/つういん | 2 | outpatient care | Treatment without staying overnight.
+  - 診察券 | しんさつけん | 3 | clinic card | Each clinic issues its own. Take it on every visit.
+  - 紹介状 | しょうかいじょう | 4 | referral letter | Large hospitals charge extra if you come without one.
+  - 診断書 | しんだんしょ | 3 | doctor's certificate | Clinics charge for it, and it can take some days.
+  - 処方箋/処方せん | しょほうせん | 4 | prescription | It is valid for only a few days, so take it to a pharmacy soon.
+  - 調剤 | ちょうざい | 2 | pharmacy dispensing | Medicine supplied on prescription.
+  - アレルギー | アレルギー | 2 | allergy | Tell the staff about any allergy in advance.

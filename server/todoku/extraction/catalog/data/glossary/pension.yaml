@@ -1,0 +1,48 @@
+# The National Pension and employee pensions.
+# term | reading | importance and conditions | meaning | why it matters
+categories: [pension]
+terms:
+  - 国民年金 | こくみん ねんきん | 3 | National Pension | The basic public pension. Residents aged twenty to fifty-nine belong to it, whatever their nationality.
+  - 国民年金保険料 | こくみん ねんきん ほけんりょう | 4 | National Pension contribution | A flat monthly amount. On a low income, you can apply to have it waived or put off.
+  - 厚生年金/厚生年金保険/厚生年金保険料 | こうせい ねんきん/こうせい ねんきん ほけん/こうせい ねんきん ほけんりょう | 4 | employee pension | The pension that you join through a job. Your employer pays half and deducts the rest.
+  - 基礎年金番号 | きそ ねんきん ばんごう | 3 | pension number | Your number for life in the pension system. You need it for every pension enquiry.
+  - 基礎年金番号通知書/年金手帳 | きそ ねんきん ばんごう つうちしょ/ねんきん てちょう | 4 | proof of your pension number | Keep it. You need the number for a new job or a refund after leaving Japan.
+  - 年金事務所 | ねんきん じむしょ | 2 | pension office | The local branch of the Japan Pension Service, where you can ask in person.
+  - ねんきん定期便 | ねんきん ていきびん | 5 | yearly pension statement | A record of your contributions, not a bill. Check it for missing months.
+  - ねんきんネット | ねんきん ネット | 2 | online pension account | The website where you can see your full pension record.
+  - アクセスキー | アクセス キー | 2 | access key | A code for registering online. It works for a limited time.
+  - 第1号被保険者 | だいいちごう ひほけんしゃ | 3 | category one member | For the pension, someone who pays for themselves. For care insurance, someone aged sixty-five or over.
+  - 第2号被保険者 | だいにごう ひほけんしゃ | 3 | category two member | For the pension, someone covered at work. For care insurance, someone aged forty to sixty-four.
+  - 第3号被保険者 | だいさんごう ひほけんしゃ | 3 | dependent spouse member | An employee's dependent spouse, who is covered without paying contributions.
+  - 種別変更 | しゅべつ へんこう | 3 topic | change of pension category | It has to be reported when you leave a job or stop being a dependent spouse.
+  - 特別催告状 | とくべつ さいこくじょう | 5 | special pension warning | Sent about unpaid contributions. Paying or applying for an exemption can prevent seizure.
+  - 納付勧奨 | のうふ かんしょう | 3 | reminder to pay | A prompt about unpaid months, sometimes from a company that the pension service hires.
+  - 連帯納付義務者 | れんたい のうふ ぎむしゃ | 4 | others who share the debt | A spouse or head of household can be made to pay in your place.
+  - 未納期間/未納月数 | みのう きかん/みのう つきすう | 3 | unpaid months | The months for which no payment is recorded.
+  - 全額免除 | ぜんがく めんじょ | 4 | full exemption | Nothing is charged for the period that is approved.
+  - 全額免除 | ぜんがく めんじょ | 4 topic | full exemption | Approved months cost nothing and still count, but they earn a smaller pension.
+  - 一部免除/半額免除 | いちぶ めんじょ/はんがく めんじょ | 4 | partial exemption | Only a part is waived. The rest still has to be paid.
+  - 納付猶予 | のうふ ゆうよ | 4 | postponed payment | On application, payment is put off. It is not cancelled.
+  - 学生納付特例 | がくせい のうふ とくれい | 4 | student pension deferral | Students on a low income can put off contributions. It has to be applied for each year.
+  - 免除申請 | めんじょ しんせい | 4 | application for exemption | Asks to be excused from paying. It takes effect only once it is approved.
+  - 産前産後 | さんぜん さんご | 3 | before and after childbirth | Pension and health premiums can be waived for these months if you report the birth.
+  - 承認期間/免除期間 | しょうにん きかん/めんじょ きかん | 4 | approved period | The approval covers only these months.
+  - 継続審査 | けいぞく しんさ | 4 | automatic reassessment | If you asked for it, next year's exemption is considered without a new application.
+  - 追納 | ついのう | 4 | paying later by choice | Waived or deferred pension months can be paid within ten years to raise your pension.
+  - 付加保険料 | ふか ほけんりょう | 3 | optional top-up | A small extra monthly contribution that raises your pension.
+  - 任意加入 | にんい かにゅう | 3 | joining by choice | Membership for people who do not have to join.
+  - 受給資格期間 | じゅきゅう しかく きかん | 4 | qualifying period | The months that count towards a pension. You need ten years for an old-age pension.
+  - 加入期間/年金加入期間 | かにゅう きかん/ねんきん かにゅう きかん | 3 | time as a member | How long you have been covered. Check that no period is missing.
+  - 加入実績 | かにゅう じっせき | 3 | record so far | A figure based on it counts only what you have paid in up to now.
+  - 老齢基礎年金/老齢年金 | ろうれい きそ ねんきん/ろうれい ねんきん | 4 | old-age pension | Normally paid from sixty-five. It grows with each month that you contribute.
+  - 老齢厚生年金 | ろうれい こうせい ねんきん | 3 | employee old-age pension | Paid on top of the basic pension, according to your past salary.
+  - 障害基礎年金/障害年金 | しょうがい きそ ねんきん/しょうがい ねんきん | 4 | disability pension | Paid after a serious illness or injury. Unpaid months can cost you this right.
+  - 遺族基礎年金/遺族年金 | いぞく きそ ねんきん/いぞく ねんきん | 3 | survivor's pension | Paid to the family of a member who dies. Unpaid months can cost them this right.
+  - 見込額/見込み額 | みこみがく | 4 | estimated amount | A forecast, which can still change.
+  - 累計額 | るいけいがく | 3 | running total | Everything added up so far. It is not a new charge.
+  - 脱退一時金 | だったい いちじきん | 4 | pension refund on leaving Japan | Foreign nationals can claim it within two years of leaving. It erases those pension years.
+  - 社会保障協定 | しゃかい ほしょう きょうてい | 3 | social security agreement | A treaty that can stop you paying into two countries' pensions at once.
+  - 年金請求書 | ねんきん せいきゅうしょ | 5 | pension claim form | A pension does not start by itself. This form asks for it to be paid.
+  - 年金証書 | ねんきん しょうしょ | 4 | pension certificate | Proves your right to a pension. Keep it safe.
+  - 年金振込通知書/年金額改定通知書 | ねんきん ふりこみ つうちしょ/ねんきんがく かいてい つうちしょ | 5 | pension payment notice | Shows how much pension is paid to you.
+  - 確定拠出年金 | かくてい きょしゅつ ねんきん | 4 | defined contribution pension | Your own invested pension pot. It has to be moved when you leave an employer.

@@ -1,0 +1,47 @@
+# The only entries used for a suspected scam, where the usual advice would mislead.
+# term | reading | importance and conditions | meaning | why it matters
+categories: []
+terms:
+  - 最終通告/最終通知/最終告知/最終警告/最終催告/最終通達 | さいしゅう つうこく/さいしゅう つうち/さいしゅう こくち/さいしゅう けいこく/さいしゅう さいこく/さいしゅう つうたつ | 5 scam | final notice | Scam letters often claim to be the last warning, so that you act before checking.
+  - 訴状 | そじょう | 5 scam | statement of claim | A real one normally comes from a court in a sealed envelope that is handed to you.
+  - 訴訟/民事訴訟/裁判/提訴/起訴 | そしょう/みんじ そしょう/さいばん/ていそ/きそ | 4 scam | court case | Scams often mention one to frighten you. A court can tell you whether a case exists.
+  - 取(り)下げ/取下 | とりさげ | 5 scam | withdrawing a case | An offer to stop a case if you phone is a common way to make you call.
+  - 差(し)押(さ)(え) | さしおさえ | 5 scam | seizure | A common threat in scams. A company cannot take pay or property just by sending a letter.
+  - 強制執行 | きょうせい しっこう | 5 scam | enforcement by a court | Real enforcement goes through a court, which sends you its own papers.
+  - 法的措置/法的手続(き)/法的手段 | ほうてき そち/ほうてき てつづき/ほうてき しゅだん | 5 scam | legal action | Scams use this threat to hurry you. Get advice before you respond.
+  - 執行官/執行証書 | しっこうかん/しっこう しょうしょ | 3 scam | enforcement officer or deed | Legal words like this are often borrowed to make a letter sound official.
+  - 裁判所/簡易裁判所/地方裁判所 | さいばんしょ/かんい さいばんしょ/ちほう さいばんしょ | 3 scam | court | Look up the court's number yourself. Do not use one from this letter.
+  - 法務省/法務大臣/財務省/金融庁/消費者庁/国税庁/警察 | ほうむしょう/ほうむ だいじん/ざいむしょう/きんゆうちょう/しょうひしゃちょう/こくぜいちょう/けいさつ | 3 scam | government authority | Anyone can print an official name. Check through a number that you find yourself.
+  - 原告/被告 | げんこく/ひこく | 3 scam | party to a lawsuit | Real court papers name both sides and the court.
+  - 出廷/出頭 | しゅってい/しゅっとう | 3 scam | appearing in person | Check any summons with the court or office, on a number that you find yourself.
+  - 支払督促/特別送達 | しはらい とくそく/とくべつ そうたつ | 4 scam | court order or court delivery | Real court mail is handed to you and needs an answer. Ask the court itself whether it sent this.
+  - 未納料金/未払(い)料金/未納/未払(い)/滞納 | みのう りょうきん/みはらい りょうきん/みのう/みはらい/たいのう | 4 scam | unpaid charges | Fake bills are often vague about what you bought and when.
+  - 総合消費料金/消費料金 | そうごう しょうひ りょうきん/しょうひ りょうきん | 5 scam | "consumer charges" | A vague name that is known from fake bills. It names no real service.
+  - 契約不履行/債務不履行 | けいやく ふりこう/さいむ ふりこう | 4 scam | breach of contract | A real claim says which contract it means, and with whom.
+  - 有料サイト/有料動画/有料コンテンツ/情報サイト | ゆうりょう サイト/ゆうりょう どうが/ゆうりょう コンテンツ/じょうほう サイト | 4 scam | paid website | Fees for a site that you do not remember are a common story in fake bills.
+  - 債権譲渡/譲渡 | さいけん じょうと/じょうと | 5 scam | transfer of a debt | Scams say this to explain why you do not know the sender. Ask the original company.
+  - 債権回収/債権 | さいけん かいしゅう/さいけん | 3 scam | debt or its collection | Real collection companies are licensed and listed by the Ministry of Justice.
+  - 電子マネー/プリペイドカード/ギフトカード/ギフト券 | でんし マネー/プリペイド カード/ギフト カード/ギフトけん | 5 scam | prepaid or gift card money | No real office asks for card codes. Money sent this way can rarely be recovered.
+  - 暗号資産/仮想通貨 | あんごう しさん/かそう つうか | 5 scam | cryptocurrency | No public office collects money this way, and it cannot be called back.
+  - 振込先/指定口座/振(り)込(み) | ふりこみさき/してい こうざ/ふりこみ | 3 scam | bank transfer details | Send nothing until you have checked the sender through another route.
+  - 遅延損害金/延滞金/延滞料金/損害賠償/違約金 | ちえん そんがいきん/えんたいきん/えんたい りょうきん/そんがい ばいしょう/いやくきん | 3 scam | penalty charges | Growing charges are often used to make you pay before checking.
+  - 手数料/調査費用/保証金/供託金/和解金/示談金 | てすうりょう/ちょうさ ひよう/ほしょうきん/きょうたくきん/わかいきん/じだんきん | 3 scam | fee or deposit | Scams ask for one payment and then more, often promising to return it.
+  - 請求金額/請求額/請求 | せいきゅう きんがく/せいきゅうがく/せいきゅう | 2 scam | claim for money | A printed claim does not prove that you owe anything.
+  - 支払(い)期限/最終期日/期限/期日 | しはらい きげん/さいしゅう きじつ/きげん/きじつ | 3 scam | deadline | A very short deadline is meant to stop you from asking anyone.
+  - 至急/大至急/緊急/本日中 | しきゅう/だいしきゅう/きんきゅう/ほんじつちゅう | 3 scam | urgently | Pressure to act at once is a warning sign. Take time to get advice.
+  - 本人 | ほんにん | 2 scam | you personally | Scams ask you to call in person, so that nobody else can warn you.
+  - 守秘義務/プライバシー保護/個人情報保護/口外 | しゅひ ぎむ/プライバシー ほご/こじん じょうほう ほご/こうがい | 3 scam | secrecy | A reason to keep things private can be a way to stop you from getting advice.
+  - 管理番号/訴訟番号/事件番号/整理番号 | かんり ばんごう/そしょう ばんごう/じけん ばんごう/せいり ばんごう | 2 scam | reference number | It makes a letter look official but proves nothing.
+  - 連絡/問(い)合(わ)せ/相談窓口/窓口 | れんらく/といあわせ/そうだん まどぐち/まどぐち | 2 scam | contact | Do not use the contact details on this letter. Calling gives the sender your number.
+  - 勤務先/給与/給料 | きんむさき/きゅうよ/きゅうりょう | 2 scam | your job or pay | Threats that involve your work are a common way to add pressure.
+  - 財産/動産/不動産 | ざいさん/どうさん/ふどうさん | 2 scam | property | Lists of things that could be taken are there to frighten you.
+  - 信用情報/ブラックリスト | しんよう じょうほう/ブラックリスト | 3 scam | credit record | A common threat. An invented debt does not go on your credit record.
+  - 弁護士/法律事務所 | べんごし/ほうりつ じむしょ | 3 scam | lawyer | Scams borrow real names. Check the lawyer's number with the bar association.
+  - 還付金/給付金/払(い)戻(し)/返金 | かんぷきん/きゅうふきん/はらいもどし/へんきん | 4 scam | refund or benefit | A real one never needs a fee first or a visit to an ATM.
+  - 当選/当選金/賞金 | とうせん/とうせんきん/しょうきん | 5 scam | prize | A prize that needs a fee, or from a draw that you never entered, is a known scam.
+  - 暗証番号/パスワード/認証コード | あんしょう ばんごう/パスワード/にんしょう コード | 5 scam | PIN or password | No bank or office asks you to tell them this.
+  - キャッシュカード/口座番号/カード番号/口座情報 | キャッシュ カード/こうざ ばんごう/カード ばんごう/こうざ じょうほう | 4 scam | card or account details | Do not send a card or its details to a sender that you have not checked.
+  - ATM | エーティーエム | 4 scam | cash machine | Following someone's instructions at an ATM sends your money to them.
+  - 口座凍結/凍結/利用停止 | こうざ とうけつ/とうけつ/りよう ていし | 4 scam | account freeze | Check with your bank or provider, on the number from your card or contract.
+  - 在留資格/在留カード/強制送還/退去強制/強制退去 | ざいりゅう しかく/ざいりゅう カード/きょうせい そうかん/たいきょ きょうせい/きょうせい たいきょ | 5 scam | your visa, or deportation | Scams aimed at foreigners threaten your right to stay. Ask immigration directly.
+  - QRコード | キューアール コード | 3 scam | QR code | It can lead to a fake site, so do not scan it.
