@@ -3,7 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from todoku.extraction.catalog.categories import infer_category
 from todoku.extraction.catalog.document_type import DocumentType
+from todoku.extraction.catalog.document_types import load_document_types
+from todoku.extraction.catalog.keyword_matching import measure_subject_evidence
+from todoku.extraction.catalog.letter_text import LetterText, build_letter_text
+from todoku.extraction.catalog.scam_detection import find_scam_indicators
+from todoku.extraction.catalog.type_matching import rank_types
+from todoku.extraction.catalog.urgency import find_urgency_reason
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import Category
 
@@ -18,13 +25,55 @@ class Classification:
     printed_title: str | None = None
     scam_indicators: tuple[str, ...] = ()
     """Warning signs in English. Empty unless the letter is a suspected scam."""
-    is_urgent: bool = False
+    urgency_reason: str | None = None
+    """Why a letter is urgent although its type is not, as an English sentence."""
 
     @property
     def is_suspected_scam(self) -> bool:
         return bool(self.scam_indicators)
 
+    @property
+    def is_urgent(self) -> bool:
+        has_urgent_type = self.document_type is not None and self.document_type.is_urgent
+        return has_urgent_type or self.urgency_reason is not None
+
 
 def classify_document(lines: Sequence[TextLine]) -> Classification:
     """Classify a letter from the `lines` of all its pages, in reading order."""
-    return Classification(document_type=None, category=Category.OTHER, score=0.0)
+    letter = build_letter_text(lines)
+    printed_title = letter.headings[0].line.text if letter.headings else None
+
+    if scam_indicators := find_scam_indicators(letter):
+        scam_type = _select_scam_type(letter)
+        return Classification(scam_type, scam_type.category, 1.0, printed_title, scam_indicators)
+
+    candidate_types = (entry for entry in load_document_types().values() if not entry.is_scam)
+    matches = rank_types(letter, candidate_types)
+    document_type = matches[0].document_type if matches else None
+    return Classification(
+        document_type=document_type,
+        category=_select_category(letter, document_type),
+        score=matches[0].score if matches else 0.0,
+        printed_title=printed_title,
+        urgency_reason=_select_urgency_reason(letter, document_type),
+    )
+
+
+def _select_scam_type(letter: LetterText) -> DocumentType:
+    scam_types = (entry for entry in load_document_types().values() if entry.is_scam)
+    return max(scam_types, key=lambda entry: measure_subject_evidence(letter, entry.match.subject))
+
+
+def _select_category(letter: LetterText, document_type: DocumentType | None) -> Category:
+    if document_type is None:
+        return infer_category(letter, default=Category.OTHER)
+    if document_type.has_variable_category:
+        return infer_category(letter, default=document_type.category)
+    return document_type.category
+
+
+def _select_urgency_reason(letter: LetterText, document_type: DocumentType | None) -> str | None:
+    # An urgent type explains itself, and an information leaflet only quotes urgent wording.
+    if document_type and (document_type.is_urgent or document_type.is_information_only):
+        return None
+    return find_urgency_reason(letter)

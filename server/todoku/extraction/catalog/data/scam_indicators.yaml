@@ -1,0 +1,174 @@
+# A letter is a suspected scam when its indicators outweigh its counter-indicators by 5 or more.
+# Weights: 4 for what no real sender does, 3 for what is very unusual, 2 for what is unusual,
+# and 1 for pressure that real demand letters also apply.
+
+warning_sentence:
+  gloss: Says "we never ask for this", "beware" or "this is fraud"
+  example: 市の職員がATMの操作をお願いすることは絶対にありません。
+  pattern: (こと|事)(は|も).{0,6}(ありません|ございません|いたしません)|詐欺|サギ|手口|をかたる|を騙|を装|を名乗|不審な(電話|メール|はがき|訪問|SMS)|(教え|渡さ|記入し|書か)ないで
+
+indicators:
+  - gloss: Asks for payment by prepaid card or gift card
+    weight: 4
+    example: コンビニで電子マネーを購入し、番号をお伝えください。
+    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,40}((購入|買|お求め).{0,60}(番号|コード)|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による|のみ).{0,6}(支払|納付|納め)|(電子マネー|プリペイドカード|ギフトカード|ギフト券).{0,20}購入(し|の上|のうえ|くだ|下さ)
+    unless: プレゼント|進呈|抽選|できません|いただけません
+  - gloss: Asks you to pass on a code from a card
+    weight: 2
+    example: 裏面の番号を担当者へお伝えください。
+    pattern: (裏面|カード)の.{0,8}(番号|コード).{0,25}(伝え|お知らせ|送信|送って|読み上げ)
+  - gloss: Sends you to an ATM to receive money
+    weight: 4
+    context: {還付: refund, 払い戻: repayment, 払戻: repayment, 返金: refund, 給付金: benefit, 過払: overpayment}
+    example: お近くのATMから担当者へお電話ください。
+    pattern: ATM.{0,40}(お電話|電話して|ご連絡|指示|案内に(従|したが)|操作.{0,8}案内|受け?取|還付|払い?戻)|(携帯電話|還付|受け?取り?).{0,40}ATM(コーナー)?(へ|に(お越|行|て)|まで|で.{0,8}(手続|操作)|でのみ)
+    unless: ペイジー|Pay-easy|振込手数料
+  - gloss: Tells you to take your phone and bank card with you
+    weight: 2
+    example: キャッシュカードと携帯電話をお持ちください。
+    pattern: キャッシュカード.{0,15}携帯電話.{0,15}(持|用意)|携帯電話.{0,15}キャッシュカード.{0,15}(持|用意)
+  - gloss: Asks for payment in cryptocurrency
+    weight: 4
+    example: ビットコインでお支払いください。
+    pattern: (暗号資産|仮想通貨|ビットコイン|USDT|BTC).{0,20}(支払|送金|納付).{0,10}(くだ|下さ|のみ)|ウォレットアドレス
+  - gloss: Asks for your PIN, password or card security code
+    weight: 4
+    context: {キャッシュカード: bank card, クレジット: credit card, 口座: bank account, バンキング: online banking}
+    example: 口座番号と暗証番号をご記入ください。
+    pattern: (暗証番号|セキュリティー?コード|ログインパスワード|ワンタイムパスワード|乱数表).{0,25}(記入|お知らせ|お伝え|返送|お聞き|お伺い|ご回答|メモ)|(カード番号|口座番号).{0,30}(暗証番号|セキュリティー?コード).{0,20}入力|^(現在の|カード|キャッシュカードの?)?(暗証番号|セキュリティー?コード)(\(.{0,8}\))?:?$
+    unless: 電子証明書|マイナ|住民基本台帳|署名用|窓口|端末
+  - gloss: Asks you to hand over or post your bank card
+    weight: 4
+    example: キャッシュカードを同封の封筒でご返送ください。
+    pattern: (キャッシュカード|クレジットカード|通帳)(を|は|と).{0,25}(返送|郵送|お預かり|回収|お渡し|封筒に入れ)
+    unless: 写し|コピー|申込書|依頼書|申請書|届出印|届け印|窓口|新しい.{0,12}(郵送|お送り)
+  - gloss: Asks for a fee before you can receive money or a prize
+    weight: 4
+    context: {当選: prize win, 当せん: prize win, 賞金: prize money, 給付金: benefit, 支援金: support payment, 還付金: refund, 遺産: inheritance, 分配金: payout, 救済金: relief payment}
+    example: お受け取りには事務手数料を先にお振り込みください。
+    pattern: (受け?取|受領|送金|給付|支給|還付).{0,25}(手数料|保証金|登録料|供託金|預託金|手続き?費用).{0,30}(振り?込(み|んで)?(くだ|下さ|いただ|頂|が必要|を)|支払い(くだ|下さ|いただ|頂|が必要)|が必要)|(先に|事前に).{0,15}(手数料|保証金|登録料)|(手数料|保証金|登録料).{0,20}(先に|事前に|前払|入金(を)?確認(後|でき次第))
+    unless: 振込手数料|差し?引|無料|かかりません
+  - gloss: Tells you to keep it secret
+    weight: 3
+    example: ご家族や第三者へは口外しないで下さい。
+    pattern: 口外|他言|内密に|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
+  - gloss: Tells you not to contact the real office
+    weight: 3
+    example: 市役所の窓口では対応できません。
+    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|通常の|お近くの|最寄りの).{0,16}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|手続き?)(は|が)?(でき|して(おり|い)|いたしかね))
+  - gloss: Offers to withdraw a lawsuit if you get in touch
+    weight: 3
+    context: {訴訟: lawsuit, 訴状: complaint, 裁判: trial}
+    example: 取り下げ最終期日
+    pattern: 取り?下げ?(の|等の|などの|に関する)?(最終|期日|期限|ご?相談|窓口|を希望|をご希望)
+  - gloss: Uses an official-sounding name of a kind seen in scams
+    weight: 3
+    example: 法務省管轄支局 民事訴訟管理センター
+    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)
+    unless: 紛争解決|紛争処理
+  - gloss: Does not say clearly what the fee is for
+    weight: 2
+    example: 総合消費料金が未納です。
+    pattern: 消費料金|有料.{0,6}(サイト|コンテンツ|番組)|(情報|アダルト|動画)サイト|契約会社|運営会社(より|から|側)|退会(処理|手続き?)が
+  - gloss: Gives a mobile or internet phone number for an official matter
+    weight: 2
+    context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win}]
+    example: 担当者直通 070-0000-1234
+    pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|^0[5789]0-\d{4}-\d{4}|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
+    unless: ドライバー|配達員|ご利用|ご契約|対象
+  - gloss: Asks you to get in touch by chat app or free e-mail
+    weight: 3
+    context: official_sender
+    example: LINE IDを追加してご連絡ください。
+    pattern: LINE ?(の)?ID|LINE(で|にて|から|へ|のみ).{0,12}(担当|ご?連絡|送)|担当.{0,8}LINE|Telegram|テレグラム|WhatsApp|WeChat|@(gmail|yahoo|outlook|hotmail|proton)
+    unless: 公式
+  - gloss: Links to a web address that an official sender would not use
+    weight: 3
+    context: [official_sender, bank_account, credit_card]
+    example: https://nta-pay.example.top/
+    pattern: '[a-z0-9]\.(top|xyz|cn|cc|vip|icu|club|site|online|shop|link|click|live|ru|tk)(?![a-z.])|bit\.ly|tinyurl|duckdns'
+  - gloss: Asks for a transfer to a private person's account
+    weight: 3
+    context: official_sender
+    example: 口座名義 ヤマダ タロウ
+    pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座|名義人?[:)】]? ?[ァ-ヶー・ ]{4,14}$
+    unless: カブシキ|センタ|キヨク|キョク|カイケイ|スイドウ|デンリ|ガス|ホウジン|サ-?ービス|ご?本人|世帯主
+  - gloss: Refuses the usual ways to pay
+    weight: 2
+    context: official_sender
+    example: 通常の払込票や口座振替ではお支払いいただけません。
+    pattern: (通常|従来|これまで|お手元|お手持ち|いつも)の.{0,20}(口座振替|窓口|支払い?方法).{0,20}(できません|いただけません)|(金融機関|銀行)(の)?(窓口)?(や|・|、|及び|および).{0,12}(窓口|コンビニ).{0,20}(できません|いただけません|おりません)|システム.{0,8}(障害|移行|変更).{0,30}(口座|振込)|振込先.{0,15}(電話|口頭)(で|にて)
+  - gloss: Threatens arrest or deportation
+    weight: 2
+    example: 入国管理局へ通報され、在留資格が取り消されます。
+    pattern: 逮捕|強制送還|退去強制|国外退去|身柄|収容|刑事告[発訴]|(入管|管理局|警察).{0,4}通報|(在留資格|ビザ|在留カード).{0,8}(取り?消|失効|無効)
+  - gloss: Asks for money to protect your visa
+    weight: 3
+    context: {在留資格: residence status, ビザ: visa, 強制送還: deportation}
+    example: 在留資格維持のための保証金
+    pattern: (在留|ビザ|審査|取消).{0,15}(保証金|供託金|解除料|解除金|違反金|和解金|維持費|回避)|^(保証金|供託金|違反金)
+  - gloss: Asks for card details or a fee to deliver a parcel
+    weight: 4
+    context: {再配達: redelivery, 再配送: redelivery, お荷物: your parcel}
+    example: 再配達手数料をお支払いください。
+    pattern: 再配[達送](の|には)?(手数料|料金?|費用)|(クレジット)?カード(情報|番号).{0,20}(入力|登録)|アプリ.{0,20}提供元不明
+    unless: 無料|かかりません
+  - gloss: Asks you to enter bank or card details on a website
+    weight: 2
+    example: QRコードからカード情報を入力してください。
+    pattern: (カード(情報|番号)|暗証番号|バンキング.{0,12}パスワード).{0,30}入力
+    unless: 電子証明書|マイナ|在留カード|窓口|受取時
+  - gloss: Pressures you to act within hours
+    weight: 2
+    example: 本日中にご連絡ください。
+    pattern: (本日|今日)(中|限り|\d+時)|(24|48|72)時間以内|明日(まで|正午|\d+時)|即日.{0,6}(停止|差し?押|執行)
+    unless: 再配達.{0,8}(希望|受付)|反映|キャンセル
+  - gloss: Says that you have won something
+    weight: 2
+    example: ご当選おめでとうございます。
+    pattern: 当[選せ]ん?(され|しました|おめでとう|金|通知)|受給者に選ばれ|特別に選ばれ
+  - gloss: Promises to give most of the money back
+    weight: 2
+    example: 後日95%が返金されます。
+    pattern: (後日|後に|終了後|完了後|確認後).{0,12}(全額|\d+%).{0,4}(返金|返還|お返し)
+  - gloss: Insists that you phone them yourself
+    weight: 1
+    example: 必ずご本人様からご連絡ください。
+    pattern: ご?本人様?(から|より).{0,6}(連絡|電話)|身に覚え.{0,8}(場合|方|とき)(も|でも)
+  - gloss: Threatens to visit your home or workplace
+    weight: 1
+    example: ご自宅・勤務先への訪問を行います。
+    pattern: (自宅|勤務先|職場).{0,10}(訪問|回収に)|身[元辺]調査|執行官.{0,2}立ち?会
+  - gloss: Threatens legal action, seizure or a cut-off
+    weight: 1
+    example: 法的措置に移行します。
+    pattern: 法的(措置|手続|手段)|強制執行|差し?押|裁判を開始|凍結|(供給|送電|給水|利用|電気|ガス|水道).{0,3}停止
+  - gloss: Says that you lose the money or item unless you act
+    weight: 1
+    example: 期限を過ぎると受給資格が失効します。
+    pattern: (権利|資格|還付金|当選|荷物).{0,12}(失効|消滅|無効|廃棄|放棄|処分)|期限.{0,6}過ぎて(おり|い)ますが
+    unless: 時効|年を経過
+  - gloss: Does not address you by name
+    weight: 1
+    example: ご契約者様
+    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
+
+counter_indicators:
+  - gloss: Is about preventing fraud
+    weight: 4
+    example: 架空請求の手口を知りましょう
+    pattern: 手口|だまされ|騙され|(それ|これ|すべて|全て|全部)は?、?(詐欺|サギ)|(詐欺|サギ)です|被害(額|件数|が(多発|急増|増え|発生))|相談事例
+  - gloss: Prints the consumer hotline or the police advice line
+    weight: 4
+    example: 消費者ホットライン188
+    pattern: '#9110|ホットライン.{0,12}188|^188$|188\(|いやや|110番'
+  - gloss: Advises you to consult someone or not to respond
+    weight: 3
+    context: {詐欺: fraud, サギ: fraud, 架空請求: fake billing}
+    example: 家族や警察に相談しましょう。
+    pattern: (警察|家族|消費生活センター).{0,12}相談(を|しましょう|して|くだ)|(電話|連絡)(を|は)?しない|電話を切
+  - gloss: Has a court case number and explains how to object
+    weight: 3
+    context: {督促異議: objection to a payment order, 答弁書: written defense}
+    example: 令和8年(ロ)第123号
+    pattern: 年\(.{1,2}\)第\d+号

@@ -1,0 +1,242 @@
+# Broad types, for letters whose form is clear although no specific type fits.
+- id: unpaid_bill_reminder
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: demand
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  traits: [overdue]
+  title: Reminder of an unpaid bill
+  summary:
+    - The sender says that an earlier bill is still unpaid.
+  steps:
+    - Check your receipts first, in case it crossed with your payment. If you do not recognise the bill, call the consumer hotline on 188.
+  guides: [missed-payments, paying-bills]
+  phrase: ask_breakdown
+  terms:
+    督促状: It means that the first deadline has passed.
+    行き違い: If you have just settled the bill, the letter may have crossed with it.
+
+- id: invoice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: [bill, payment_request]
+    labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
+    text: [due_labels, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
+    not_in_title: [form, refund]
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  traits: [title_gloss]
+  title: Bill
+  summary:
+    - This is a bill or payment slip.
+  steps:
+    - Check that you recognise the sender and what the bill is for.
+  guides: [paying-bills]
+  phrase: pay
+
+- id: direct_debit_notice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: [debit_notice, {口座振替: direct debit, 自動払込: automatic payment}]
+    not_in_title: [form, receipt, failed_debit]
+  traits: [title_gloss]
+  title: About a direct debit
+  summary:
+    - This is about collecting a bill from your bank account by direct debit.
+  closing_steps:
+    - If the debit is new, check which bill it starts with. It takes a while to begin.
+  guides: [paying-bills]
+  phrase: ask_debit
+
+- id: refund_notice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: refund
+  amount_kind: refund
+  expects_amount: true
+  traits: [title_gloss]
+  title: Refund notice
+  summary:
+    - The sender says that it has money to return to you.
+  steps:
+    - Check that you know the sender. If you are told to use an ATM or to send a fee first, call the consumer hotline on 188.
+  guides: [scam-mail]
+  phrase: claim_refund
+
+- id: receipt
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: receipt
+    labels: {小計: subtotal, 合計: total, お預: cash tendered, 釣: change, お買上: purchase, お買い上げ: purchase, レジ: till, 領収しました: received, 領収いたしました: received, 点数: item count, 軽減税率: reduced tax rate, 内税: tax included, 外税: tax added, 現計: cash total}
+    not_in_text: [due_labels, {納付書: payment slip, 払込票: payment slip}]
+  amount_kind: paid
+  expects_amount: true
+  is_information_only: true
+  title: Receipt
+  summary:
+    - This is a receipt.
+  phrase: ask_receipt
+  terms:
+    領収証: Your proof that the money was received.
+    領収書: Your proof that the money was received.
+    但: What the money was for is written after this.
+    税抜金額: The price before consumption tax.
+    登録番号: The seller's tax number, which matters for business expenses.
+
+- id: payment_record
+  category: other
+  has_variable_category: true
+  match:
+    title: {納付済額: amount paid so far, 納付額のお知らせ: notice of the amount paid, 納付確認書: confirmation of payments, 納付証明書: certificate of payments, 支払証明書: certificate of payments, 納付額証明: certificate of the amount paid, 納付額確認: confirmation of the amount paid}
+    not_in_text: due_labels
+  is_information_only: true
+  title: Record of payments
+  summary:
+    - This is a record of what the sender has received from you[ in {tax_year}].
+    - It is not a bill.
+  steps:
+    - Keep it. Public insurance premiums on it can go on your year-end adjustment or tax return.
+  guides: [tax-return]
+  phrase: use_for_deduction
+
+- id: survey
+  category: other
+  has_variable_category: true
+  match:
+    title: {アンケート: questionnaire, 意識調査: opinion survey, 実態調査: fact-finding survey, ニーズ調査: needs survey, 世論調査: opinion poll, 満足度調査: satisfaction survey, 統計調査: statistical survey, 調査へのご協力: help with a survey, 調査にご協力: help with a survey, 意見募集: call for comments, パブリックコメント: public comment}
+    not_in_title: {居住実態: whether you live there}
+  deadline_kind: reply
+  traits: [title_gloss]
+  title: Survey
+  summary:
+    - You are being asked to answer a survey or give your opinion.
+    - when: anonymous
+      text: You do not have to give your name.
+  steps:
+    - when: online
+      text: To take part, answer online with the address or QR code on the letter, or on paper if a form came with it.
+    - unless: online
+      text: To take part, fill in the form and send it back.
+  phrase: fill_form
+  terms:
+    回答期限: Answers are collected until this day.
+    調査票: The paper questionnaire.
+    返信用封筒: Use this if you answer on paper.
+    無作為: You were picked by chance, not for anything you did.
+
+- id: application_form
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: [form, {届: report form, 調査票: questionnaire, 問診票: health questionnaire, 記入例: filled-in example}]
+    labels: {申請者: applicant, フリガナ: name reading, ふりがな: name reading, 申請します: I apply, 届け出ます: I report, 申し込みます: I sign up, 太枠: bold frame, 様式第: form number, 宛先): addressee, あて先): addressee}
+    text: {氏名: name, 名前: name, 住所: address, 申請者: applicant}
+    not_in_title: {お届け: delivery, 届い: arrived, 届き: arrive}
+  deadline_kind: submit
+  traits: [title_gloss]
+  title: Form to fill in
+  summary:
+    - This is a form to fill in.
+  steps:
+    - Check that this is the form you need. 氏名 is your name, 住所 your address and 生年月日 your date of birth.
+  closing_steps:
+    - Ask at the counter about anything that you do not understand before you sign, and keep a copy.
+  phrase: fill_form
+  terms:
+    申請者: That is you, if you are the one applying.
+    フリガナ: Write how your name sounds, in katakana.
+    続柄: How each person is related to you or to the head of the household.
+
+- id: event_notice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: {開催: being held, 講座: course, 教室: class, 講演会: lecture, 講習会: workshop, 説明会: briefing, 相談会: advice session, セミナー: seminar, まつり: festival, 祭: festival, フェス: festival, フェア: fair, 大会: tournament, イベント: event, コンサート: concert, 交流会: social gathering, 参加者募集: call for participants, 体験: trial session, 総会: general meeting, 一斉清掃: community clean-up, 運動会: sports day, ワークショップ: workshop, 企画展: exhibition, つどい: gathering, 研修会: training session}
+    labels: {日時: date and time, 会場: venue, 定員: capacity, 参加費: entry fee, 主催: organizer, 講師: speaker, 先着: first come first served, 入場無料: free entry, 雨天: in case of rain, 申込方法: how to sign up}
+    not_in_title: [bill, receipt]
+  traits: [optional, title_gloss]
+  title: Event or meeting
+  summary:
+    - This announces an event, class or meeting[ on {event_date}].
+  steps:
+    - unless: deadline
+      text: If you would like to go, check the date (日時), the place (会場 or 場所) and whether you need to sign up (申込).
+  phrase: join_event
+  terms:
+    定員: Places are limited to this number.
+    参加費: It applies only if you take part.
+    先着: Places go to those who sign up first.
+    申込: Look here for how to sign up.
+
+- id: recruitment_notice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: {募集: call for applicants}
+  deadline_kind: submit
+  traits: [optional, title_gloss]
+  title: Call for applicants
+  summary:
+    - This invites people to apply for something.
+  steps:
+    - If you are interested, check who can apply (対象 or 応募資格).
+  phrase: ask_eligibility
+  terms:
+    応募資格: Check this first to see whether you can apply.
+    募集期間: Applications are taken only between these dates.
+
+- id: advertisement
+  category: other
+  is_broad: true
+  match:
+    title: {キャンペーン: promotion, セール: sale, 特価: special price, 割引: discount, クーポン: coupon, 無料査定: free valuation, 買取: we buy, 新規オープン: now open, ご優待: special offer, 無料体験: free trial, おトク: good deal, お得: good deal}
+    labels: {キャンペーン: promotion, 今なら: right now, 限定: limited, 特典: bonus, キャッシュバック: cashback, プレゼント: gift, 通常価格: usual price, "OFF": discount, おトク: good deal, お得: good deal, 新規ご: new customers, 入会金: joining fee}
+    not_in_text: [due_labels, {請求金額: billed amount, 検診: screening}]
+  is_information_only: true
+  traits: [optional, hidden_phone]
+  title: Advertisement
+  summary:
+    - This looks like advertising.
+    - Its prices and dates belong to an offer, not to a bill.
+  steps:
+    - If the offer interests you, check the minimum term and any cancellation fee before you sign up.
+  phrase: decline
+  terms:
+    キャンペーン: A sales offer. Its end date is not a deadline for you.
+    初期費用: A one-off charge if you sign up.
+    最低利用期間: How long you would be tied in.
+    解約金: What leaving early would cost.
+
+- id: newsletter
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: {だより: newsletter, 便り: newsletter, 広報: public bulletin, ニュース: news, 会報: members' bulletin, 学級通信: class newsletter, 学年通信: year newsletter, かわら版: local news sheet, 月号: monthly issue}
+  traits: [optional, title_gloss]
+  title: Newsletter
+  summary:
+    - This is a newsletter that goes to many households.
+  closing_steps:
+    - It may cover several topics, so look through its dates for any that concern you.
+  phrase: ask_action
+  terms:
+    行事予定: The dates that are coming up.

@@ -1,0 +1,22 @@
+"""The catalog: every document type in `data/types/`."""
+
+from functools import cache
+
+from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, load_data_file
+from todoku.extraction.catalog.document_type import DocumentType
+
+
+@cache
+def load_document_types() -> dict[str, DocumentType]:
+    """Return the types by id, in file order."""
+    document_types: dict[str, DocumentType] = {}
+    for path in sorted((CATALOG_DATA_DIRECTORY / "types").glob("*.yaml")):
+        for document_type in load_data_file(path, list[DocumentType]):
+            if document_type.id in document_types:
+                raise ValueError(f"path={path}: id={document_type.id} is already defined")
+            document_types[document_type.id] = document_type
+    return document_types
+
+
+def get_document_type(type_id: str) -> DocumentType:
+    return load_document_types()[type_id]

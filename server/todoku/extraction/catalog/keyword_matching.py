@@ -1,0 +1,72 @@
+"""Measure how strongly a letter shows a set of keywords."""
+
+import re
+from collections.abc import Collection
+
+from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.ocr.text_line import TextLine
+
+# Short words that differ by one character are often different words (転入届, moving in, and 転出届,
+# moving out), so they tolerate a slip only where the OCR itself was unsure.
+MIN_LENGTH_FOR_DOUBTFUL_SLIP = 4
+MIN_LENGTH_FOR_ANY_SLIP = 8
+DOUBTFUL_CHARACTER_SCORE = 0.85
+
+MAX_LABEL_LENGTH = 24
+LABEL_MENTION_WEIGHT = 0.3
+PROSE_MENTION_WEIGHT = 0.15
+MAX_BODY_EVIDENCE = 0.9
+
+
+def contains_keyword(line: TextLine, keyword: str) -> bool:
+    """Return whether `line` prints `keyword`, allowing one misread or dropped character."""
+    text = line.text.replace(" ", "")
+    if keyword in text:
+        return True
+    middle = len(keyword) // 2
+    has_intact_half = keyword[:middle] in text or keyword[middle:] in text
+    if len(keyword) < MIN_LENGTH_FOR_DOUBTFUL_SLIP or not has_intact_half:
+        return False
+    return any(_matches_with_slip(line, keyword, index) for index in range(len(keyword)))
+
+
+def _matches_with_slip(line: TextLine, keyword: str, slip_index: int) -> bool:
+    prefix, suffix = keyword[:slip_index], keyword[slip_index + 1 :]
+    if prefix not in line.text or suffix not in line.text:
+        return False
+    match = re.search(f"{re.escape(prefix)}(.?){re.escape(suffix)}", line.text)
+    if match is None:
+        return False
+    if len(keyword) >= MIN_LENGTH_FOR_ANY_SLIP:
+        return True
+    return bool(match[1]) and line.get_span_score(*match.span(1)) < DOUBTFUL_CHARACTER_SCORE
+
+
+def measure_title_evidence(letter: LetterText, keywords: Collection[str]) -> float:
+    """Return the prominence of the best heading that prints one of `keywords`, or 0."""
+    for heading in letter.headings:
+        if any(contains_keyword(heading.line, keyword) for keyword in keywords):
+            return heading.prominence
+    return 0.0
+
+
+def measure_subject_evidence(letter: LetterText, keywords: Collection[str]) -> float:
+    """Return from 0 to 1.9 how much the letter is about `keywords`.
+
+    A heading counts most, then a label or table cell, then a passing mention in prose.
+    """
+    printed_keywords = [keyword for keyword in keywords if keyword in letter.text]
+    body_evidence = sum(
+        LABEL_MENTION_WEIGHT if _is_label(sentence) else PROSE_MENTION_WEIGHT
+        for sentence in letter.sentences
+        if any(keyword in sentence for keyword in printed_keywords)
+    )
+    return measure_title_evidence(letter, keywords) + min(body_evidence, MAX_BODY_EVIDENCE)
+
+
+def count_keywords(letter: LetterText, keywords: Collection[str]) -> int:
+    return sum(keyword in letter.text for keyword in keywords)
+
+
+def _is_label(sentence: str) -> bool:
+    return len(sentence) <= MAX_LABEL_LENGTH and not sentence.endswith("。")

@@ -1,0 +1,61 @@
+"""Flag a letter whose warning signs add up. No single sign is enough."""
+
+from functools import cache
+
+from pydantic import Field
+
+from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
+from todoku.extraction.catalog.keyword_matching import count_keywords
+from todoku.extraction.catalog.keywords import Keywords
+from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.catalog.text_pattern import TextPattern
+
+SCAM_THRESHOLD = 5
+MAX_SHOWN_INDICATORS = 5
+
+
+class WeightedPattern(TextPattern):
+    weight: int = Field(gt=0, lt=SCAM_THRESHOLD)
+    context: Keywords = Field(default_factory=dict)
+    """If given, the pattern counts only in a letter that prints one of these."""
+
+
+class ScamRules(DataModel):
+    warning_sentence: TextPattern
+    """A sentence that warns against fraud, and so may quote any indicator."""
+    indicators: list[WeightedPattern]
+    """The reader sees each `gloss` as a warning sign."""
+    counter_indicators: list[WeightedPattern]
+
+
+@cache
+def load_scam_rules() -> ScamRules:
+    return load_data_file(CATALOG_DATA_DIRECTORY / "scam_indicators.yaml", ScamRules)
+
+
+def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
+    """Return the warning signs of a suspected scam, strongest first, or nothing."""
+    rules = load_scam_rules()
+    own_sentences = [
+        sentence
+        for sentence in letter.sentences
+        if not rules.warning_sentence.matches_sentence(sentence)
+    ]
+    indicators = [
+        indicator
+        for indicator in rules.indicators
+        if _has_context(letter, indicator) and indicator.matches_any(own_sentences)
+    ]
+    counter_weight = sum(
+        indicator.weight
+        for indicator in rules.counter_indicators
+        if _has_context(letter, indicator) and indicator.matches_any(letter.sentences)
+    )
+    if sum(indicator.weight for indicator in indicators) - counter_weight < SCAM_THRESHOLD:
+        return ()
+    indicators.sort(key=lambda indicator: -indicator.weight)
+    return tuple(indicator.gloss for indicator in indicators[:MAX_SHOWN_INDICATORS])
+
+
+def _has_context(letter: LetterText, indicator: WeightedPattern) -> bool:
+    return not indicator.context or count_keywords(letter, indicator.context) > 0

@@ -1,0 +1,74 @@
+"""Rank the catalog's types against a letter."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from todoku.extraction.catalog.document_type import DocumentType, MatchRule
+from todoku.extraction.catalog.keyword_matching import (
+    count_keywords,
+    measure_subject_evidence,
+    measure_title_evidence,
+)
+from todoku.extraction.catalog.letter_text import LetterText
+
+TITLE_WEIGHT = 5.0
+TERM_WEIGHT = 0.25
+MAX_TERM_COUNT = 4
+# A broad type wins only if it has the main title and the specific one has a lesser heading.
+BROAD_TYPE_PENALTY = 1.5
+LAST_RESORT_PENALTY = 1.0
+CERTAIN_POINTS = 7.0
+
+MIN_LABEL_COUNT = 3
+LABELS_AS_TITLE_EVIDENCE = 0.65
+# A title that needs no subject, such as 源泉徴収票 (withholding slip), names the subject itself.
+IMPLIED_SUBJECT_EVIDENCE = 1.2
+MIN_VETO_PROMINENCE = 0.8
+
+
+@dataclass(frozen=True)
+class TypeMatch:
+    document_type: DocumentType
+    points: float
+
+    @property
+    def score(self) -> float:
+        return min(self.points / CERTAIN_POINTS, 1.0)
+
+
+def rank_types(letter: LetterText, document_types: Iterable[DocumentType]) -> list[TypeMatch]:
+    """Return the types whose rule the letter meets, best first. Ties keep the catalog's order."""
+    matches = (_match_type(letter, document_type) for document_type in document_types)
+    return sorted(filter(None, matches), key=lambda match: -match.points)
+
+
+def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | None:
+    rule = document_type.match
+    title_evidence = measure_title_evidence(letter, rule.title)
+    if count_keywords(letter, rule.labels) >= MIN_LABEL_COUNT:
+        title_evidence = max(title_evidence, LABELS_AS_TITLE_EVIDENCE)
+    if not title_evidence or _is_vetoed(letter, rule):
+        return None
+
+    subject_evidence = (
+        measure_subject_evidence(letter, rule.subject) if rule.subject else IMPLIED_SUBJECT_EVIDENCE
+    )
+    if subject_evidence < rule.min_subject_evidence:
+        return None
+
+    points = (
+        TITLE_WEIGHT * title_evidence
+        + subject_evidence
+        + TERM_WEIGHT * min(count_keywords(letter, document_type.terms), MAX_TERM_COUNT)
+        - BROAD_TYPE_PENALTY * document_type.is_broad
+        - LAST_RESORT_PENALTY * rule.is_last_resort
+    )
+    return TypeMatch(document_type, points)
+
+
+def _is_vetoed(letter: LetterText, rule: MatchRule) -> bool:
+    return (
+        measure_title_evidence(letter, rule.not_in_title) >= MIN_VETO_PROMINENCE
+        or count_keywords(letter, rule.not_in_text) > 0
+        or (bool(rule.text) and count_keywords(letter, rule.text) == 0)
+    )

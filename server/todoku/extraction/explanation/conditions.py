@@ -1,0 +1,73 @@
+"""Work out which of the conditions that templates can name hold for a letter."""
+
+from todoku.extraction.catalog.classification import Classification
+from todoku.extraction.catalog.document_type import DocumentType, Trait
+from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.explanation.wording import load_patterns
+from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.selected_fields import Doubt, SelectedFields
+
+INFORMATION_ONLY = "information_only"
+
+
+def evaluate_conditions(
+    letter: LetterText, classification: Classification, fields: SelectedFields
+) -> dict[str, bool]:
+    """Return every condition by name, with whether it holds."""
+    signals = {
+        name: pattern.matches_any(letter.sentences)
+        for name, pattern in load_patterns("signals").items()
+    }
+    return {
+        **signals,
+        **_evaluate_fields(fields),
+        **_evaluate_type(classification.document_type, fields),
+        "urgent": classification.is_urgent,
+        INFORMATION_ONLY: _is_information_only(classification, fields) and not signals["request"],
+    }
+
+
+def _evaluate_fields(fields: SelectedFields) -> dict[str, bool]:
+    action = _get_action(fields)
+    # A payment deadline still means "pay" when the amount was not found.
+    is_unread_payment = fields.amount_kind is AmountKind.NONE and action is DeadlineKind.PAY
+    amount_kind = AmountKind.DUE if is_unread_payment else fields.amount_kind
+    return {
+        **{kind.value: kind is amount_kind for kind in AmountKind if kind is not AmountKind.NONE},
+        **{f"to_{kind}": kind is action for kind in DeadlineKind if kind is not DeadlineKind.NONE},
+        **{doubt.value: doubt in fields.doubts for doubt in Doubt},
+        "deadline": fields.deadline is not None,
+        "arrival_period": fields.deadline is None and fields.arrival_period is not None,
+        "transfer_date": fields.transfer_date is not None,
+        "installments": len(fields.installments) > 1,
+    }
+
+
+def _evaluate_type(document_type: DocumentType | None, fields: SelectedFields) -> dict[str, bool]:
+    traits = document_type.traits if document_type else frozenset()
+    has_own_action_steps = (
+        document_type is not None
+        and not document_type.is_broad
+        and document_type.deadline_kind is _get_action(fields)
+    )
+    return {
+        **{trait.value: trait in traits for trait in Trait},
+        "recognized": document_type is not None,
+        "own_action_steps": has_own_action_steps,
+    }
+
+
+def _is_information_only(classification: Classification, fields: SelectedFields) -> bool:
+    return (
+        classification.document_type is not None
+        and classification.document_type.is_information_only
+        and _get_action(fields) is DeadlineKind.NONE
+        and fields.amount_kind is not AmountKind.DUE
+        and not fields.doubts
+    )
+
+
+def _get_action(fields: SelectedFields) -> DeadlineKind:
+    if fields.deadline is None and fields.arrival_period:
+        return fields.arrival_period.kind
+    return fields.deadline_kind

@@ -1,0 +1,43 @@
+"""List what a letter says to bring or enclose."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from todoku.extraction.explanation.wording import load_patterns
+
+# A heading such as "what to bring" or "documents needed", or "bring the following": 持ち物
+LIST_START = re.compile(
+    r"持ち(物|もの)|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
+    r"|(提出|お持ち)(する|いただく|していただく)(もの|書類|資料)|もの.{0,2}(持って|お持ち|持参)|下記の(資料|書類)"
+)
+# The next heading (notes, place, hours, deadline, cost, inquiries) or a footnote: ご注意, ※
+LIST_END = re.compile(
+    r"^\W?\d?\W?(ご?注意?|提出(先|期限|方法)|送付先|場所|会場|受付時間|費用|お?問い?合|その他|どこで|回答書)|^※"
+)
+# "Please bring" or "please attach": 本人確認書類をお持ちください
+INLINE_REQUEST = re.compile(r"お持ち(くだ|のうえ|の上|にな)|持参|を持って|添付(して|のうえ)|添えて")
+# "Is not needed": 学生証のコピーは不要です
+NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
+MAX_LIST_LENGTH = 8
+
+
+def find_required_items(sentences: Sequence[str]) -> list[str]:
+    """Return the English names of the known items that the letter asks for."""
+    list_texts = [text for text in _iterate_list_texts(sentences) if not NOT_NEEDED.search(text)]
+    return [
+        item.gloss
+        for item in load_patterns("required_items").values()
+        if item.matches_any(list_texts)
+    ]
+
+
+def _iterate_list_texts(sentences: Sequence[str]) -> Iterator[str]:
+    remaining_count = 0
+    for sentence in sentences:
+        if LIST_START.search(sentence):
+            remaining_count = MAX_LIST_LENGTH + 1
+        elif LIST_END.search(sentence):
+            remaining_count = 0
+        if remaining_count > 0 or INLINE_REQUEST.search(sentence):
+            yield sentence
+        remaining_count -= 1
