@@ -95,7 +95,7 @@ export const sizes = {
 
 /** Milliseconds. */
 export const durations = {
-  checkbox: 120,
+  toggle: 120,
   fade: 150,
   reorder: 200,
   sheet: 250,
@@ -130,6 +130,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TypographyVariant = keyof typeof typography;
+
+/** Largest text scale, at which ¥99,999,999 still fits a row. */
+export const MAX_FONT_SCALE = 2;
 
 /** Largest text scale in bars whose controls must share one line. */
 export const BAR_MAX_FONT_SCALE = 1.3;

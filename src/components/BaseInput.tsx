@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useTheme } from '../theme';
+import { MAX_FONT_SCALE, useTheme } from '../theme';
 import { useStyles } from './styles/BaseInput.styles';
 
 export interface BaseInputProps extends TextInputProps {
@@ -22,6 +22,7 @@ export function BaseInput({
 
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { useTheme } from '../theme';
 import { ControlIndicator } from './ControlIndicator';
-import { checkboxTransition } from './styles/animations';
+import { toggleTransition } from './styles/animations';
 import { useStyles } from './styles/Checkbox.styles';
 
 /** The tick box of a row that has `role="checkbox"`. */
@@ -17,7 +17,7 @@ export function Checkbox({ checked }: { checked: boolean }): ReactElement {
     <ControlIndicator style={styles.box}>
       <View style={styles.outline} />
       <Animated.View
-        style={[checkboxTransition, checked ? styles.visible : styles.hidden]}
+        style={[toggleTransition, checked ? styles.visible : styles.hidden]}
       >
         <ExpoCheckbox
           value={checked}

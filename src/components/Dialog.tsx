@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { BaseModal, type ModalVisibilityProps } from './BaseModal';
 import { Button, type ButtonProps } from './Button';
@@ -22,12 +22,22 @@ export function Dialog({
   ...visibilityProps
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const isStacked = actions.length > 2;
+
+  // The keyboard shrinks the dialog, which would hide a field at the end of its content.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <BaseModal {...visibilityProps} position="center">
       <View style={styles.dialog}>
         <ScrollView
+          ref={scrollRef}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

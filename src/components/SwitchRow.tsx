@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
 
-import { useTheme } from '../theme';
 import { ControlIndicator } from './ControlIndicator';
 import { ListRow, type ListRowProps } from './ListRow';
+import { toggleTransition } from './styles/animations';
+import { useStyles } from './styles/SwitchRow.styles';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -18,7 +19,7 @@ export function SwitchRow({
   onValueChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
 
   return (
     <ListRow
@@ -27,13 +28,9 @@ export function SwitchRow({
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       trailing={
-        <ControlIndicator>
-          <Switch
-            value={value}
-            color={colors.onPrimary}
-            thumbColor={colors.onPrimary}
-            trackColor={{ true: colors.primary, false: colors.borderStrong }}
-            ios_backgroundColor={colors.borderStrong}
+        <ControlIndicator style={[styles.track, value && styles.trackOn]}>
+          <Animated.View
+            style={[styles.thumb, toggleTransition, value && styles.thumbOn]}
           />
         </ControlIndicator>
       }

@@ -33,20 +33,12 @@ const TOAST_CONFIG: ToastConfig = {
 // The notice fades itself in, so the library's slide is switched off.
 const NO_SLIDE: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
 
-/**
- * Shows `message` for four seconds. A Dialog or BottomSheet covers it, so close those first.
- * `bottomOffset` is the distance from the screen's bottom edge, for a taller than usual footer.
- */
-export function showToast(
-  message: string,
-  tone: ToastTone = 'info',
-  bottomOffset?: number,
-): void {
+/** Shows `message` for four seconds. A Dialog or BottomSheet covers it, so close those first. */
+export function showToast(message: string, tone: ToastTone = 'info'): void {
   Toast.show({
     type: 'notice',
     text1: message,
     props: { icon: TONE_ICONS[tone] },
-    bottomOffset,
   });
 }
 

@@ -6,6 +6,7 @@ import {
   type ColorToken,
   type FontWeight,
   fontWeights,
+  MAX_FONT_SCALE,
   type TypographyVariant,
   useTheme,
 } from '../theme';
@@ -27,6 +28,7 @@ export function Typography({
   weight,
   align,
   tabular = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   children,
   ...textProps
@@ -35,6 +37,7 @@ export function Typography({
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         styles[variant],

@@ -3,13 +3,24 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useMemo,
+  useState,
+} from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Screen } from '../components/Screen';
+import { DarkThemeProvider } from '../components/ThemeProvider';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { DocumentDetailScreen } from '../screens/DocumentDetail/DocumentDetailScreen';
+import { EditFieldsScreen } from '../screens/EditFields/EditFieldsScreen';
 import { GuideDetailScreen } from '../screens/Guides/GuideDetailScreen';
 import { GuideListScreen } from '../screens/Guides/GuideListScreen';
+import { PageZoomScreen } from '../screens/PageZoom/PageZoomScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { ProcessingScreen } from '../screens/Processing/ProcessingScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { CodeEntryScreen } from '../screens/SignIn/CodeEntryScreen';
 import { EmailEntryScreen } from '../screens/SignIn/EmailEntryScreen';
@@ -22,6 +33,10 @@ import type { RootStackParamList } from './types';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function renderDarkLayout({ children }: PropsWithChildren): ReactElement {
+  return <DarkThemeProvider>{children}</DarkThemeProvider>;
+}
 
 export function AppNavigator(): ReactElement {
   const theme = useTheme();
@@ -50,6 +65,16 @@ export function AppNavigator(): ReactElement {
         {sessionStatus === 'signedIn' ? (
           <>
             <Stack.Screen name="Tracker" component={TrackerScreen} />
+            <Stack.Screen
+              name="Processing"
+              component={ProcessingScreen}
+              options={{ gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="DocumentDetail"
+              component={DocumentDetailScreen}
+            />
+            <Stack.Screen name="EditFields" component={EditFieldsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             {/* These slide up but stay stack cards: an iOS modal would cover toasts. */}
             <Stack.Group
@@ -57,6 +82,16 @@ export function AppNavigator(): ReactElement {
                 animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
               }}
             >
+              <Stack.Screen
+                name="Capture"
+                component={CaptureScreen}
+                layout={renderDarkLayout}
+              />
+              <Stack.Screen
+                name="PageZoom"
+                component={PageZoomScreen}
+                layout={renderDarkLayout}
+              />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>
           </>

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing } from '../../theme';
 
-/** Height of a one-row Footer plus a gap. */
-export const FOOTER_CLEARANCE = sizes.control + spacing.xl;
+/** Height of the tallest Footer plus a gap. */
+export const FOOTER_CLEARANCE = 140;
 
 export const styles = StyleSheet.create({
   toast: {

@@ -20,7 +20,7 @@ export const pulseAnimation: CSSAnimationProperties = {
   animationIterationCount: 'infinite',
 };
 
-export const checkboxTransition: CSSTransitionProperties = {
-  transitionProperty: 'opacity',
-  transitionDuration: durations.checkbox,
+export const toggleTransition: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: durations.toggle,
 };

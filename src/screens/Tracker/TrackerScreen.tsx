@@ -63,6 +63,8 @@ export function TrackerScreen(): ReactElement {
         </View>
       )}
       <TrackerList
+        // The key resets the scroll position when the search opens or closes.
+        key={viewModel.query === null ? 'groups' : 'search'}
         items={viewModel.items}
         today={viewModel.today}
         header={

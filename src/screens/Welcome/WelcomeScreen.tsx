@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
 import { Button } from '../../components/Button';
 import { DISCLAIMER_TEXT } from '../../components/Disclaimer';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
+import { useIsShortLayout } from '../../components/useIsShortLayout';
 import { BAR_MAX_FONT_SCALE } from '../../theme';
 import { AppleButton } from './components/AppleButton';
 import { ScanExample } from './components/ScanExample';
 import { WelcomeNotice } from './components/WelcomeNotice';
-import {
-  MIN_HEIGHT_WITH_LETTER,
-  useStyles,
-} from './styles/WelcomeScreen.styles';
+import { useStyles } from './styles/WelcomeScreen.styles';
 import { useWelcomeViewModel } from './viewmodel/useWelcomeViewModel';
 
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const isShort = useIsShortLayout();
   const viewModel = useWelcomeViewModel();
+  const { notice } = viewModel;
+  const showsExample = !isShort || !notice;
 
   return (
     <Screen scrollable contentStyle={styles.content}>
@@ -51,19 +51,15 @@ export function WelcomeScreen(): ReactElement {
         </Typography>
       </View>
 
-      {viewModel.notice && (
-        <WelcomeNotice
-          kind={viewModel.notice}
-          onManageSubscription={viewModel.openSubscriptionPage}
-        />
-      )}
-      {!viewModel.notice && (
-        <ScanExample
-          showsLetter={height / fontScale >= MIN_HEIGHT_WITH_LETTER}
-        />
-      )}
+      {showsExample && <ScanExample showsLetter={!isShort && !notice} />}
 
       <View style={styles.group}>
+        {notice && (
+          <WelcomeNotice
+            kind={notice}
+            onManageSubscription={viewModel.openSubscriptionPage}
+          />
+        )}
         {viewModel.isAppleAvailable && (
           <AppleButton
             loading={viewModel.isSigningIn}

@@ -9,7 +9,7 @@ import {
 export const useMarkdownStyles = createThemedStyles(({ colors }) => {
   const heading = { ...typography.heading, color: colors.text };
   const strong = { fontWeight: fontWeights.semibold, color: colors.text };
-  const list = { gap: spacing.xs, marginBottom: spacing.sm };
+  const list = { gap: spacing.xs, marginBottom: spacing.rowPadding };
   const listMarker = {
     minWidth: spacing.md,
     marginLeft: spacing.xs,
@@ -18,8 +18,8 @@ export const useMarkdownStyles = createThemedStyles(({ colors }) => {
 
   return {
     body: { ...typography.body, lineHeight: 24, color: colors.textSecondary },
-    paragraph: { marginTop: 0, marginBottom: spacing.sm },
-    headingBlock: { marginTop: spacing.md, marginBottom: spacing.sm },
+    paragraph: { marginTop: 0, marginBottom: spacing.rowPadding },
+    headingBlock: { marginTop: spacing.rowPadding, marginBottom: spacing.sm },
     heading1: heading,
     heading2: heading,
     heading3: { ...typography.body, ...strong },

@@ -25,8 +25,8 @@ export function PlanPicker({
           The store is unavailable
         </Typography>
         <Typography variant="bodySmall" color="textSecondary" align="center">
-          Premium cannot be bought at the moment. Your documents, reminders and
-          guides still work.
+          Premium cannot be bought at the moment. Everything else works as
+          usual.
         </Typography>
       </Card>
     );

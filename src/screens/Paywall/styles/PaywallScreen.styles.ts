@@ -3,9 +3,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  icon: { marginTop: spacing.md, marginBottom: spacing.md },
-  pitch: { gap: spacing.sm, marginTop: spacing.sm },
-  banner: { marginTop: spacing.lg },
+  headline: {
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  title: { marginTop: spacing.md },
+  banner: { marginTop: spacing.md },
   plans: { gap: spacing.sm },
   unavailable: {
     alignItems: 'center',

@@ -1,6 +1,6 @@
 export const CODE_LENGTH = 6;
 
-// One "@", then a domain with at least one dot, e.g. alex@example.com.
+// One "@", then a domain with at least one dot, e.g. name@example.com.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
 
 /** Returns the address in its canonical form, or null if `input` is not an address. */
@@ -9,24 +9,20 @@ export function parseEmail(input: string): string | null {
   return EMAIL_PATTERN.test(email) ? email : null;
 }
 
-function extractDigits(input: string): string {
-  return input.normalize('NFKC').replace(/\D/g, '');
-}
+/**
+ * Returns the code after the field's text changes from `previousCode` to `input`.
+ * A pasted code replaces any typed digits, and any key press clears a complete code,
+ * which can still be on screen only because it failed.
+ */
+export function applyCodeInput(previousCode: string, input: string): string {
+  const digits = input.normalize('NFKC').replace(/\D/g, '');
+  const isAppendOrDelete =
+    digits.startsWith(previousCode) || previousCode.startsWith(digits);
+  const newDigits = isAppendOrDelete
+    ? digits.slice(previousCode.length)
+    : digits;
+  const shouldReplace =
+    previousCode.length === CODE_LENGTH || newDigits.length >= CODE_LENGTH;
 
-/** Keeps the first six digits of typed or pasted text. A string, so a leading zero survives. */
-export function normalizeCode(input: string): string {
-  return extractDigits(input).slice(0, CODE_LENGTH);
-}
-
-/** Applies the first edit after `rejectedCode`: only the newly entered digits remain. */
-export function replaceRejectedCode(
-  rejectedCode: string,
-  input: string,
-): string {
-  const digits = extractDigits(input);
-  const isAppendOrBackspace =
-    digits.startsWith(rejectedCode) || digits === rejectedCode.slice(0, -1);
-  return normalizeCode(
-    isAppendOrBackspace ? digits.slice(rejectedCode.length) : digits,
-  );
+  return (shouldReplace ? newDigits : digits).slice(0, CODE_LENGTH);
 }

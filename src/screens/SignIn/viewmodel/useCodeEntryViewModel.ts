@@ -9,11 +9,7 @@ import {
   useAppDispatch,
 } from '../../../store';
 import { describeSignInError } from '../services/signInErrors';
-import {
-  CODE_LENGTH,
-  normalizeCode,
-  replaceRejectedCode,
-} from '../services/signInInput';
+import { applyCodeInput, CODE_LENGTH } from '../services/signInInput';
 
 /** `verifyFailed` means that the code was never judged, so the same code can be sent again. */
 type CodeEntryStatus =
@@ -63,10 +59,7 @@ export function useCodeEntryViewModel(email: string): CodeEntryViewModel {
     if (isBusy) {
       return;
     }
-    const nextCode =
-      code.length === CODE_LENGTH
-        ? replaceRejectedCode(code, input)
-        : normalizeCode(input);
+    const nextCode = applyCodeInput(code, input);
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH) {
       verifyCode(nextCode);

@@ -17,6 +17,8 @@ import type { GroupPosition } from '../services/trackerItems';
 import { styles } from '../styles/Row.styles';
 import { GroupCell } from './GroupCell';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface DocumentRowProps extends GroupPosition {
   document: Document;
   today: CalendarDate;
@@ -102,7 +104,9 @@ function DocumentRowView({
               {date}
               {countdown && (isNarrow ? '\n' : ' · ')}
               {countdown && (
-                <Emphasis color={badge.color}>{countdown}</Emphasis>
+                <Emphasis color={badge.color}>
+                  {countdown.replaceAll(' ', NO_BREAK_SPACE)}
+                </Emphasis>
               )}
             </Typography>
             <DueBadge state={dueState} />

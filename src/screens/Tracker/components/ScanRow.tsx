@@ -28,7 +28,7 @@ function ScanRowView({
 
   return (
     <GroupCell isFirst={isFirst} isLast={isLast}>
-      <View style={[styles.row, styles.centered]}>
+      <View style={styles.row}>
         <Tile fill={hasFailed ? 'dangerSubtle' : 'surfaceMuted'}>
           {hasFailed ? (
             <Icon name="alert-circle" color="danger" />

@@ -1,4 +1,5 @@
 import type { Document } from '../../../api/types';
+import { DUE_BADGES } from '../../../components/DueBadge';
 import { isOpenDocument } from '../../../rules/documentStatus';
 import {
   DUE_STATES,
@@ -7,7 +8,6 @@ import {
 } from '../../../rules/dueState';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatCount, formatYen } from '../../../utils/formatNumber';
-import { DUE_BADGES } from '../../../components/DueBadge';
 import { searchDocuments } from './documentSearch';
 import { sumPayableYen } from './trackerSummary';
 

@@ -9,7 +9,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.rowPadding,
   },
-  centered: { alignItems: 'center' },
   lines: { flex: 1 },
   // With very large text, the amount or badge wraps below instead of squeezing the text out.
   line: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, type BannerProps } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { useStyles } from '../styles/WelcomeScreen.styles';
 import type { WelcomeNoticeKind } from '../viewmodel/useWelcomeViewModel';
 
 const ACCOUNT_DELETED: BannerProps = {
@@ -36,8 +37,10 @@ export function WelcomeNotice({
   kind,
   onManageSubscription,
 }: WelcomeNoticeProps): ReactElement {
+  const styles = useStyles();
+
   return (
-    <Banner {...NOTICES[kind]}>
+    <Banner {...NOTICES[kind]} style={styles.notice}>
       {kind === 'premiumAccountDeleted' && (
         <Button
           compact
