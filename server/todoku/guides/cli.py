@@ -6,7 +6,6 @@ from contextlib import contextmanager
 from datetime import UTC, datetime
 from pathlib import Path
 from typing import Annotated
-from zoneinfo import ZoneInfo
 
 import httpx
 import typer
@@ -21,6 +20,7 @@ from todoku.guides.publishing import (
     PublishOutcome,
     publish_guides,
 )
+from todoku.japan_time import get_japan_date
 from todoku.settings import DatabaseSettings, load_settings
 
 SOURCE_TIMEOUT_SECONDS = 20
@@ -59,7 +59,7 @@ def run_check() -> None:
         _open_session() as session,
         httpx.Client(timeout=SOURCE_TIMEOUT_SECONDS, headers={"User-Agent": USER_AGENT}) as client,
     ):
-        findings = check_guides(session, client, datetime.now(ZoneInfo("Asia/Tokyo")).date())
+        findings = check_guides(session, client, get_japan_date(datetime.now(UTC)))
     for finding in findings:
         typer.echo(f"{finding.slug}: {finding.kind}: {finding.detail}")
     if findings:

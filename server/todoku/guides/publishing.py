@@ -3,7 +3,6 @@
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
@@ -11,6 +10,7 @@ from sqlalchemy.orm import Session
 from todoku.guides.guide_files import GuideFile, InvalidGuidesError, load_guide_files
 from todoku.guides.models import Guide
 from todoku.guides.schemas import GuideResponse
+from todoku.japan_time import get_japan_date
 
 GUIDES_DIRECTORY = Path(__file__).parents[2] / "guides"
 # More missing files than this suggest the wrong directory rather than an edit.
@@ -37,7 +37,7 @@ def publish_guides(
     Raises:
         InvalidGuidesError: A file is invalid, or more than `max_withdrawals` guides have no file.
     """
-    guide_files = load_guide_files(directory, now.astimezone(ZoneInfo("Asia/Tokyo")).date())
+    guide_files = load_guide_files(directory, get_japan_date(now))
     # Serializes concurrent publishers without blocking readers.
     session.execute(text("LOCK TABLE guides IN EXCLUSIVE MODE"))
     guides = {guide.slug: guide for guide in session.scalars(select(Guide))}

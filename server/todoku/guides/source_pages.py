@@ -15,6 +15,8 @@ GONE_STATUSES = {HTTPStatus.NOT_FOUND, HTTPStatus.GONE}
 BOILERPLATE_SELECTOR = "script, style, noscript, template, nav, header, footer, aside"
 # Less text than this is the shell of a page that JavaScript fills, whose hash never changes.
 MIN_TEXT_LENGTH = 100
+LAW_PAGE_PREFIX = "https://laws.e-gov.go.jp/law/"
+LAW_FILE_PREFIX = "https://laws.e-gov.go.jp/api/2/law_file/xml/"
 
 
 @dataclass(frozen=True)
@@ -26,10 +28,15 @@ class SourceFailure:
 def fetch_fingerprint(client: httpx.Client, url: str) -> str | SourceFailure:
     """Return the hash of the main text at `url`, or of its bytes if it is not HTML."""
     try:
-        with client.stream("GET", url, follow_redirects=True) as response:
+        with client.stream("GET", get_download_url(url), follow_redirects=True) as response:
             return _find_response_failure(response) or _hash_body(response)
     except httpx.HTTPError as error:
         return SourceFailure(type(error).__name__)
+
+
+def get_download_url(url: str) -> str:
+    """Return where the text of `url` is: e-Gov's law pages load theirs from its API."""
+    return url.replace(LAW_PAGE_PREFIX, LAW_FILE_PREFIX)
 
 
 def _find_response_failure(response: httpx.Response) -> SourceFailure | None:

@@ -8,13 +8,13 @@ from itertools import product
 from pathlib import Path
 from typing import Annotated
 
-import yaml
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import Field
 
+from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
 from todoku.extraction.japanese.romanization import romanize_kana
 from todoku.extraction.result import AmountKind, Category, NonEmptyText
 
-GLOSSARY_DIRECTORY = Path(__file__).parent / "data" / "glossary"
+GLOSSARY_DIRECTORY = CATALOG_DATA_DIRECTORY / "glossary"
 MAX_IMPORTANCE = 5
 # Kana that writers often omit: 支払(い) stands for 支払い and 支払.
 _OPTIONAL_KANA = re.compile(r"\((.+?)\)")
@@ -29,10 +29,8 @@ class Condition(StrEnum):
     """The letter is a suspected scam. No other entry is used for such a letter."""
 
 
-class GlossaryEntry(BaseModel):
+class GlossaryEntry(DataModel):
     """One spelling of a term."""
-
-    model_config = ConfigDict(frozen=True)
 
     spelling: Annotated[str, Field(pattern=r"^[^\s()/]+$")]
     headword: str
@@ -48,9 +46,7 @@ class GlossaryEntry(BaseModel):
     categories: frozenset[Category]
 
 
-class _TopicFile(BaseModel):
-    model_config = ConfigDict(extra="forbid")
-
+class _TopicFile(DataModel):
     categories: frozenset[Category]
     terms: list[str]
 
@@ -69,7 +65,7 @@ def load_glossary(directory: Path = GLOSSARY_DIRECTORY) -> dict[str, list[Glossa
     """
     entries_by_spelling: dict[str, list[GlossaryEntry]] = {}
     for path in sorted(directory.glob("*.yaml")):
-        topic_file = _TopicFile.model_validate(yaml.load(path.read_bytes(), yaml.CSafeLoader))
+        topic_file = load_data_file(path, _TopicFile)
         for row in topic_file.terms:
             try:
                 for entry in _parse_row(row, path.stem, topic_file.categories):

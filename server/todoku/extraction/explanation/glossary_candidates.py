@@ -1,51 +1,77 @@
 """Find the glossary terms that a letter prints, each in the sense that fits the letter."""
 
 from collections import Counter
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from functools import cache
 
 from todoku.extraction.catalog.glossary import Condition, GlossaryEntry, load_glossary
-from todoku.extraction.japanese.vocabulary import Vocabulary
-from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.japanese.vocabulary import Vocabulary, keep_longest_matches
+from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.result import AmountKind, Category
 
-# A letter that prints this many terms found only in one topic's file is about that topic.
+# A letter that prints this many of a topic's unconditional terms is about that topic.
 MIN_TOPIC_TERM_COUNT = 3
 
 
 @dataclass(frozen=True)
 class Occurrence:
     line: TextLine
-    start: int
-    end: int
+    box: Box
 
 
 @dataclass(frozen=True)
 class TermCandidate:
     entry: GlossaryEntry
-    occurrences: Sequence[Occurrence]
     is_on_topic: bool
+    occurrences: list[Occurrence] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
+class _SenseChooser:
+    term_counts_by_topic: Mapping[str, int]
+    amount_kind: AmountKind
+    is_suspected_scam: bool
+
+    def choose_entry(self, entries: Sequence[GlossaryEntry]) -> GlossaryEntry | None:
+        """Return the most specific of `entries` whose conditions hold."""
+        return max(filter(self._meets_conditions, entries), key=self._rank_entry, default=None)
+
+    def _meets_conditions(self, entry: GlossaryEntry) -> bool:
+        amount_kinds = entry.conditions.intersection(AmountKind)
+        is_on_topic = entry.topic in self.term_counts_by_topic
+        return (
+            (Condition.SCAM in entry.conditions) == self.is_suspected_scam
+            and (Condition.TOPIC not in entry.conditions or is_on_topic)
+            and (not amount_kinds or self.amount_kind in amount_kinds)
+        )
+
+    def _rank_entry(self, entry: GlossaryEntry) -> tuple[int, int]:
+        return len(entry.conditions), self.term_counts_by_topic.get(entry.topic, -1)
 
 
 def find_candidates(
     lines: Sequence[TextLine], category: Category, amount_kind: AmountKind, is_suspected_scam: bool
 ) -> list[TermCandidate]:
     """Return the printed terms that have a context sentence that is true for this letter."""
-    glossary = load_glossary()
-    occurrences_by_spelling = _find_occurrences(lines)
-    topics = _find_topics([glossary[spelling] for spelling in occurrences_by_spelling], category)
-    candidates = []
-    for spelling, occurrences in occurrences_by_spelling.items():
-        entries = [
-            entry
-            for entry in glossary[spelling]
-            if _meets_conditions(entry, topics, amount_kind, is_suspected_scam)
-        ]
-        if entries:
-            entry = max(entries, key=lambda entry: _rank_sense(entry, topics))
-            candidates.append(TermCandidate(entry, occurrences, entry.topic in topics))
-    return candidates
+    matches_by_line = [load_glossary_vocabulary().find_matches(line.text) for line in lines]
+    longest_spellings = {
+        match.spelling for matches in matches_by_line for match in keep_longest_matches(matches)
+    }
+    topics = _find_topics(longest_spellings, category)
+    chooser = _SenseChooser(topics, amount_kind, is_suspected_scam)
+    spellings = dict.fromkeys(match.spelling for matches in matches_by_line for match in matches)
+    candidates = {
+        spelling: TermCandidate(entry, is_on_topic=entry.topic in topics)
+        for spelling in spellings
+        if (entry := chooser.choose_entry(load_glossary()[spelling]))
+    }
+    for line, matches in zip(lines, matches_by_line, strict=True):
+        usable_matches = [match for match in matches if match.spelling in candidates]
+        for match in keep_longest_matches(usable_matches):
+            box = line.get_span_box(match.start, match.end)
+            candidates[match.spelling].occurrences.append(Occurrence(line, box))
+    return [candidate for candidate in candidates.values() if candidate.occurrences]
 
 
 @cache
@@ -53,38 +79,12 @@ def load_glossary_vocabulary() -> Vocabulary[list[GlossaryEntry]]:
     return Vocabulary(load_glossary())
 
 
-def _find_occurrences(lines: Sequence[TextLine]) -> dict[str, list[Occurrence]]:
-    occurrences: dict[str, list[Occurrence]] = {}
-    for line in lines:
-        for match in load_glossary_vocabulary().find_longest_matches(line.text):
-            occurrence = Occurrence(line, match.start, match.end)
-            occurrences.setdefault(match.spelling, []).append(occurrence)
-    return occurrences
-
-
-def _find_topics(printed_terms: list[list[GlossaryEntry]], category: Category) -> dict[str, int]:
-    """Return the topics of a letter, each with the number of its terms that are printed."""
-    term_counts: Counter[str] = Counter()
-    for entries in printed_terms:
-        term_counts.update({entry.topic for entry in entries if not entry.conditions})
+def _find_topics(spellings: set[str], category: Category) -> dict[str, int]:
+    """Return the topics of a letter, each with the number of its terms among `spellings`."""
+    entries = [entry for spelling in spellings for entry in load_glossary()[spelling]]
+    term_counts = Counter(entry.topic for entry in entries if not entry.conditions)
     return {
         entry.topic: term_counts[entry.topic]
-        for entries in printed_terms
         for entry in entries
         if category in entry.categories or term_counts[entry.topic] >= MIN_TOPIC_TERM_COUNT
     }
-
-
-def _meets_conditions(
-    entry: GlossaryEntry, topics: dict[str, int], amount_kind: AmountKind, is_suspected_scam: bool
-) -> bool:
-    amount_kinds = entry.conditions.intersection(AmountKind)
-    return (
-        (Condition.SCAM in entry.conditions) == is_suspected_scam
-        and (Condition.TOPIC not in entry.conditions or entry.topic in topics)
-        and (not amount_kinds or amount_kind in amount_kinds)
-    )
-
-
-def _rank_sense(entry: GlossaryEntry, topics: dict[str, int]) -> tuple[int, int]:
-    return len(entry.conditions), topics.get(entry.topic, -1)

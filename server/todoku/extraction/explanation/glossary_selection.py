@@ -1,14 +1,22 @@
 """Choose the printed terms that a reader most needs explained."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from itertools import islice
 
-from todoku.extraction.catalog.glossary import GlossaryEntry, format_reading
+from todoku.extraction.catalog.glossary import GlossaryEntry, format_reading, load_glossary
+from todoku.extraction.explanation.dictionary import capitalize_first_letter, find_dictionary_words
 from todoku.extraction.explanation.glossary_candidates import find_candidates
+from todoku.extraction.explanation.glossary_ranking import score_candidate
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.result import Category, ExtractedTerm
+from todoku.extraction.result import AmountKind, Category, ExtractedTerm
+from todoku.extraction.selection.paragraphs import join_paragraphs
 from todoku.extraction.selection.selected_fields import SelectedFields
 
+MIN_TERM_COUNT = 3
 MAX_TERM_COUNT = 8
+# A term with a lower score is shown only to reach MIN_TERM_COUNT.
+MIN_USEFUL_SCORE = 2.3
+DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ in this letter."
 
 
 def select_glossary(
@@ -20,25 +28,79 @@ def select_glossary(
     selected_fields: SelectedFields,
     is_suspected_scam: bool,
 ) -> list[ExtractedTerm]:
-    """Return the terms to explain, most important first."""
-    candidates = find_candidates(lines, category, selected_fields.amount_kind, is_suspected_scam)
-    candidates.sort(
-        key=lambda candidate: (
-            candidate.entry.spelling in (printed_title or ""),
-            candidate.entry.spelling in key_terms,
-            candidate.entry.importance,
-        ),
-        reverse=True,
+    """Return the terms to explain, most important first.
+
+    `key_terms` maps glossary terms to why they matter in this type of document. A suspected scam
+    ignores them, since they describe the genuine letter that it imitates.
+    """
+    title = printed_title or ""
+    key_contexts = {} if is_suspected_scam else _index_by_headword(key_terms)
+    candidates = find_candidates(
+        join_paragraphs(lines), category, selected_fields.amount_kind, is_suspected_scam
     )
-    entries: dict[str, GlossaryEntry] = {}
-    for candidate in candidates:
-        entries.setdefault(candidate.entry.headword, candidate.entry)
-    return [
-        ExtractedTerm(
-            term_ja=entry.spelling,
-            reading=format_reading(entry.kana),
-            meaning_en=entry.meaning,
-            context_en=key_terms.get(entry.spelling, entry.context),
+    scores = {
+        candidate.entry: score_candidate(
+            candidate,
+            title,
+            selected_fields.source_regions,
+            is_key_term=candidate.entry.headword in key_contexts,
         )
-        for entry in list(entries.values())[:MAX_TERM_COUNT]
-    ]
+        for candidate in candidates
+    }
+    terms = [_create_term(entry, key_contexts) for entry in _choose_entries(scores)]
+    texts = [title, *(line.text for line in lines)]
+    dictionary_terms = _find_dictionary_terms(texts, [term.term_ja for term in terms])
+    return [*terms, *islice(dictionary_terms, max(MIN_TERM_COUNT - len(terms), 0))]
+
+
+def _index_by_headword(key_terms: Mapping[str, str]) -> dict[str, str]:
+    return {
+        entry.headword: context
+        for spelling, context in key_terms.items()
+        for entry in load_glossary().get(spelling, [])
+    }
+
+
+def _choose_entries(scores: Mapping[GlossaryEntry, float]) -> list[GlossaryEntry]:
+    entries: list[GlossaryEntry] = []
+    for entry, score in sorted(scores.items(), key=lambda item: -item[1]):
+        is_needed = score >= MIN_USEFUL_SCORE or len(entries) < MIN_TERM_COUNT
+        if is_needed and not any(_is_near_duplicate(entry, other) for other in entries):
+            entries.append(entry)
+    return entries[:MAX_TERM_COUNT]
+
+
+def _is_near_duplicate(entry: GlossaryEntry, chosen_entry: GlossaryEntry) -> bool:
+    """A synonym or part of a chosen term adds little, such as 督促 (demand) after 督促状."""
+    return (
+        entry.headword == chosen_entry.headword
+        or entry.meaning == chosen_entry.meaning
+        or entry.spelling in chosen_entry.spelling
+    )
+
+
+def _create_term(entry: GlossaryEntry, key_contexts: Mapping[str, str]) -> ExtractedTerm:
+    # A sentence written for this letter's amount kind is more exact than one for the whole type.
+    is_amount_specific = not entry.conditions.isdisjoint(AmountKind)
+    key_context = None if is_amount_specific else key_contexts.get(entry.headword)
+    return ExtractedTerm(
+        term_ja=entry.spelling,
+        reading=format_reading(entry.kana),
+        meaning_en=capitalize_first_letter(entry.meaning),
+        context_en=key_context or entry.context,
+    )
+
+
+def _find_dictionary_terms(texts: Iterable[str], spellings: list[str]) -> Iterator[ExtractedTerm]:
+    """Yield the words of `texts` that are not part of one of `spellings`, each once."""
+    seen_spellings = set(spellings)
+    for text in texts:
+        for word in find_dictionary_words(text):
+            if len(word.text) > 1 and not any(word.text in seen for seen in seen_spellings):
+                seen_spellings.add(word.text)
+                yield ExtractedTerm(
+                    term_ja=word.text,
+                    reading=format_reading(word.kana),
+                    meaning_en=capitalize_first_letter(word.meaning),
+                    context_en=DICTIONARY_CONTEXT,
+                )

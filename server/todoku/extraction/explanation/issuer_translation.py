@@ -6,52 +6,61 @@ from collections.abc import Iterator
 from functools import cache
 from pathlib import Path
 
-import yaml
-from pydantic import BaseModel, ConfigDict
-
-from todoku.extraction.japanese.jmdict import look_up_loanword
-from todoku.extraction.japanese.romanization import romanize_kana
+from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.japanese.names import transliterate_name
 from todoku.extraction.japanese.tokenizer import split_tokens
 from todoku.extraction.japanese.vocabulary import Vocabulary
 
 UNKNOWN_ISSUER = "Unknown sender"
 ISSUER_NAMES_PATH = Path(__file__).parent / "data" / "issuer_names.yaml"
 
-_SCRIPT_RUN = re.compile(
-    r"(?P<latin>[A-Za-z0-9][A-Za-z0-9&.'-]*)|(?P<katakana>[ァ-ヴー]{2,})"
-    r"|(?:[ぁ-ゖ一-龯々ヶ]|[ァ-ヴー](?![ァ-ヴー]))+"
-)
+# A town or its office or mayor: 穂波台町, 穂波台町役場, 穂波台町長.
+_MUNICIPALITY = re.compile(r"(.+?)((?:[市町村]|(?<![地学])区)(?:役所|役場|長)?)")
 
 
-class _IssuerNames(BaseModel):
-    model_config = ConfigDict(extra="forbid")
-
+class _IssuerNames(DataModel):
+    legal_forms: list[str]
+    organizations: dict[str, str]
     words: dict[str, str]
 
 
 def translate_issuer(issuer_ja: str) -> str:
-    """Return an English name for `issuer_ja`. It is never empty."""
-    words: list[str] = []
-    for segment, english in _load_vocabulary().split_text(issuer_ja):
-        words.extend([english] if english is not None else _translate_name(segment))
-    return " ".join(filter(None, words)) or UNKNOWN_ISSUER
+    """Return an English name for `issuer_ja`. It is never empty.
+
+    Known names and common nouns are translated and the rest is romanized, in the printed order:
+    若葉市水道局 gives `Wakaba City Waterworks Bureau`.
+    """
+    name = unicodedata.normalize("NFKC", issuer_ja)
+    core_name = _load_legal_form_pattern().sub(" ", name)
+    parts = _split_municipal_suffix(name) if core_name == name else [core_name]
+    return " ".join(word for part in parts for word in _translate_words(part)) or UNKNOWN_ISSUER
 
 
-def _translate_name(name: str) -> Iterator[str]:
-    for run in _SCRIPT_RUN.finditer(name):
-        if run["latin"]:
-            yield run[0]
-        elif run["katakana"] and (english := look_up_loanword(run[0])):
-            yield english.title()
-        else:
-            romaji = "".join(romanize_kana(token.hiragana) for token in split_tokens(run[0]))
-            yield (
-                unicodedata.normalize("NFD", romaji).encode("ascii", "ignore").decode().capitalize()
-            )
+def _split_municipal_suffix(name: str) -> list[str]:
+    """Split off a suffix that the tokenizer joins to the name, as it does in 穂波|台町."""
+    match = _MUNICIPALITY.fullmatch(name)
+    if match and all(token.start != match.end(1) for token in split_tokens(name)):
+        return list(match.groups())
+    return [name]
+
+
+def _translate_words(text: str) -> Iterator[str]:
+    for segment, english in _load_vocabulary().split_text(text):
+        yield from transliterate_name(segment) if english is None else english.split()
+
+
+@cache
+def _load_issuer_names() -> _IssuerNames:
+    return load_data_file(ISSUER_NAMES_PATH, _IssuerNames)
 
 
 @cache
 def _load_vocabulary() -> Vocabulary[str]:
-    return Vocabulary(
-        _IssuerNames.model_validate(yaml.safe_load(ISSUER_NAMES_PATH.read_bytes())).words
-    )
+    names = _load_issuer_names()
+    return Vocabulary(names.words | names.organizations)
+
+
+@cache
+def _load_legal_form_pattern() -> re.Pattern[str]:
+    legal_forms = sorted(_load_issuer_names().legal_forms, key=len, reverse=True)
+    return re.compile("|".join(map(re.escape, legal_forms)))

@@ -11,7 +11,9 @@ from todoku.extraction.japanese.romanization import convert_to_hiragana
 MAX_TEXT_LENGTH = 2000
 # Particle, auxiliary verb, punctuation, symbol and space.
 _FUNCTION_WORD_TAGS = {"助詞", "助動詞", "補助記号", "記号", "空白"}
-_NOUN_TAG = "名詞"
+# Prefix and suffix.
+_AFFIX_TAGS = {"接頭辞", "接尾辞"}
+_VERB_TAG = "動詞"
 _PROPER_NOUN_TAG = "固有名詞"
 
 
@@ -22,7 +24,7 @@ class Token:
     end: int
     hiragana: str
     dictionary_form: str
-    is_noun: bool
+    is_affix: bool
     is_proper_noun: bool
     is_function_word: bool
 
@@ -36,7 +38,7 @@ def split_tokens(text: str) -> list[Token]:
             end=morpheme.end(),
             hiragana=convert_to_hiragana(morpheme.reading_form() or morpheme.surface()),
             dictionary_form=morpheme.dictionary_form(),
-            is_noun=morpheme.part_of_speech()[0] == _NOUN_TAG,
+            is_affix=morpheme.part_of_speech()[0] in _AFFIX_TAGS,
             is_proper_noun=morpheme.part_of_speech()[1] == _PROPER_NOUN_TAG,
             is_function_word=morpheme.part_of_speech()[0] in _FUNCTION_WORD_TAGS,
         )
@@ -44,9 +46,16 @@ def split_tokens(text: str) -> list[Token]:
     ]
 
 
-def find_word_boundaries(text: str) -> set[int]:
-    """Return the indexes in `text` at which a word starts or ends."""
-    return {0, *(morpheme.end() for morpheme in _tokenize_text(text))}
+def find_term_boundaries(text: str) -> tuple[set[int], set[int]]:
+    """Return the indexes in `text` at which a term can start, and those at which it can end.
+
+    A term does not end with a verb: 控え is "copy" as a noun, but "refrain" in お控えください.
+    """
+    morphemes = _tokenize_text(text)
+    return (
+        {morpheme.begin() for morpheme in morphemes},
+        {morpheme.end() for morpheme in morphemes if morpheme.part_of_speech()[0] != _VERB_TAG},
+    )
 
 
 def _tokenize_text(text: str) -> MorphemeList:

@@ -29,3 +29,16 @@ terms:
   - 避難所/避難場所 | ひなんじょ/ひなん ばしょ | 4 | evacuation site | Where to go in a disaster. Anyone can use it, whatever their nationality.
   - ハザードマップ | ハザード マップ | 3 | hazard map | Shows the flood and landslide risk where you live.
   - 狂犬病予防注射 | きょうけんびょう よぼう ちゅうしゃ | 5 | rabies vaccination | Dog owners must have it done every year by law.
+  - 募集/参加者募集 | ぼしゅう/さんかしゃ ぼしゅう | 3 | call for applicants | People are invited to apply. You need to act only if you are interested.
+  - 文化祭 | ぶんかさい | 4 | culture festival | An event with displays and performances, usually open to visitors.
+  - 教室 | きょうしつ | 2 | class | A course of lessons, or the room where they are held.
+  - 開催 | かいさい | 1 | being held | Introduces when and where an event takes place.
+  - 主催 | しゅさい | 2 | organiser | The group that runs the event.
+  - 広報 | こうほう | 2 | public newsletter | General news for all residents, not about you personally.
+  - 公民館/集会所 | こうみんかん/しゅうかいじょ | 2 | community hall | A local building for meetings, classes and events.
+  - 高齢者 | こうれいしゃ | 1 | older people | Usually means people aged sixty-five or over.
+  - 民生委員 | みんせい いいん | 3 | welfare volunteer | A local resident, officially appointed, who helps people to find support.
+  - 社会福祉協議会 | しゃかい ふくし きょうぎかい | 2 | social welfare council | A local non-profit body that runs welfare services and emergency loans.
+  - 地域包括支援センター | ちいき ほうかつ しえん センター | 3 | support centre for older people | The first place to ask about care for an older person.
+  - 託児 | たくじ | 3 | childminding | Care for children during an event. It usually has to be booked.
+  - 中止/延期 | ちゅうし/えんき | 2 | called off or postponed | Check what it depends on, such as the weather.

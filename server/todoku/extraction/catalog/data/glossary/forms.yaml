@@ -26,7 +26,7 @@ terms:
   - 年度 | ねんど | 1 | fiscal year | Runs from April to March, so its last three months fall in the next calendar year.
   - 過年度 | かねんど | 3 | earlier fiscal year | The item belongs to a past year, although it is dealt with now.
   - 申請書/申込書/申込用紙 | しんせいしょ/もうしこみしょ/もうしこみ ようし | 3 | application form | The form for asking for something. Nothing starts until it is handed in.
-  - 申請/申(し)込(み) | しんせい/もうしこみ | 2 | application | Asking for something formally. Many benefits and services are given only on request.
+  - 申請/申(し)込み/申込 | しんせい/もうしこみ/もうしこみ | 2 | application | Asking for something formally. Many benefits and services are given only on request.
   - 届出/届出書/届け出 | とどけで/とどけでしょ/とどけで | 2 | report to an office | Telling an office about a change, such as a new address or job.
   - 変更届 | へんこうとどけ | 3 | change form | The form for reporting that your details have changed.
   - 同意書/承諾書 | どういしょ/しょうだくしょ | 4 | consent form | Signing it means that you agree, so make sure you know what it covers.

@@ -41,7 +41,7 @@ terms:
   - ふるさと納税 | ふるさと のうぜい | 4 | hometown tax donation | A donation to a local government that can lower your tax if you claim it.
   - ワンストップ特例 | ワンストップ とくれい | 4 | one-stop donation claim | Claims hometown donations without a tax return. Filing a return cancels it.
   - 滞納処分 | たいのう しょぶん | 5 | forced collection | A public office can seize pay, savings or property for unpaid bills without going to court.
-  - 差(し)押(さ)(え) | さしおさえ | 5 | seizure | Pay, savings or property can be taken to cover a debt that stays unpaid.
+  - 差(し)押さえ/差(し)押え/差押 | さしおさえ | 5 | seizure | Pay, savings or property can be taken to cover a debt that stays unpaid.
   - 差押予告/差押予告書/差押予告通知書/差押事前通知書 | さしおさえ よこく/さしおさえ よこくしょ/さしおさえ よこく つうちしょ/さしおさえ じぜん つうちしょ | 5 | warning of seizure | Usually the last notice before pay or savings are taken. Contacting the office can still help.
   - 差押調書 | さしおさえ ちょうしょ | 5 | record of seizure | Lists property that has already been seized.
   - 財産調査 | ざいさん ちょうさ | 4 | search for assets | The office can ask your bank and employer what you have, to prepare a seizure.

@@ -42,7 +42,7 @@ terms:
   - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 3 | direct debit | A way of paying in which the money is taken from a bank account. It has to be set up first.
   - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 5 direct_debit | direct debit | Money paid this way leaves your bank account automatically, so the balance must cover it.
   - 振替日/振替予定日/口座振替日/引(き)落(と)(し)日/引(き)落(と)(し)予定日 | ふりかえび/ふりかえ よていび/こうざ ふりかえび/ひきおとしび/ひきおとし よていび | 4 | debit date | The day set for a direct debit. It works only if the money is in the account in time.
-  - 引(き)落(と)(し) | ひきおとし | 2 | debit | Money taken automatically from a bank account.
+  - 引(き)落(と)し/引落 | ひきおとし | 2 | debit | Money taken automatically from a bank account.
   - 振替額/振替金額/振替予定額 | ふりかえがく/ふりかえ きんがく/ふりかえ よていがく | 3 | debit amount | The sum of a direct debit. Check which month it belongs to.
   - 振替口座/指定口座/引(き)落(と)(し)口座 | ふりかえ こうざ/してい こうざ/ひきおとし こうざ | 2 | designated account | The bank account used for the payment. Part of its number is often hidden.
   - 口座振替済/振替済 | こうざ ふりかえずみ/ふりかえずみ | 4 | already debited | A record of money that was taken from your account earlier. That part is not a new charge.

@@ -6,7 +6,7 @@ terms:
   - 訴状 | そじょう | 5 scam | statement of claim | A real one normally comes from a court in a sealed envelope that is handed to you.
   - 訴訟/民事訴訟/裁判/提訴/起訴 | そしょう/みんじ そしょう/さいばん/ていそ/きそ | 4 scam | court case | Scams often mention one to frighten you. A court can tell you whether a case exists.
   - 取(り)下げ/取下 | とりさげ | 5 scam | withdrawing a case | An offer to stop a case if you phone is a common way to make you call.
-  - 差(し)押(さ)(え) | さしおさえ | 5 scam | seizure | A common threat in scams. A company cannot take pay or property just by sending a letter.
+  - 差(し)押さえ/差(し)押え/差押 | さしおさえ | 5 scam | seizure | A common threat in scams. A company cannot take pay or property just by sending a letter.
   - 強制執行 | きょうせい しっこう | 5 scam | enforcement by a court | Real enforcement goes through a court, which sends you its own papers.
   - 法的措置/法的手続(き)/法的手段 | ほうてき そち/ほうてき てつづき/ほうてき しゅだん | 5 scam | legal action | Scams use this threat to hurry you. Get advice before you respond.
   - 執行官/執行証書 | しっこうかん/しっこう しょうしょ | 3 scam | enforcement officer or deed | Legal words like this are often borrowed to make a letter sound official.

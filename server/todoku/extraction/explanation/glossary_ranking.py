@@ -1,0 +1,46 @@
+"""Score how much a reader needs a printed term explained."""
+
+from collections.abc import Sequence
+
+from todoku.extraction.explanation.glossary_candidates import Occurrence, TermCandidate
+from todoku.extraction.result import SourceRegion
+
+# Each weight is in steps of an entry's importance, which runs from 1 to 5.
+TITLE_WEIGHT = 1.5
+KEY_TERM_WEIGHT = 1.0
+FIELD_LABEL_WEIGHT = 1.0
+TOPIC_WEIGHT = 0.3
+REPETITION_WEIGHT = 0.3
+LENGTH_WEIGHT = 0.05
+MAX_COUNTED_REPETITIONS = 3
+MAX_COUNTED_LENGTH = 6
+
+
+def score_candidate(
+    candidate: TermCandidate, title: str, source_regions: Sequence[SourceRegion], is_key_term: bool
+) -> float:
+    spelling = candidate.entry.spelling
+    is_field_label = any(
+        _is_inside_label(occurrence, region)
+        for occurrence in candidate.occurrences
+        for region in source_regions
+    )
+    return (
+        candidate.entry.importance
+        + TITLE_WEIGHT * (spelling in title)
+        + KEY_TERM_WEIGHT * is_key_term
+        + FIELD_LABEL_WEIGHT * is_field_label
+        + TOPIC_WEIGHT * candidate.is_on_topic
+        + REPETITION_WEIGHT * min(len(candidate.occurrences) - 1, MAX_COUNTED_REPETITIONS)
+        + LENGTH_WEIGHT * min(len(spelling), MAX_COUNTED_LENGTH)
+    )
+
+
+def _is_inside_label(occurrence: Occurrence, region: SourceRegion) -> bool:
+    label = region.label_box
+    return (
+        label is not None
+        and occurrence.line.page_index == region.page_index
+        and label.x <= occurrence.box.center_x <= label.x + label.width
+        and label.y <= occurrence.box.center_y <= label.y + label.height
+    )

@@ -1,0 +1,86 @@
+"""Write a Japanese name in Latin letters."""
+
+import re
+import string
+import unicodedata
+from collections.abc import Iterator
+
+from todoku.extraction.japanese.jmdict import look_up_loanword
+from todoku.extraction.japanese.romanization import romanize_kana
+from todoku.extraction.japanese.tokenizer import Token, split_tokens
+
+# A shorter run of katakana equals some loanword by chance too often.
+MIN_LOANWORD_LENGTH = 3
+MIN_COMPOUND_PART_LENGTH = 4
+MAX_COMPOUND_PART_LENGTH = 12
+
+_SCRIPT_RUN = re.compile(
+    r"(?P<latin>[A-Za-z0-9À-ž&][A-Za-z0-9À-ž&.'-]*)"
+    r"|(?P<katakana>[ァ-ヴ][ァ-ヴー]+)"
+    # Kanji and hiragana, with the single katakana that join place names: 霞ヶ関, 虎ノ門.
+    r"|(?:[ぁ-ゖ一-龯々ヶー]|[ァ-ヴ](?![ァ-ヴー]))+"
+)
+# A longer gloss explains a loanword instead of giving its source.
+_SOURCE_WORD = re.compile(r"[A-Za-z-]+( [A-Za-z]+)?")
+# How a kanji is read inside a name that the tokenizer does not know: 汐見野 is Shiomino, not -ya.
+_NAME_READINGS = {
+    "野": "の",
+    "山": "やま",
+    "原": "はら",
+    "田": "た",
+    "島": "しま",
+    "橋": "はし",
+    "里": "さと",
+    "谷": "たに",
+    "丘": "おか",
+}
+
+
+def transliterate_name(name: str) -> Iterator[str]:
+    """Yield the capitalized words of `name`: loanwords in English, and the rest romanized."""
+    for run in _SCRIPT_RUN.finditer(name):
+        if run["latin"]:
+            yield run[0]
+        else:
+            words = _translate_katakana(run[0]) if run["katakana"] else _romanize_words(run[0])
+            yield from (string.capwords(word) for word in words if word)
+
+
+def _translate_katakana(katakana: str) -> list[str]:
+    """Translate `katakana`, or else the longest loanword at its start or end."""
+    if english := _find_source_word(katakana):
+        return [english]
+    longest_part = min(len(katakana) - 2, MAX_COMPOUND_PART_LENGTH)
+    for length in range(longest_part, MIN_COMPOUND_PART_LENGTH - 1, -1):
+        if english := _find_source_word(katakana[:length]):
+            return [english, *_translate_katakana(katakana[length:])]
+        if english := _find_source_word(katakana[-length:]):
+            return [*_translate_katakana(katakana[:-length]), english]
+    return [_romanize_plainly(katakana)]
+
+
+def _find_source_word(katakana: str) -> str | None:
+    english = look_up_loanword(katakana) if len(katakana) >= MIN_LOANWORD_LENGTH else None
+    return english if english and _SOURCE_WORD.fullmatch(english) else None
+
+
+def _romanize_words(text: str) -> list[str]:
+    words: list[list[Token]] = []
+    for token in split_tokens(text):
+        # A token of one character is part of the name beside it: 柚木 and 坂 make Yuzukisaka.
+        if words and (len(token.text) == 1 or token.start - words[-1][0].start == 1):
+            words[-1].append(token)
+        else:
+            words.append([token])
+    return [
+        "".join(_romanize_plainly(_get_name_reading(token)) for token in word) for word in words
+    ]
+
+
+def _get_name_reading(token: Token) -> str:
+    return _NAME_READINGS.get(token.text, token.hiragana)
+
+
+def _romanize_plainly(kana: str) -> str:
+    """Romanize without macrons, as names are written in English: Tokyo, not Tōkyō."""
+    return unicodedata.normalize("NFD", romanize_kana(kana)).encode("ascii", "ignore").decode()
