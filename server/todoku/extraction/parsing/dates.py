@@ -41,9 +41,9 @@ _DATE_FORMATS = tuple(
         r"(?<![0-9/.])(?P<month>[0-9]{1,2})/(?P<day>[0-9]{1,2})(?![0-9/]| ?[回ペ頁枚])",
     )
 )
-# The text between the two ends of a range: an optional time, then "~" or から ("from"), then an
-# optional 同年 ("of the same year") or 翌年 ("of the next year").
-_RANGE_LINK = r"[ 0-9:時分午前後]{0,9}(?:[~〜\-−–—―ー]|から|より)[ 、]?(?:[同翌]年)?"
+# The text between the two ends of a range: an unreadable weekday or a time, then "~" or から
+# ("from"), then perhaps 同年 ("of the same year") or 翌年 ("of the next year").
+_RANGE_LINK = r"(?:\(.?\))?[ 0-9:時分午前後]{0,9}(?:[~〜\-−–—―ー]|から|より)[ 、]?(?:[同翌]年)?"
 _RANGE_SEPARATOR = re.compile(_RANGE_LINK)
 # The end of a range within one month (同月): ~30日, but not から30日以内 ("within 30 days").
 _RANGE_END_DAY = re.compile(rf"{_RANGE_LINK}(?:同月)?{_DAY}(?!日|以内|間|目|後|を経){_WEEKDAY}")

@@ -1,5 +1,6 @@
 """Choose the year of a date that prints none, or only two digits of it."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
@@ -10,6 +11,7 @@ FISCAL_YEAR_START_MONTH = 4
 _PAST_DISTANCE_FACTOR = 2
 # The days, counted from a letter's own date, in which it can omit a year without misleading.
 _PLAUSIBLE_DAY_OFFSETS = range(-150, 366)
+_MAX_LETTER_AGE_YEARS = 4
 
 
 @dataclass(frozen=True)
@@ -55,3 +57,19 @@ def _get_fiscal_date(match: DateMatch, fiscal_year: int | None) -> date | None:
 def _measure_distance(candidate: date, reference: date) -> int:
     day_count = (candidate - reference).days
     return day_count if day_count >= 0 else -day_count * _PAST_DISTANCE_FACTOR
+
+
+def infer_date_from_weekdays(matches: Sequence[DateMatch], scan_date: date) -> date | None:
+    """Date a page that prints no year, if several weekdays agree on one. One could be misread."""
+    weekday_dates = {
+        (match.month, match.day): match for match in matches if match.weekday is not None
+    }
+    for year in range(scan_date.year + 1, scan_date.year - _MAX_LETTER_AGE_YEARS, -1):
+        days = [
+            day
+            for match in weekday_dates.values()
+            if (day := match.get_date(year)) and day.weekday() == match.weekday
+        ]
+        if len(days) > max(1, len(weekday_dates) / 2):
+            return min(days)
+    return None

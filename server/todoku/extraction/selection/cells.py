@@ -17,6 +17,8 @@ ValueMatch = DateMatch | PeriodMatch | AmountMatch
 # 円 (yen), 税込 ("tax included") and まで ("until").
 _FILLER = re.compile(r"([\W_0-9金也円ー一]|税込み?|まで)*")
 
+_PAGE_NUMBER = re.compile(r"\W*[1-9]/[1-9]\W*")
+
 
 @dataclass(frozen=True, eq=False)
 class Cell:
@@ -39,13 +41,17 @@ class Cell:
         return self.line.get_span_box(self.start, self.end)
 
     @property
+    def is_whole_line(self) -> bool:
+        return self.text == self.line.text
+
+    @property
     def has_words(self) -> bool:
         return self.match is None and not _FILLER.fullmatch(self.text)
 
 
 def split_into_cells(paragraphs: Sequence[TextLine]) -> list[Cell]:
     vertical_pages = find_vertical_pages(paragraphs)
-    return [
+    cells = [
         Cell(
             line=line,
             start=start,
@@ -55,8 +61,11 @@ def split_into_cells(paragraphs: Sequence[TextLine]) -> list[Cell]:
             is_in_prose=is_prose(line.text),
         )
         for line in paragraphs
+        if not _is_page_number(line, paragraphs)
         for start, end, match in _split_at_values(line.text)
     ]
+    # Filler beside a value would hide that value from the cells above and below it.
+    return [cell for cell in cells if cell.match or cell.has_words or cell.is_whole_line]
 
 
 def find_values(text: str) -> list[ValueMatch]:
@@ -67,6 +76,16 @@ def find_values(text: str) -> list[ValueMatch]:
             values.append(match)
             text = text[: match.start] + " " * (match.end - match.start) + text[match.end :]
     return sorted(values, key=lambda match: match.start)
+
+
+def _is_page_number(line: TextLine, lines: Sequence[TextLine]) -> bool:
+    """`1/2` in the first or last row of a page is not 2 January."""
+    if not _PAGE_NUMBER.fullmatch(line.text):
+        return False
+    boxes = [other.box for other in lines if other.page_index == line.page_index]
+    has_text_above = any(box.bottom < line.box.top for box in boxes)
+    has_text_below = any(box.top > line.box.bottom for box in boxes)
+    return not (has_text_above and has_text_below)
 
 
 def _split_at_values(text: str) -> Iterator[tuple[int, int, ValueMatch | None]]:

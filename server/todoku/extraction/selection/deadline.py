@@ -91,8 +91,12 @@ def _apply_letter_evidence(
     candidate: Candidate[Value], issue_date: date | None, amount_kind: AmountKind, priors: Priors
 ) -> Candidate[Value]:
     weights = load_weights().deadline
-    if issue_date and isinstance(candidate.value, date) and candidate.value < issue_date:
-        candidate = candidate.add_score(weights.before_issue_date)
+    if issue_date and isinstance(candidate.value, date):
+        lead_days = (candidate.value - issue_date).days
+        candidate = candidate.add_score(
+            weights.before_issue_date * (lead_days < 0)
+            + weights.far_ahead * (lead_days > weights.far_ahead_days)
+        )
     if amount_kind is AmountKind.DUE and candidate.allows_kind(DeadlineKind.PAY):
         return candidate.add_score(weights.payment_of_due_amount)
     if priors.deadline_kind is not DeadlineKind.NONE and candidate.allows_kind(

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 
-from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.ocr.text_line import TextLine, merge_boxes
 from todoku.extraction.selection.cells import Cell, split_into_cells
 from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
@@ -12,6 +12,8 @@ from todoku.extraction.selection.scoring import sum_modifiers
 from todoku.extraction.selection.spelling import enlarge_small_kana
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
+
+LETTERHEAD_SHARE = 0.3
 
 
 def select_issuer(paragraphs: Sequence[TextLine]) -> str:
@@ -40,7 +42,11 @@ def _score_names(cell: Cell, grid: Grid) -> Iterator[tuple[str, float]]:
             start, end = match.span("name")
             label = grid.find_left(cell) or grid.find_above(cell)
             texts_by_scope = {
-                Scope.LABEL: [cell.text[:start], label.text if label else ""],
+                Scope.LABEL: [
+                    cell.text[: match.start()],
+                    cell.text[:start],
+                    label.text if label else "",
+                ],
                 Scope.AFTER: [cell.text[match.end() :]],
                 Scope.SENTENCE: [cell.text],
             }
@@ -58,4 +64,12 @@ def _weigh_position(cell: Cell, grid: Grid) -> float:
         and load_vocabulary().markers.contact_details.occurs_in(other.line.text)
         for other in grid.get_page_cells(cell)
     )
-    return weights.near_contact_details * is_near_contact_details
+    page = merge_boxes(other.box for other in grid.get_page_cells(cell))
+    is_in_letterhead = (
+        cell.box.center_x > page.center_x
+        and cell.box.top < page.top + LETTERHEAD_SHARE * page.height
+    )
+    return (
+        weights.near_contact_details * is_near_contact_details
+        + weights.in_letterhead * is_in_letterhead
+    )

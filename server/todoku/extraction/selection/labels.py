@@ -101,7 +101,7 @@ def _is_stacked(label: Cell, other: Cell) -> bool:
         and measure_horizontal_gap(label.box, other.box) < 0
         and other.has_words
         and all(
-            cell.text == cell.line.text and len(cell.text) <= MAX_STACKED_LINE_LENGTH
+            cell.is_whole_line and len(cell.text) <= MAX_STACKED_LINE_LENGTH
             for cell in (label, other)
         )
     )

@@ -40,15 +40,13 @@ def collect_dates(grid: Grid, letter_text: str, scan_date: date) -> LetterDates:
     with_year = [match for match in matches if match.value.years]
     full_dates = _resolve_dates(with_year, YearContext(scan_date))
     issue_date = _select_issue_date(full_dates)
-    page_dates = [
-        day
-        for day in [candidate.value for candidate in full_dates] + find_months(letter_text)
-        if MIN_DATE <= day <= scan_date + MAX_PAGE_DATE_LEAD
-    ]
+    printed_dates = [candidate.value for candidate in full_dates] + find_months(letter_text)
     fiscal_years = find_fiscal_years(letter_text)
     year_context = YearContext(
         scan_date=scan_date,
-        page_date=issue_date or min(page_dates, key=lambda day: abs(day - scan_date), default=None),
+        page_date=issue_date
+        or _find_nearest_date(printed_dates, scan_date)
+        or infer_date_from_weekdays([match.value for match in matches], scan_date),
         fiscal_year=mode(fiscal_years) if fiscal_years else None,
     )
 
@@ -74,6 +72,11 @@ def _resolve_dates(
         for match in matches
         if (value := resolve_date(match.value, year_context))
     ]
+
+
+def _find_nearest_date(dates: Sequence[date], scan_date: date) -> date | None:
+    plausible_dates = [day for day in dates if MIN_DATE <= day <= scan_date + MAX_PAGE_DATE_LEAD]
+    return min(plausible_dates, key=lambda day: abs(day - scan_date), default=None)
 
 
 def _select_issue_date(dates: Sequence[Candidate[date]]) -> date | None:

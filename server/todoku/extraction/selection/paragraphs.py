@@ -21,9 +21,11 @@ MAX_HEIGHT_RATIO = 1.7
 # Punctuation, the particles を, は, が and までに ("by"), or a polite ending (ます, です,
 # ください) occur in sentences but not in labels. Example: 期限までに納めてください。
 _SENTENCE_MARKER = re.compile(r"[ぁ-ん]、|。|[をはが].{3}|までに|ます|です|ません|ください")
-_SENTENCE_END = re.compile(r"(。|ます|です|ません|ください|!)\)?$")
-# A bullet or a list number, as in ※注意, (1)申請書 or 三、振込先.
-_LIST_MARKER = re.compile(r"[※・●○◎■□◆◇★☆▼▶①-⑳]|\([0-9]\)|[0-9][.)](?![0-9])|[一二三四五]、")
+_SENTENCE_END = re.compile(r"(。|ます|です|ません|ください|[!?])\)?$")
+# A bullet, a list number or a label, as in ※注意, (1)申請書, 三、振込先 or 日時:4月14日.
+_LIST_MARKER = re.compile(
+    r"[※・●○◎■□◆◇★☆▼▶①-⑳]|\([0-9]\)|[0-9][.)](?![0-9])|[一二三四五]、|[^0-9ぁ-ん]{2,6}:"
+)
 # A value that is stamped or enlarged inside a sentence splits the sentence's line. The value ends
 # in a digit, 日 (day), 円 (yen) or a weekday, and the rest starts with a particle: までに, を, に.
 _VALUE_THEN_PARTICLE = re.compile(r"[0-9日円)]\n(まで|[をにが]|です)")

@@ -9,6 +9,8 @@ from todoku.extraction.selection.weights import DATA_DIRECTORY
 # OCR confuses small and full-size kana, so both are matched as full-size: キャ as キヤ.
 _SMALL_KANA_TO_FULL_SIZE = str.maketrans("ゃゅょっャュョッィェ", "やゆよつヤユヨツイエ")
 _PARENTHESIS = re.compile(r"\(([^()]*)\)")
+# "And" between two terms, as in 申込期間・方法 (sign-up period and method).
+_CONJUNCTION = re.compile("・|及び|および")
 # Everything but kanji and katakana, and the honorific 御. Also 税込 ("tax included"), 円 (yen) and
 # the 金 that opens a formal sum: 合計金12,000円.
 _LABEL_NOISE = re.compile(r"[^一-鿿々ァ-ヶー]|御|(消費)?税込|円|(?<=[計額])金$")
@@ -35,13 +37,14 @@ def canonicalize_text(text: str) -> str:
 
 
 def list_label_stems(label_text: str) -> list[str]:
-    """Return the stem of a label, then of each parenthesis in it.
+    """Return the stem of a label, then of its other terms and of each parenthesis in it.
 
     A stem has no hiragana, so お支払いいただく金額 and 御支払金額 ("amount to pay") are both
     支払金額.
     """
     text = canonicalize_text(label_text)
-    parts = [_PARENTHESIS.sub("", text), *_PARENTHESIS.findall(text)]
+    main_text = _PARENTHESIS.sub("", text)
+    parts = [main_text, *_CONJUNCTION.split(main_text)[:-1], *_PARENTHESIS.findall(text)]
     return [stem for part in parts if (stem := _LABEL_NOISE.sub("", part))]
 
 

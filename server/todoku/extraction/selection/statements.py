@@ -31,8 +31,8 @@ def _list_statements(paragraphs: Sequence[TextLine], grid: Grid) -> list[str]:
     table_entries = [
         f"{label.text}:{cell.line.text}"
         for cell in grid.cells
-        if cell.start == 0 and not cell.is_in_prose
+        if not cell.is_in_prose
         for label in (grid.find_left(cell), grid.find_above(cell))
-        if label and label.has_words and not label.is_in_prose
+        if label and label.line is not cell.line and label.has_words and not label.is_in_prose
     ]
     return sentences + table_entries

@@ -22,6 +22,8 @@ class DeadlineWeights(DataModel):
     threshold: float
     threshold_if_information_only: float
     before_issue_date: float
+    far_ahead: float
+    far_ahead_days: int
     usual_kind: float
     payment_of_due_amount: float
     min_transfer_date_score: float
@@ -76,6 +78,7 @@ class ConfidenceWeights(DataModel):
 
 class IssuerWeights(DataModel):
     in_prose: float
+    in_letterhead: float
     near_contact_details: float
     max_contact_distance: float
     repetition_bonus: float

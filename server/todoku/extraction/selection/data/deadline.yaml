@@ -140,7 +140,7 @@ phrases:
     kinds: [visit]
   - meaning: on this date, please pay or hand in
     example: に担任へ提出してください
-    pattern: ^(に|の間に|の期間内?に).{0,25}(提出|持たせ|持参|支払|振込|納め|納入|納付|申請|手続).{0,8}(ください|願い)
+    pattern: ^(に|の間に|の期間[内中]?に).{0,45}(提出|持たせ|持参|支払|振込|納め|納入|納付|申請|申込|手続|受診).{0,8}(ください|願い)
     weight: 6.5
   - meaning: by this date, with no request
     example: までに窓口へ

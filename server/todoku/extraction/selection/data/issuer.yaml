@@ -22,9 +22,9 @@ names:
   - meaning: a municipal office, board or department
     example: 若葉市役所
     pattern: >-
-      (問い?合わ?せ先?|差出人|連絡先|担当|提出先|発行者?元?)?(東京都|北海道|[一-鿿]{2,3}[府県])?
+      (問い?合わ?せ先?|差出人|連絡先|担当|提出先|主催|(調査|実施)主体|保険者|発行者?元?)?(東京都|北海道|[一-鿿]{2,3}[府県])?
       (?P<name>[^\W\d]{1,7}?[市区町村])(役所|役場|会計管理者|教育委員会|選挙管理委員会|[^\W\d]{0,10}(課|部|局|管理者|事務所|センター|保健所))
-    weight: 6.5
+    weight: 7
   - meaning: a company name after its legal form
     example: 株式会社やまびこ銀行
     pattern: >-
@@ -37,7 +37,7 @@ names:
       pattern: ^(?!.{0,8}(会社|先|[はの人元者名]|貸主)(株式|有限|合同)会社)[\w・]{2,}(株式|有限|合同)会社
   - meaning: a company name before its legal form
     example: あおぞら電力株式会社
-    pattern: (問い?合わ?せ先?|差出人|管理会社|引受保険会社|発行者?元?)?(?P<name>[^\W\d][\w・&]{1,19}?)((株式|有限|合同|相互)会社|\([株有]\))
+    pattern: (問い?合わ?せ先?|差出人|管理会社|引受保険会社|発行者?元?)?(?P<name>[^\W\d][\w・&]{1,19}?)(?<!会社)(?<![先はの人者名])((株式|有限|合同|相互)会社|\([株有]\))
     weight: 7.2
   - meaning: a school, a nursery or a medical institution
     example: 青嶺記念病院
@@ -63,6 +63,11 @@ names:
     weight: 3
 
 modifiers:
+  - meaning: a list item or a clause, which mentions a name but does not sign with it
+    example: ①木更津警察署員による講話
+    pattern: ^[①-⑳]|による|に関する|について|.[をへ].
+    scope: sentence
+    weight: -3
   - meaning: a bank account, an employer, a contractor or another third party
     example: 振込先
     pattern: (振込先|金融機関名?|銀行名?|口座|勤務先|事業所名?|義務者|支払者|施工|業者|委託先|代理店|取りまとめ店|購入店|加盟店|医療機関等?名?|施設名?|会場|場所|行き?先|債権者|原告)\W*$

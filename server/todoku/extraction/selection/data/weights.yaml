@@ -14,6 +14,8 @@ deadline:
   threshold: 5
   threshold_if_information_only: 8.2
   before_issue_date: -4 # Such as the original due date on a demand letter.
+  far_ahead: -2.5 # More than `far_ahead_days` after the issue date.
+  far_ahead_days: 400
   usual_kind: 1 # The date asks for what this document type usually asks for.
   payment_of_due_amount: 2 # A payment date, when the letter has an amount to pay.
   min_transfer_date_score: 4
@@ -64,6 +66,7 @@ confidence:
 
 issuer:
   in_prose: -4
+  in_letterhead: 1.5 # At the top right, where a formal letter names its sender.
   near_contact_details: 1.5 # Within `max_contact_distance` line heights of a phone number.
   max_contact_distance: 4
   repetition_bonus: 0.7
