@@ -17,6 +17,8 @@ from todoku.extraction.selection.weights import load_weights
 
 AUTOMATIC_AMOUNT_KINDS = (AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID)
 
+TimeLimit = Candidate[date | Duration]
+
 
 @dataclass(frozen=True)
 class DeadlineChoice:
@@ -43,7 +45,7 @@ def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
 
 
 def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors) -> DeadlineChoice:
-    limits: list[Candidate[date | Duration]] = [*dates.dates, *dates.arrival_periods]
+    limits: list[TimeLimit] = [*dates.dates, *dates.arrival_periods]
     ranking = rank_candidates(
         _apply_letter_evidence(candidate, dates.issue_date, amount_kind, priors)
         for candidate in map(score_as_deadline, limits)
@@ -88,8 +90,8 @@ def _is_action_needed(
 
 
 def _apply_letter_evidence(
-    candidate: Candidate[Value], issue_date: date | None, amount_kind: AmountKind, priors: Priors
-) -> Candidate[Value]:
+    candidate: TimeLimit, issue_date: date | None, amount_kind: AmountKind, priors: Priors
+) -> TimeLimit:
     weights = load_weights().deadline
     if issue_date and isinstance(candidate.value, date):
         lead_days = (candidate.value - issue_date).days

@@ -8,7 +8,11 @@ from statistics import mode
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.parsing.duration import Duration
 from todoku.extraction.parsing.periods import PeriodMatch
-from todoku.extraction.parsing.year_inference import YearContext, resolve_date
+from todoku.extraction.parsing.year_inference import (
+    YearContext,
+    infer_date_from_weekdays,
+    resolve_date,
+)
 from todoku.extraction.parsing.years import find_fiscal_years, find_months
 from todoku.extraction.result import MAX_DATE, MIN_DATE
 from todoku.extraction.selection.candidates import Candidate
