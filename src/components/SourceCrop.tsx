@@ -83,6 +83,7 @@ function CroppedPage({
     <>
       <PageImage uri={uri} style={[styles.page, pageFrame]} />
       <RegionHighlight box={projectBox(region.box, transform)} />
+      <View style={styles.outline} />
     </>
   );
 }

@@ -1,0 +1,49 @@
+import type { ReminderLeadDays } from '../../../api/types';
+import { getReminderTimes } from '../../../rules/reminders';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getJapanDate,
+} from '../../../utils/calendarDate';
+import { formatShortDate } from '../../../utils/formatDate';
+import { formatCount } from '../../../utils/formatNumber';
+
+const LEAD_DAY_CHOICES: readonly ReminderLeadDays[] = [1, 3, 7];
+
+export interface LeadTimeOption {
+  leadDays: ReminderLeadDays;
+  label: string;
+  /** The date that the choice produces, or "Already past". */
+  dateLabel: string;
+}
+
+/** Returns the dates of the reminders after `now`, such as "Fri 29 Jan", soonest first. */
+export function listReminderDates(
+  deadline: CalendarDate,
+  leadDays: ReminderLeadDays,
+  now: Date,
+): string[] {
+  return getReminderTimes(deadline, leadDays, now).map(fireAt =>
+    formatShortDate(getJapanDate(fireAt), getJapanDate(now)),
+  );
+}
+
+export function listLeadTimeOptions(
+  deadline: CalendarDate,
+  now: Date,
+): LeadTimeOption[] {
+  return LEAD_DAY_CHOICES.map(leadDays => {
+    const date = formatShortDate(
+      addCalendarDays(deadline, -leadDays),
+      getJapanDate(now),
+    );
+    const isUpcoming = listReminderDates(deadline, leadDays, now).includes(
+      date,
+    );
+    return {
+      leadDays,
+      label: `${formatCount(leadDays, 'day')} before`,
+      dateLabel: isUpcoming ? date : 'Already past',
+    };
+  });
+}

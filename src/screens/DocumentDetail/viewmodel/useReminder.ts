@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import type { Document, ReminderLeadDays } from '../../../api/types';
+import { useExternalLinks } from '../../../navigation/useExternalLinks';
+import {
+  editAccount,
+  selectAccount,
+  selectNotificationPermission,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../store';
+import {
+  type LeadTimeOption,
+  listLeadTimeOptions,
+  listReminderDates,
+} from '../services/reminderSchedule';
+import { useDocumentEdit } from './useDocumentEdit';
+
+interface ReminderSettings {
+  isOn: boolean;
+  leadDays: ReminderLeadDays;
+}
+
+export interface Reminder {
+  /** "Fri 29 Jan", or null when no reminder will arrive. */
+  nextDate: string | null;
+  isSheetVisible: boolean;
+  /** Where notifications are switched off for every document, if anywhere. */
+  disabledBy: 'system' | 'account' | null;
+  draft: ReminderSettings;
+  /** The dates that saving `draft` produces. */
+  draftDates: string[];
+  leadTimeOptions: LeadTimeOption[];
+  openSheet: () => void;
+  closeSheet: () => void;
+  changeDraft: (change: Partial<ReminderSettings>) => void;
+  enableNotifications: () => void;
+  saveDraft: () => void;
+}
+
+/** Null for a document without a deadline. */
+export function useReminder({
+  id,
+  deadline,
+  remindersOn,
+}: Document): Reminder | null {
+  const dispatch = useAppDispatch();
+  const applyEdit = useDocumentEdit(id);
+  const { openAppSettings } = useExternalLinks();
+  const account = useAppSelector(selectAccount);
+  const isDenied = useAppSelector(selectNotificationPermission) === 'denied';
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [changes, setChanges] = useState<Partial<ReminderSettings>>({});
+
+  if (deadline === null || account === null) {
+    return null;
+  }
+  const { notificationsOn, reminderLeadDays } = account;
+  const now = new Date();
+  const draft = { isOn: remindersOn, leadDays: reminderLeadDays, ...changes };
+  const isDeliverable = notificationsOn && !isDenied;
+  const [nextDate = null] = listReminderDates(deadline, reminderLeadDays, now);
+
+  function saveDraft(): void {
+    if (draft.isOn !== remindersOn) {
+      applyEdit({ remindersOn: draft.isOn });
+    }
+    if (draft.leadDays !== reminderLeadDays) {
+      dispatch(editAccount({ reminderLeadDays: draft.leadDays }));
+    }
+    setIsSheetVisible(false);
+  }
+
+  return {
+    nextDate: remindersOn && isDeliverable ? nextDate : null,
+    isSheetVisible,
+    disabledBy: isDenied ? 'system' : notificationsOn ? null : 'account',
+    draft,
+    draftDates: listReminderDates(deadline, draft.leadDays, now),
+    leadTimeOptions: listLeadTimeOptions(deadline, now),
+    openSheet: () => {
+      setChanges({});
+      setIsSheetVisible(true);
+    },
+    closeSheet: () => setIsSheetVisible(false),
+    changeDraft: change => setChanges({ ...changes, ...change }),
+    enableNotifications: isDenied
+      ? openAppSettings
+      : () => dispatch(editAccount({ notificationsOn: true })),
+    saveDraft,
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import type { EditFieldsViewModel } from '../viewmodel/useEditFieldsViewModel';
+
+export function FormNotices({
+  viewModel,
+}: {
+  viewModel: EditFieldsViewModel;
+}): ReactElement {
+  const { areValuesWithheld, isUnverified, installmentLabel } = viewModel;
+
+  return (
+    <>
+      {areValuesWithheld && (
+        <Banner
+          tone="info"
+          icon="shield-alert-outline"
+          title="The date and amount are hidden"
+          message="This may be a scam. You can edit them once you have removed the warning and your phone has synced."
+        />
+      )}
+      {isUnverified && (
+        <Banner
+          tone="warning"
+          title="Compare with your letter"
+          message="Correct anything that differs, then save to confirm the date and amount."
+        />
+      )}
+      {installmentLabel !== null && (
+        <Banner
+          tone="info"
+          title={installmentLabel}
+          message="A new date or amount changes this instalment only."
+        />
+      )}
+    </>
+  );
+}
