@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from todoku.extraction.catalog.categories import infer_category
 from todoku.extraction.catalog.document_type import DocumentType
 from todoku.extraction.catalog.document_types import load_document_types
-from todoku.extraction.catalog.keyword_matching import measure_subject_evidence
+from todoku.extraction.catalog.keyword_matching import find_heading, measure_subject_evidence
 from todoku.extraction.catalog.letter_text import LetterText, build_letter_text
 from todoku.extraction.catalog.scam_detection import find_scam_indicators
 from todoku.extraction.catalog.type_matching import rank_types
@@ -41,10 +41,9 @@ class Classification:
 def classify_document(lines: Sequence[TextLine]) -> Classification:
     """Classify a letter from the `lines` of all its pages, in reading order."""
     letter = build_letter_text(lines)
-    printed_title = letter.headings[0].line.text if letter.headings else None
-
     if scam_indicators := find_scam_indicators(letter):
         scam_type = _select_scam_type(letter)
+        printed_title = _select_title(letter, scam_type)
         return Classification(scam_type, scam_type.category, 1.0, printed_title, scam_indicators)
 
     candidate_types = (entry for entry in load_document_types().values() if not entry.is_scam)
@@ -54,7 +53,7 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
         document_type=document_type,
         category=_select_category(letter, document_type),
         score=matches[0].score if matches else 0.0,
-        printed_title=printed_title,
+        printed_title=_select_title(letter, document_type),
         urgency_reason=_select_urgency_reason(letter, document_type),
     )
 
@@ -62,6 +61,12 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
 def _select_scam_type(letter: LetterText) -> DocumentType:
     scam_types = (entry for entry in load_document_types().values() if entry.is_scam)
     return max(scam_types, key=lambda entry: measure_subject_evidence(letter, entry.match.subject))
+
+
+def _select_title(letter: LetterText, document_type: DocumentType | None) -> str | None:
+    if document_type and (heading := find_heading(letter, document_type.match.title)):
+        return heading.text
+    return letter.headings[0].text if letter.headings else None
 
 
 def _select_category(letter: LetterText, document_type: DocumentType | None) -> Category:

@@ -25,7 +25,7 @@ BODY_TEXT = re.compile(r"。|[ぁ-ん]、.{15}|^[・※□☑✓①-⑳]")
 # A stamp or a year on a line of its own: 重要 (important), 親展 (confidential), 至急 (urgent),
 # 転送不要 (do not forward), 料金後納郵便 (postage paid), 再発行 (reissued), 令和8年度
 STAMP = re.compile(
-    r"^(\W|重要|親展|至急|転送不要|料金[後別]納|郵便|はがき|再発行|(令和)?\d+年[度分]?)+$"
+    r"^(\W|(重要|大切)(なお知らせ|なご案内)?|親展|至急|転送不要|料金[後別]納|郵便|はがき|再発行|(令和)?\d+年[度分]?)+$"
 )
 
 MIN_TITLE_LENGTH = 4
@@ -40,13 +40,21 @@ NON_TITLE_FACTOR = 0.4
 LATER_PAGE_FACTOR = 0.7
 MIN_TITLE_SCORE = 0.2
 MIN_PROMINENCE = 0.6
+# In line heights.
+MAX_WRAP_GAP = 0.8
+MAX_WRAP_SIZE_RATIO = 1.25
 
 
 @dataclass(frozen=True)
 class Heading:
-    line: TextLine
+    lines: tuple[TextLine, ...]
+    """Two lines for a title that wraps."""
     prominence: float
     """From `MIN_PROMINENCE` to 1, relative to the letter's most prominent heading."""
+
+    @property
+    def text(self) -> str:
+        return "".join(line.text for line in self.lines)
 
 
 def find_headings(lines: Sequence[TextLine]) -> list[Heading]:
@@ -59,11 +67,29 @@ def find_headings(lines: Sequence[TextLine]) -> list[Heading]:
     if top_score < MIN_TITLE_SCORE:
         return []
     headings = [
-        Heading(line, score / top_score)
+        Heading(_extend_upward(line, lines), score / top_score)
         for score, line in scored_lines
         if score / top_score >= MIN_PROMINENCE
     ]
     return sorted(headings, key=lambda heading: -heading.prominence)
+
+
+def _extend_upward(line: TextLine, lines: Sequence[TextLine]) -> tuple[TextLine, ...]:
+    """Prepend the first half of a wrapped title: a line of the same size directly above."""
+    if line.is_vertical or not TITLE_ENDING.search(line.text):
+        return (line,)
+    for other in lines:
+        heights = sorted((line.box.height, other.box.height))
+        if (
+            other.page_index == line.page_index
+            and other.box.center_y < line.box.top < other.box.bottom + MAX_WRAP_GAP * heights[0]
+            and other.box.left < line.box.center_x
+            and line.box.left < other.box.right
+            and heights[1] <= MAX_WRAP_SIZE_RATIO * heights[0]
+            and _has_title_form(other)
+        ):
+            return other, line
+    return (line,)
 
 
 def _score_page(lines: Sequence[TextLine]) -> list[tuple[float, TextLine]]:

@@ -3,14 +3,16 @@
 import re
 from collections.abc import Collection
 
+from todoku.extraction.catalog.headings import Heading
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.ocr.text_line import TextLine
 
 # Short words that differ by one character are often different words (転入届, moving in, and 転出届,
 # moving out), so they tolerate a slip only where the OCR itself was unsure.
 MIN_LENGTH_FOR_DOUBTFUL_SLIP = 4
-MIN_LENGTH_FOR_ANY_SLIP = 8
+MIN_LENGTH_FOR_ANY_SLIP = 7
 DOUBTFUL_CHARACTER_SCORE = 0.85
+HIRAGANA = re.compile("[ぁ-ん]")
 
 MAX_LABEL_LENGTH = 24
 LABEL_MENTION_WEIGHT = 0.3
@@ -25,7 +27,7 @@ def contains_keyword(line: TextLine, keyword: str) -> bool:
         return True
     middle = len(keyword) // 2
     has_intact_half = keyword[:middle] in text or keyword[middle:] in text
-    if len(keyword) < MIN_LENGTH_FOR_DOUBTFUL_SLIP or not has_intact_half:
+    if not has_intact_half or _count_content_characters(keyword) < MIN_LENGTH_FOR_DOUBTFUL_SLIP:
         return False
     return any(_matches_with_slip(line, keyword, index) for index in range(len(keyword)))
 
@@ -37,17 +39,27 @@ def _matches_with_slip(line: TextLine, keyword: str, slip_index: int) -> bool:
     match = re.search(f"{re.escape(prefix)}(.?){re.escape(suffix)}", line.text)
     if match is None:
         return False
-    if len(keyword) >= MIN_LENGTH_FOR_ANY_SLIP:
+    if _count_content_characters(keyword) >= MIN_LENGTH_FOR_ANY_SLIP:
         return True
     return bool(match[1]) and line.get_span_score(*match.span(1)) < DOUBTFUL_CHARACTER_SCORE
 
 
-def measure_title_evidence(letter: LetterText, keywords: Collection[str]) -> float:
-    """Return the prominence of the best heading that prints one of `keywords`, or 0."""
+def _count_content_characters(keyword: str) -> int:
+    """Leave out hiragana, since endings such as のお知らせ (notice of) are common to many titles."""
+    return len(HIRAGANA.sub("", keyword))
+
+
+def find_heading(letter: LetterText, keywords: Collection[str]) -> Heading | None:
+    """Return the most prominent heading that prints one of `keywords`."""
     for heading in letter.headings:
-        if any(contains_keyword(heading.line, keyword) for keyword in keywords):
-            return heading.prominence
-    return 0.0
+        if any(contains_keyword(line, keyword) for line in heading.lines for keyword in keywords):
+            return heading
+    return None
+
+
+def measure_title_evidence(letter: LetterText, keywords: Collection[str]) -> float:
+    heading = find_heading(letter, keywords)
+    return heading.prominence if heading else 0.0
 
 
 def measure_subject_evidence(letter: LetterText, keywords: Collection[str]) -> float:

@@ -1,6 +1,8 @@
 """Flag a letter whose warning signs add up. No single sign is enough."""
 
+from collections.abc import Sequence
 from functools import cache
+from itertools import pairwise
 
 from pydantic import Field
 
@@ -11,6 +13,7 @@ from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.catalog.text_pattern import TextPattern
 
 SCAM_THRESHOLD = 5
+MAX_LABEL_LENGTH = 8
 MAX_SHOWN_INDICATORS = 5
 
 
@@ -38,7 +41,7 @@ def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
     rules = load_scam_rules()
     own_sentences = [
         sentence
-        for sentence in letter.sentences
+        for sentence in [*letter.sentences, *_join_labels_to_values(letter.sentences)]
         if not rules.warning_sentence.matches_sentence(sentence)
     ]
     indicators = [
@@ -55,6 +58,11 @@ def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
         return ()
     indicators.sort(key=lambda indicator: -indicator.weight)
     return tuple(indicator.gloss for indicator in indicators[:MAX_SHOWN_INDICATORS])
+
+
+def _join_labels_to_values(sentences: Sequence[str]) -> list[str]:
+    """A table prints 口座名義 (account holder) and the name as two cells."""
+    return [label + value for label, value in pairwise(sentences) if len(label) <= MAX_LABEL_LENGTH]
 
 
 def _has_context(letter: LetterText, indicator: WeightedPattern) -> bool:

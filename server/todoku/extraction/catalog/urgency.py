@@ -20,7 +20,7 @@ def load_urgency_patterns() -> list[UrgencyPattern]:
 
 
 def find_urgency_reason(letter: LetterText) -> str | None:
-    heading_texts = [heading.line.text for heading in letter.headings]
+    heading_texts = [heading.text for heading in letter.headings]
     for pattern in load_urgency_patterns():
         if pattern.matches_any(heading_texts if pattern.is_heading_only else letter.sentences):
             return pattern.gloss

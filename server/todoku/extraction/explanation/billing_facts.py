@@ -23,7 +23,7 @@ PERIOD_LABEL = re.compile(r"^(今回)?ご?(使用|利用|請求)期間")
 # Usage or water used, this time: ご使用量, 今回使用水量(m3)
 USAGE_LABEL = re.compile(r"^(今回|今月|当月)?の?(電気|ガス|水道)?ご?使用(電力|水)?量(?!の|等)")
 KILOWATT_HOURS = re.compile(r"(\d[\d,]*) ?kWh", re.IGNORECASE)
-CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方)")
+CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方|㎥)")
 # 第2期 is "installment 2".
 INSTALLMENT_LABEL = re.compile(r"第?(\d{1,2})期(?![限間日])")
 

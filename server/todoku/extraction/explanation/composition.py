@@ -27,6 +27,8 @@ def compose_summary(document_type: DocumentType | None, context: RenderContext) 
 
     sentences += render_first_of_each(shared.summary_details.values(), context)
     caveats = render_first_of_each(shared.summary_caveats.values(), context)
+    if len(sentences) + len(caveats) == 1:
+        sentences += render_first_of_each([shared.summary_filler], context)
     return " ".join([*sentences[: MAX_SUMMARY_SENTENCES - len(caveats)], *caveats])
 
 

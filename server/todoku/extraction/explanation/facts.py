@@ -41,9 +41,11 @@ def collect_facts(
         "service": _select_subject(letter, subjects.services) or "supply",
         "payment_methods": _join_methods(find_payment_methods(letter.sentences)),
         "items": _join_phrases(find_required_items(letter.sentences), "and"),
-        "place": visit_facts.find_place(letter),
-        "event_date": visit_facts.find_event_date(letter, fields.deadline),
-        "time": visit_facts.find_time_range(letter),
+        "place": visit_facts.find_place(letter.lines, visit_facts.VENUE_LABEL),
+        "submission_place": visit_facts.find_place(letter.lines, visit_facts.SUBMISSION_LABEL),
+        "reception_hours": visit_facts.find_reception_hours(letter.lines),
+        "event_date": visit_facts.find_event_date(letter.lines, fields.deadline),
+        "time": visit_facts.find_event_time(letter.lines, fields),
         "phone": find_inquiry_number(letter.lines),
         "time_limit": _format_time_limit(fields.arrival_period),
         "title_gloss": _gloss_printed_title(classification),
@@ -62,7 +64,9 @@ def _gloss_printed_title(classification: Classification) -> str | None:
     document_type = classification.document_type
     if document_type and Trait.TITLE_GLOSS not in document_type.traits:
         return None
-    return gloss_title(classification.printed_title) if classification.printed_title else None
+    gloss = gloss_title(classification.printed_title or "")
+    # A single word, such as "Notice", adds nothing.
+    return gloss if gloss and " " in gloss else None
 
 
 def _format_count(count: int) -> str | None:

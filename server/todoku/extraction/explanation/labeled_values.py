@@ -13,8 +13,8 @@ def iterate_label_values(lines: Sequence[TextLine], label: re.Pattern[str]) -> I
     """For each match of `label`, yield the rest of its line, the next cell, and the cell below."""
     for line in lines:
         if match := label.search(line.text):
-            neighbors = (find_line_to_right(line, lines), find_line_below(line, lines))
-            texts = [line.text[match.end() :], *(other.text for other in neighbors if other)]
+            neighbors = list_row_lines(line, lines)[:1] + list_lines_below(line, lines)[:1]
+            texts = [line.text[match.end() :], *(neighbor.text for neighbor in neighbors)]
             yield from (stripped for text in texts if (stripped := text.strip(" :】]>")))
 
 
@@ -25,26 +25,30 @@ def find_label_value(
     return next(filter(None, matches), None)
 
 
-def find_line_to_right(line: TextLine, lines: Sequence[TextLine]) -> TextLine | None:
-    candidates = (
+def list_row_lines(line: TextLine, lines: Sequence[TextLine]) -> list[TextLine]:
+    """Return the lines to the right of `line`, nearest first."""
+    row_lines = (
         other
-        for other in lines
-        if other.page_index == line.page_index
-        and not line.is_vertical
-        and other.box.left > line.box.center_x
-        and is_same_row(line.box, other.box)
+        for other in _list_comparable_lines(line, lines)
+        if other.box.left > line.box.center_x and is_same_row(line.box, other.box)
     )
-    return min(candidates, key=lambda other: other.box.left, default=None)
+    return sorted(row_lines, key=lambda other: other.box.left)
 
 
-def find_line_below(line: TextLine, lines: Sequence[TextLine]) -> TextLine | None:
+def list_lines_below(line: TextLine, lines: Sequence[TextLine]) -> list[TextLine]:
+    """Return the lines just under `line`, nearest first."""
     max_top = line.box.bottom + MAX_GAP_BELOW_IN_LINE_HEIGHTS * line.box.height
-    candidates = (
+    lines_below = (
         other
-        for other in lines
-        if other.page_index == line.page_index
-        and not line.is_vertical
-        and line.box.center_y < other.box.top < max_top
+        for other in _list_comparable_lines(line, lines)
+        if line.box.center_y < other.box.top < max_top
         and measure_horizontal_gap(line.box, other.box) < 0
     )
-    return min(candidates, key=lambda other: other.box.top, default=None)
+    return sorted(lines_below, key=lambda other: other.box.top)
+
+
+def _list_comparable_lines(line: TextLine, lines: Sequence[TextLine]) -> list[TextLine]:
+    """Rows and columns exist only among the horizontal lines of one page."""
+    if line.is_vertical:
+        return []
+    return [other for other in lines if other.page_index == line.page_index]

@@ -5,9 +5,9 @@ from collections.abc import Sequence
 
 from todoku.extraction.explanation.wording import load_patterns
 
-# "Cannot be used", "is not accepted" or "is not needed": 銀行ではご利用いただけません
+# "Cannot be used", "is not accepted" or "except": 銀行ではご利用いただけません
 REFUSAL = re.compile(
-    r"(でき|出来|いただけ|頂け|なれ|使え|られ|払え|扱え|おり|行い|扱い|いたし)ません|不可|できない"
+    r"(でき|出来|いただけ|頂け|なれ|使え|られ|払え|扱え|おり|行い|扱い|いたし)ません|不可|できない|を除"
 )
 # A refusal that applies only after a date, above a sum or to some slips: 期限を過ぎると
 REFUSAL_CONDITION = re.compile(r"過ぎ|超え|こえ|以上|期限後|以降|場合|ない(もの|納付書)|訂正")
@@ -15,17 +15,13 @@ REFUSAL_CONDITION = re.compile(r"過ぎ|超え|こえ|以上|期限後|以降|�
 CLAUSE_BOUNDARY = re.compile(
     r"(?<=ません)(?:ので|が|から)|(?<=ます)が|(?<=できない)(?:ため|ので)|※"
 )
-# A remark in brackets that holds a refusal: コンビニ(郵便局は不可)
-BRACKETED_REFUSAL = re.compile(rf"\((?=[^()]*(?:{REFUSAL.pattern}))")
+# A remark in brackets that holds a refusal: 金融機関(郵便局を除く)
+BRACKETED_REFUSAL = re.compile(rf"\([^()]*(?:{REFUSAL.pattern})[^()]*\)?")
 
 
 def find_payment_methods(sentences: Sequence[str]) -> list[str]:
     """Return phrases such as `at a convenience store`, leaving out any that the letter refuses."""
-    clauses = [
-        clause
-        for sentence in sentences
-        for clause in CLAUSE_BOUNDARY.split(BRACKETED_REFUSAL.sub("※", sentence))
-    ]
+    clauses = [clause for sentence in sentences for clause in _split_clauses(sentence)]
     offers = [clause for clause in clauses if not REFUSAL.search(clause)]
     refusals = [
         clause
@@ -37,3 +33,8 @@ def find_payment_methods(sentences: Sequence[str]) -> list[str]:
         for method in load_patterns("payment_methods").values()
         if method.matches_any(offers) and not method.matches_any(refusals)
     ]
+
+
+def _split_clauses(sentence: str) -> list[str]:
+    remarks = [match[0] for match in BRACKETED_REFUSAL.finditer(sentence)]
+    return remarks + CLAUSE_BOUNDARY.split(BRACKETED_REFUSAL.sub("", sentence))

@@ -13,7 +13,9 @@ PHONE_NUMBER = re.compile(
     r"(?<![\d-])(?P<area>0\d{1,4})[-()] ?(?P<exchange>\d{1,4})[-)] ?(?P<line>\d{3,4})(?![\d-])"
 )
 PHONE_DIGIT_COUNTS = (10, 11)
-MIN_DIGIT_SCORE = 0.7
+MIN_DIGIT_SCORE = 0.5
+# Stacked kanji digits (一, 二, 三) are easily confused.
+MIN_VERTICAL_DIGIT_SCORE = 0.9
 MAX_LABEL_DISTANCE_IN_LINE_HEIGHTS = 2.5
 MAX_LABEL_LENGTH = 16
 
@@ -30,6 +32,10 @@ INQUIRY_LABEL = re.compile(
 )
 # "Phone", "direct line", or a department (section, desk, center, reception): 電話, 納税課
 PHONE_LABEL = re.compile(r"電話|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE)
+# A company, an office or a department: 株式会社, 年金事務所
+ORGANIZATION = re.compile(r"会社|法人|事務[所局]|役所|センター|[課係署]")
+# A slip prints the payer's own number under their name: 山田様
+ADDRESSEE = re.compile(r"様$|依頼人", re.MULTILINE)
 # Toll-free and shared-cost numbers belong to organizations.
 SERVICE_PREFIXES = ("0120", "0800", "0570")
 
@@ -38,24 +44,28 @@ def find_inquiry_number(lines: Sequence[TextLine]) -> str | None:
     """Return the best labeled phone number, or None. The first one printed wins a tie."""
     candidates = [candidate for line in lines for candidate in _score_numbers(line, lines)]
     score, number = max(candidates, key=lambda candidate: candidate[0], default=(0, ""))
-    return number if score else None
+    return number if score > 0 else None
 
 
 def _score_numbers(line: TextLine, lines: Sequence[TextLine]) -> Iterator[tuple[int, str]]:
+    min_score = MIN_VERTICAL_DIGIT_SCORE if line.is_vertical else MIN_DIGIT_SCORE
     label_start = 0
     for match in PHONE_NUMBER.finditer(line.text.translate(TO_ASCII)):
         label = line.text[label_start : match.start()].strip(" (") or _get_left_text(line, lines)
         label_start = match.end()
         if (
             len("".join(match.groups())) not in PHONE_DIGIT_COUNTS
-            or line.get_span_score(*match.span()) < MIN_DIGIT_SCORE
+            or line.get_span_score(*match.span()) < min_score
             or OTHER_NUMBER_LABEL.search(label[-MAX_LABEL_LENGTH:])
         ):
             continue
+        nearby_text = _get_nearby_text(line, lines)
         score = (
             2 * bool(INQUIRY_LABEL.search(label))
-            + 2 * bool(INQUIRY_LABEL.search(_get_nearby_text(line, lines)))
+            + 2 * bool(INQUIRY_LABEL.search(nearby_text))
             + bool(PHONE_LABEL.search(label) or match["area"] in SERVICE_PREFIXES)
+            + bool(ORGANIZATION.search(nearby_text))
+            - bool(ADDRESSEE.search(nearby_text))
         )
         yield score, "-".join(match.groups())
 

@@ -2,54 +2,56 @@
 
 import calendar
 import re
+from collections.abc import Sequence
 from datetime import date
-from itertools import islice
 
-from todoku.extraction.catalog.letter_text import LetterText
-from todoku.extraction.explanation.labeled_values import find_label_value, iterate_label_values
-from todoku.extraction.parsing.dates import find_dates
-
-# An optional list number or bullet, and the end of a label that is not part of a longer phrase.
-LABEL_START = r"^[\W\d①-⑳]{0,3}"
-LABEL_END = r"(?![ぁ-ん等・])"
-# Place, venue, place of collection, or where to hand in: 場所, 会場, 交付場所, 提出先
-PLACE_LABEL = re.compile(
-    rf"{LABEL_START}((交付|受取|受付|実施|開催|保管|出頭|提出|健診)?(場所|会場)|提出先){LABEL_END}"
+from todoku.extraction.explanation.labeled_values import (
+    find_label_value,
+    iterate_label_values,
+    list_lines_below,
+    list_row_lines,
 )
+from todoku.extraction.explanation.time_ranges import find_time_ranges
+from todoku.extraction.ocr.text_line import Box, TextLine
+from todoku.extraction.parsing.dates import find_dates
+from todoku.extraction.result import DeadlineKind, SourceField
+from todoku.extraction.selection.geometry import measure_distance
+from todoku.extraction.selection.selected_fields import SelectedFields
+
+
+def _compile_label(pattern: str) -> re.Pattern[str]:
+    """Allow a list number or bullet before the label, but no particle after it."""
+    return re.compile(rf"^[\W\d①-⑳]{{0,3}}(?:{pattern})(?![ぁ-ん等・])")
+
+
+# Place or venue, perhaps of collection, check-in, storage or a check-up: 場所, 交付場所, 会場
+VENUE_LABEL = _compile_label("(交付|受取|受付|実施|開催|保管|出頭|健診)?(場所|会場)")
+# Where to hand it in: 提出先
+SUBMISSION_LABEL = _compile_label("提出(先|場所)")
+# Date and time, or the day of an event or of works: 日時, 実施日, 断水日時
+EVENT_LABEL = _compile_label(".{0,9}日時|(実施|開催|作業|工事|断水|停電)(予定)?日|期日")
+# Check-in or opening hours: 受付時間
+RECEPTION_LABEL = _compile_label("受付(時間)?")
 # A short name with the word for an office, center, hall, school, room, floor or counter in it.
 PLACE_NAME = re.compile(
     r"(?!.*(。|ください|ます|電話|TEL))"
     r".{2,24}(役所|役場|センター|館|ホール|学校|室|階|窓口|課|局|署|保管所|公園|病院).{0,16}$"
 )
-# Date and time, or the day of an event or of works: 日時, 実施日, 断水日時
-EVENT_LABEL = re.compile(
-    rf"{LABEL_START}(.{{0,9}}日時|(実施|開催|作業|工事|断水|停電)(予定)?日|期日){LABEL_END}"
-)
-# Date and time, check-in, or the time of a visit or of works: 日時, 受付, 作業時間
-TIME_LABEL = re.compile(
-    rf"{LABEL_START}(.{{0,9}}日時|受付(時間)?|(作業|点検|訪問|断水|停電|開催)?時間帯?){LABEL_END}"
-)
-# 9:30, 午後1時 (1 pm) or 13時30分
-CLOCK_TIME = r"(午前|午後)?(\d{1,2})(?::|時)(\d{2}|半)?分?"
-TIME_RANGE = re.compile(rf"{CLOCK_TIME}頃? ?(?:[~〜-]|から) ?{CLOCK_TIME}")
-AFTERNOON = "午後"
-HALF_PAST = "半"
 WEEKDAYS = "平日"
-# The rest of a label's line, the cell beside it and the cell below.
-VALUES_PER_LABEL = 3
+MAX_RECEPTION_DISTANCE_IN_LINE_HEIGHTS = 4
 
 
-def find_place(letter: LetterText) -> str | None:
+def find_place(lines: Sequence[TextLine], label: re.Pattern[str]) -> str | None:
     """Return the place as printed, so that the reader can search for it or show it."""
-    match = find_label_value(letter.lines, PLACE_LABEL, PLACE_NAME)
+    match = find_label_value(lines, label, PLACE_NAME)
     return match[0] if match else None
 
 
-def find_event_date(letter: LetterText, deadline: date | None) -> str | None:
+def find_event_date(lines: Sequence[TextLine], deadline: date | None) -> str | None:
     """Return the one day of an event, unless it is the `deadline`, which the user can edit."""
     days = {
         (day.month, day.day)
-        for text in iterate_label_values(letter.lines, EVENT_LABEL)
+        for text in iterate_label_values(lines, EVENT_LABEL)
         for match in find_dates(text)
         for day in (match, match.range_start)
         if day
@@ -60,23 +62,45 @@ def find_event_date(letter: LetterText, deadline: date | None) -> str | None:
     return f"{day_of_month} {calendar.month_abbr[month]}" if day_of_month else None
 
 
-def find_time_range(letter: LetterText) -> str | None:
-    """Return the labeled hours, such as `13:00 to 16:30`, unless there is a choice of several."""
-    for text in islice(iterate_label_values(letter.lines, TIME_LABEL), VALUES_PER_LABEL):
-        if ranges := TIME_RANGE.findall(text):
-            suffix = " on weekdays" if WEEKDAYS in text else ""
-            return _format_time_range(ranges[0]) + suffix if len(ranges) == 1 else None
+def find_event_time(lines: Sequence[TextLine], fields: SelectedFields) -> str | None:
+    """Return the hours printed with the day of a visit, or else with an event's label."""
+    if fields.deadline_kind is DeadlineKind.VISIT:
+        anchor = _find_deadline_line(lines, fields)
+    else:
+        anchor = next((line for line in lines if EVENT_LABEL.search(line.text)), None)
+    return _read_hours(anchor, lines) if anchor else None
+
+
+def find_reception_hours(lines: Sequence[TextLine]) -> str | None:
+    """Return the hours printed next to the venue. Elsewhere the label means phone hours."""
+    venues = [line for line in lines if VENUE_LABEL.search(line.text)]
+    for line in lines:
+        max_distance = MAX_RECEPTION_DISTANCE_IN_LINE_HEIGHTS * line.box.height
+        is_near_venue = any(
+            venue.page_index == line.page_index
+            and measure_distance(venue.box, line.box) <= max_distance
+            for venue in venues
+        )
+        if is_near_venue and RECEPTION_LABEL.search(line.text):
+            return _read_hours(line, lines)
     return None
 
 
-def _format_time_range(groups: tuple[str, ...]) -> str:
-    start, end = _parse_time(*groups[:3]), _parse_time(*groups[3:])
-    # 午後1時~3時 marks only the start as afternoon.
-    if end < start and not groups[3]:
-        end = (end[0] + 12, end[1])
-    return " to ".join(f"{hour}:{minute:02}" for hour, minute in (start, end))
+def _find_deadline_line(lines: Sequence[TextLine], fields: SelectedFields) -> TextLine | None:
+    for region in fields.source_regions:
+        if region.field is SourceField.DEADLINE:
+            x, y = region.box.x + region.box.width / 2, region.box.y + region.box.height / 2
+            center = Box(x, y, x, y)
+            page_lines = [line for line in lines if line.page_index == region.page_index]
+            return min(page_lines, key=lambda line: measure_distance(line.box, center))
+    return None
 
 
-def _parse_time(half_of_day: str, hour: str, minute: str) -> tuple[int, int]:
-    hour_of_day = int(hour) % 12 + 12 if half_of_day == AFTERNOON else int(hour)
-    return hour_of_day, 30 if minute == HALF_PAST else int(minute or 0)
+def _read_hours(anchor: TextLine, lines: Sequence[TextLine]) -> str | None:
+    """Return the hours in the row of `anchor` or under it, unless there is a choice of several."""
+    for row in ([anchor, *list_row_lines(anchor, lines)], list_lines_below(anchor, lines)):
+        text = "\n".join(line.text for line in row)
+        if ranges := find_time_ranges(text):
+            is_choice = len(ranges) > 1 or "□" in text
+            return None if is_choice else ranges[0] + (" on weekdays" if WEEKDAYS in text else "")
+    return None

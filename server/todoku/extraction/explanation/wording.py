@@ -19,6 +19,7 @@ class SharedText(DataModel):
     unknown_title: list[Template]
     unknown_summary: list[Template]
     summary_details: TemplateGroups
+    summary_filler: list[Template]
     summary_caveats: TemplateGroups
     opening_steps: TemplateGroups
     action_steps: TemplateGroups

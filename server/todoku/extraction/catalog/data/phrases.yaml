@@ -43,10 +43,6 @@ pay:
   japanese: これを支払いたいです。
   romaji: Kore o shiharaitai desu.
   english: I would like to pay this.
-pay_transfer:
-  japanese: この口座に振り込みたいです。
-  romaji: Kono kōza ni furikomitai desu.
-  english: I would like to pay into this account.
 pay_resident_tax:
   japanese: 住民税を支払いたいです。
   romaji: Jūminzei o shiharaitai desu.
@@ -111,10 +107,6 @@ join_insurance:
   japanese: 会社を辞めたので、国民健康保険と国民年金に入りたいです。
   romaji: Kaisha o yameta node, kokumin kenkō hoken to kokumin nenkin ni hairitai desu.
   english: I have left my job and would like to join National Health Insurance and the National Pension.
-leave_insurance:
-  japanese: 会社の保険に入ったので、国民健康保険をやめたいです。
-  romaji: Kaisha no hoken ni haitta node, kokumin kenkō hoken o yametai desu.
-  english: I am now insured at work and would like to leave National Health Insurance.
 use_at_clinic:
   japanese: これで受診できますか。
   romaji: Kore de jushin dekimasu ka.
@@ -267,10 +259,6 @@ join_event:
   japanese: これに参加したいです。申し込みは必要ですか。
   romaji: Kore ni sanka shitai desu. Mōshikomi wa hitsuyō desu ka.
   english: I would like to take part. Do I need to sign up?
-claim_unemployment:
-  japanese: 失業給付の手続きをしたいです。
-  romaji: Shitsugyō kyūfu no tetsuzuki o shitai desu.
-  english: I would like to claim unemployment benefit.
 decline:
   japanese: 必要ありません。お断りします。
   romaji: Hitsuyō arimasen. Okotowari shimasu.

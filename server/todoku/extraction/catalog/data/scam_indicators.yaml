@@ -92,7 +92,7 @@ indicators:
     context: official_sender
     example: 口座名義 ヤマダ タロウ
     pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座|名義人?[:)】]? ?[ァ-ヶー・ ]{4,14}$
-    unless: カブシキ|センタ|キヨク|キョク|カイケイ|スイドウ|デンリ|ガス|ホウジン|サ-?ービス|ご?本人|世帯主
+    unless: カブシキ|センタ|キヨク|キョク|カイケイ|スイドウ|デンリ|ガス|ホウジン|ベンゴシ|アズカリ|ホウリツ|ガクエン|クミアイ|キヨウカイ|キョウカイ|サ-?ービス|ご?本人|世帯主
   - gloss: Refuses the usual ways to pay
     weight: 2
     context: official_sender
@@ -101,7 +101,7 @@ indicators:
   - gloss: Threatens arrest or deportation
     weight: 2
     example: 入国管理局へ通報され、在留資格が取り消されます。
-    pattern: 逮捕|強制送還|退去強制|国外退去|身柄|収容|刑事告[発訴]|(入管|管理局|警察).{0,4}通報|(在留資格|ビザ|在留カード).{0,8}(取り?消|失効|無効)
+    pattern: 逮捕|強制送還|退去強制|国外退去|身柄|収容|刑事告[発訴]|(入管|管理局|警察).{0,4}通報|(在留資格|ビザ|在留カード).{0,3}(取り?消|失効|無効)
   - gloss: Asks for money to protect your visa
     weight: 3
     context: {在留資格: residence status, ビザ: visa, 強制送還: deportation}
@@ -172,3 +172,11 @@ counter_indicators:
     context: {督促異議: objection to a payment order, 答弁書: written defense}
     example: 令和8年(ロ)第123号
     pattern: 年\(.{1,2}\)第\d+号
+  - gloss: Hands over or renews a My Number Card, for which a PIN is really set
+    weight: 4
+    example: 個人番号カード交付・電子証明書発行通知書
+    pattern: (マイナンバー|個人番号)カード交付|署名用電子証明書|暗証番号設定依頼書
+  - gloss: Is about rent or neighborhood dues, which a private person may collect
+    weight: 3
+    example: 家賃お支払いのお願い
+    pattern: 家賃|賃料|(自治|町内)会費

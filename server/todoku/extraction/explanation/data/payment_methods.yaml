@@ -1,8 +1,9 @@
 # Ways to pay. Each gloss completes "Pay …" and starts with its preposition.
+# A barcode number that starts with (91)9 is the convenience stores' payment code.
 convenience_store:
   gloss: at a convenience store
   example: コンビニエンスストアでお支払いください
-  pattern: コンビニ|CVS|セブン.?イレブン|ローソン|ファミリーマート
+  pattern: コンビニ|CVS|セブン.?イレブン|ローソン|ファミリーマート|^\(91\) ?9
   unless: 交付|住民票
 bank:
   gloss: at a bank
@@ -38,7 +39,7 @@ pay_easy:
   example: ペイジー対応のATM
   pattern: ペイジー|Pay-?easy
 collector:
-  gloss: to your block leader (班長)
+  gloss: through your block leader (班長)
   example: 班長宅へお届けください
   pattern: (班長|組長).{0,12}(届け|渡し|集金|お持ち|納め)
 teacher:

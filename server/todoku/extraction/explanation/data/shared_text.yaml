@@ -24,11 +24,11 @@ summary_details:
     - when: [direct_debit, from_salary]
       text: Your employer takes it from your salary automatically.
     - when: [direct_debit, by_card]
-      text: It is charged to your card automatically.
+      text: The amount is charged to your card automatically.
     - when: [direct_debit, account_debit]
-      text: It is taken from your bank account automatically.
+      text: The money is taken from your bank account automatically.
     - when: direct_debit
-      text: It is collected automatically.
+      text: The money is collected automatically.
     - when: [refund, to_submit]
       text: You have to apply to receive the money.
     - when: [refund, bank_refund]
@@ -70,6 +70,7 @@ summary_details:
       unless: urgent
       text: The letter warns that your lease can be ended if it stays unpaid.
     - when: [due, seizure, overdue]
+      unless: urgent
       text: The letter warns that your wages or property can be seized if it stays unpaid.
     - when: [due, legal_action]
       unless: urgent
@@ -77,6 +78,8 @@ summary_details:
     - when: [due, service_stop]
       unless: urgent
       text: The letter warns that the service can be suspended while it is unpaid.
+    - when: [due, late_charge, overdue]
+      text: Late charges can be added on top.
     - when: [due, late_charge]
       text: Paying late can add a charge.
     - when: [deadline, account_restriction]
@@ -88,6 +91,22 @@ summary_details:
       text: The letter says that it is free.
     - when: [information_only, no_action_needed]
       text: The letter says that no paperwork is needed.
+
+# A second sentence for a summary that would have only one.
+summary_filler:
+  - when: [due, overdue]
+    text: Check it and settle it soon, or talk to the sender.
+  - when: due
+    text: It asks you to make the payment yourself.
+  - when: information_only
+    text: We found nothing in it to send or settle.
+  - when: [deadline, optional]
+    text: Its date matters only if you want to take part.
+  - when: [deadline, to_visit]
+    text: Someone needs to be there in person.
+  - when: deadline
+    text: It gives a deadline for this.
+  - We found no deadline in it.
 
 # At most two groups, so that the first sentence of a summary always fits.
 summary_caveats:
@@ -142,12 +161,12 @@ action_steps:
       text: Keep the date free, and tell the sender if you cannot make it.
   booking:
     - when: [to_visit, reservation]
-      text: Book before you go, as the letter asks.
+      text: The letter says to book before you go.
   place:
     - when: to_visit
-      text: The place is {place}[, {time}]. Show this name or search for it on a map.
+      text: The place is {place}[, with reception from {reception_hours}]. Show this name or search for it on a map.
     - when: to_submit
-      text: It goes to {place}.
+      text: The letter says to hand it in to {submission_place}.
   items:
     - when: to_visit
       text: Take {items}. Check the letter's list for anything else.
@@ -178,7 +197,7 @@ payment_steps:
       text: This paper cannot be used to pay. Use the separate payment slip, or ask the sender for one.
   method:
     - when: [due, cash_only]
-      text: Pay {payment_methods}. Take cash for the counter.
+      text: Pay {payment_methods}. Take cash.
     - when: [due, transfer_fee]
       text: Pay {payment_methods}. You cover any transfer fee.
     - when: due

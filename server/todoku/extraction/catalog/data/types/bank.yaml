@@ -30,6 +30,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Direct debit failed
   summary:
     - A direct debit from your account did not go through.
@@ -56,6 +57,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Missed card or loan payment
   summary:
     - The sender says that a payment on your card or loan is overdue.

@@ -34,7 +34,7 @@
     - The digital certificate in your My Number Card is about to expire.
     - You need it to use the card online and, after a short grace period, at clinics.
   steps:
-    - Take your My Number Card to city hall and renew the certificate before it expires.
+    - Go to city hall with the card, and renew the certificate before it expires.
   guides: [my-number-card, my-number-insurance-card]
   phrase: renew_card
   terms: &my_number_renewal_terms
@@ -87,7 +87,7 @@
   category: city_hall
   match:
     title: {給付金: benefit payment, 支給要件確認書: eligibility confirmation form, 支援金: support payment, 応援手当: support allowance, 調整給付: adjustment benefit, 不足額給付: top-up benefit}
-    not_in_title: {決定通知: notice of the decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
+    not_in_title: {決定: decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
   deadline_kind: submit
   amount_kind: refund
   title: Support payment
@@ -172,7 +172,7 @@
       text: After the deadline you would have to cover the cost yourself.
   steps:
     - Check your vaccination record first. If it was already given, in Japan or abroad, tell the sender.
-    - Otherwise arrange it with one of the clinics that take part.
+    - Otherwise choose one of the clinics that take part.
   phrase: book_vaccination
   terms:
     予防接種: Check which vaccine and which dose the letter names.

@@ -190,7 +190,7 @@
   steps:
     - Show the certificate or your linked My Number Card at the hospital before you are billed.
   guides: [high-medical-costs, my-number-insurance-card]
-  phrase: ask_action
+  phrase: apply
   terms:
     限度額適用認定証: It does not cover hospital meals or a private room.
     適用区分: Your income band, which sets the ceiling.

@@ -32,6 +32,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Unpaid rent
   summary:
     - The sender says that your rent has not been received.

@@ -58,6 +58,7 @@
   deadline_kind: pay
   amount_kind: due
   expects_amount: true
+  traits: [overdue]
   title: Debt collection letter
   summary:
     - A debt collector or law office says that it is collecting an unpaid bill from you.

@@ -58,6 +58,7 @@
   title: Pension waiver or deferral approved
   summary:
     - Your application to waive or defer National Pension contributions has been approved.
+    - It covers only the months shown as the approved period (承認期間).
   steps:
     - Check whether it is a full or a partial waiver. A partly waived month counts as unpaid unless you pay the rest.
     - Keep this notice. You can make up these months within ten years to raise your pension.

@@ -11,6 +11,7 @@
   title: “Unpaid fee” demand
   summary:
     - It claims that you owe money, in a way that is typical of scams.
+    - We cannot tell for certain, so get advice before you respond.
   steps:
     - &do_not_respond Do not send money, and do not use any phone number, link or QR code on it.
     - &get_advice Call the consumer hotline on 188, or show the letter at city hall.
@@ -43,6 +44,7 @@
   title: “Money for you” notice
   summary:
     - It promises you a refund, benefit or prize, in a way that is typical of scams.
+    - We cannot tell for certain, so get advice before you respond.
 
 - <<: *scam
   id: suspected_immigration_scam
@@ -51,6 +53,7 @@
   title: “Visa problem” notice
   summary:
     - It claims that your visa is at risk, in a way that is typical of scams aimed at foreign residents.
+    - We cannot tell for certain, so get advice before you respond.
   steps:
     - *do_not_respond
     - Ask immigration's own information line on 0570-013904, or show the letter at city hall.
@@ -65,6 +68,7 @@
   title: “Missed delivery” notice
   summary:
     - It says that a parcel is waiting, in a way that is typical of scams.
+    - We cannot tell for certain, so get advice before you respond.
   guides: [scam-mail, missed-deliveries]
 
 - <<: *scam
@@ -76,3 +80,4 @@
   title: “Account problem” notice
   summary:
     - It asks for your bank card or its details, in a way that is typical of scams.
+    - We cannot tell for certain, so get advice before you respond.

@@ -215,7 +215,8 @@
   traits: [optional]
   title: Price estimate
   summary:
-    - This is a quote for work or goods. It is not a bill.
+    - This is a quote for work or goods.
+    - It is not a bill.
   steps:
     - Check what is included and whether tax is added, and compare quotes before you agree.
   phrase: ask_breakdown

@@ -142,6 +142,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Warning of seizure
   summary:
     - This is an urgent warning about unpaid {debt}.
@@ -149,7 +150,7 @@
   steps:
     - Deal with this today. If you cannot pay it all, call or visit the sender and ask about instalments.
   closing_steps:
-    - If you have already paid, call with your receipt in hand so that the seizure is stopped.
+    - If you have already paid, call with your receipt in hand.
   guides: [missed-payments]
   phrase: payment_plan
   terms:

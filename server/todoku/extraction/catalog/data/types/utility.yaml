@@ -114,6 +114,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Cut-off warning
   summary:
     - This is an urgent warning that your {service} will be cut off over unpaid bills.
@@ -137,6 +138,7 @@
   amount_kind: due
   expects_deadline: true
   expects_amount: true
+  traits: [overdue]
   title: Unpaid utility bill
   summary:
     - The sender says that a bill for your {service} is unpaid.
@@ -243,7 +245,7 @@
   expects_deadline: true
   title: Gas or electrical safety check
   summary:
-    - An inspector is coming to check the safety of your {service}.
+    - An inspector is coming to check the safety of your {service} equipment.
   steps:
     - when: to_visit
       unless: no_need_to_be_home
