@@ -1,5 +1,6 @@
 """Choose the printed terms that a reader most needs explained."""
 
+import re
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from itertools import islice
 
@@ -17,6 +18,11 @@ MAX_TERM_COUNT = 8
 # A term with a lower score is shown only to reach MIN_TERM_COUNT.
 MIN_USEFUL_SCORE = 2.3
 DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ in this letter."
+
+# The glossary lists terms without the polite prefixes お and ご.
+_POLITE_PREFIX = re.compile("^[おご]")
+# Endings that add little meaning: amount, document and day. 未納額 is 未納 (unpaid) plus 額.
+_WEAK_SUFFIX = re.compile("(?<=..)(?:金額|額|書|日)$")
 
 
 def select_glossary(
@@ -53,11 +59,16 @@ def select_glossary(
     return [*terms, *islice(dictionary_terms, max(MIN_TERM_COUNT - len(terms), 0))]
 
 
+def find_key_term_entries(key_term: str) -> list[GlossaryEntry]:
+    glossary = load_glossary()
+    return glossary.get(key_term) or glossary.get(_POLITE_PREFIX.sub("", key_term), [])
+
+
 def _index_by_headword(key_terms: Mapping[str, str]) -> dict[str, str]:
     return {
         entry.headword: context
-        for spelling, context in key_terms.items()
-        for entry in load_glossary().get(spelling, [])
+        for key_term, context in key_terms.items()
+        for entry in find_key_term_entries(key_term)
     }
 
 
@@ -75,7 +86,7 @@ def _is_near_duplicate(entry: GlossaryEntry, chosen_entry: GlossaryEntry) -> boo
     return (
         entry.headword == chosen_entry.headword
         or entry.meaning == chosen_entry.meaning
-        or entry.spelling in chosen_entry.spelling
+        or _WEAK_SUFFIX.sub("", entry.spelling) in chosen_entry.spelling
     )
 
 

@@ -33,7 +33,8 @@ def translate_issuer(issuer_ja: str) -> str:
     name = unicodedata.normalize("NFKC", issuer_ja)
     core_name = _load_legal_form_pattern().sub(" ", name)
     parts = _split_municipal_suffix(name) if core_name == name else [core_name]
-    return " ".join(word for part in parts for word in _translate_words(part)) or UNKNOWN_ISSUER
+    words = [word for part in parts for word in _translate_words(part) if word]
+    return " ".join(words) or UNKNOWN_ISSUER
 
 
 def _split_municipal_suffix(name: str) -> list[str]:
@@ -45,8 +46,10 @@ def _split_municipal_suffix(name: str) -> list[str]:
 
 
 def _translate_words(text: str) -> Iterator[str]:
+    remaining_text = text
     for segment, english in _load_vocabulary().split_text(text):
-        yield from transliterate_name(segment) if english is None else english.split()
+        remaining_text = remaining_text.removeprefix(segment)
+        yield from [english] if english else transliterate_name(segment, remaining_text)
 
 
 @cache

@@ -36,14 +36,18 @@ _NAME_READINGS = {
 }
 
 
-def transliterate_name(name: str) -> Iterator[str]:
-    """Yield the capitalized words of `name`: loanwords in English, and the rest romanized."""
+def transliterate_name(name: str, suffix: str) -> Iterator[str]:
+    """Yield the capitalized words of `name`: loanwords in English, and the rest romanized.
+
+    `suffix` is the text after `name`, which decides its reading: 国立 is Kunitachi before 市.
+    """
     for run in _SCRIPT_RUN.finditer(name):
         if run["latin"]:
             yield run[0]
+        elif run["katakana"]:
+            yield from map(string.capwords, _translate_katakana(run[0]))
         else:
-            words = _translate_katakana(run[0]) if run["katakana"] else _romanize_words(run[0])
-            yield from (string.capwords(word) for word in words if word)
+            yield from map(string.capwords, _romanize_words(run[0], suffix))
 
 
 def _translate_katakana(katakana: str) -> list[str]:
@@ -64,9 +68,13 @@ def _find_source_word(katakana: str) -> str | None:
     return english if english and _SOURCE_WORD.fullmatch(english) else None
 
 
-def _romanize_words(text: str) -> list[str]:
+def _romanize_words(text: str, suffix: str) -> list[str]:
+    tokens = [token for token in split_tokens(text + suffix) if token.end <= len(text)]
+    # A token that spans the end of `text` leaves its last characters without a reading.
+    if not tokens or tokens[-1].end < len(text):
+        tokens = split_tokens(text)
     words: list[list[Token]] = []
-    for token in split_tokens(text):
+    for token in tokens:
         # A token of one character is part of the name beside it: 柚木 and 坂 make Yuzukisaka.
         if words and (len(token.text) == 1 or token.start - words[-1][0].start == 1):
             words[-1].append(token)

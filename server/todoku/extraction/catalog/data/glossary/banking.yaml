@@ -43,4 +43,6 @@ terms:
   - 会員資格 | かいいん しかく | 3 | membership | If it is withdrawn, the card or service can no longer be used.
   - 不正利用 | ふせい りよう | 4 | fraudulent use | If you suspect it, call the number on the back of your card.
   - 更新カード | こうしん カード | 4 | replacement card | Services that charge your old card may need the new expiry date.
-  - 特定口座/年間取引報告書 | とくてい こうざ/ねんかん とりひき ほうこくしょ | 4 | investment account report | Shows gains and the tax taken. Keep it in case you file a return.
+  - 年間取引報告書 | ねんかん とりひき ほうこくしょ | 5 | yearly investment report | Shows gains and the tax taken. Keep it in case you file a return.
+  - 特定口座 | とくてい こうざ | 3 | investment account with tax reporting | The broker works out your gains and can deduct the tax for you.
+  - 送金目的 | そうきん もくてき | 4 | purpose of the transfer | Banks must ask what the money is for before they handle it.

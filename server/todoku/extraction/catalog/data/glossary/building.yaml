@@ -9,7 +9,6 @@ terms:
   - 予備日 | よびび | 4 | backup date | A second date, used if the first does not work.
   - 訪問日/訪問予定日/訪問日時/点検日/点検日時/作業日/作業日時 | ほうもんび/ほうもん よていび/ほうもん にちじ/てんけんび/てんけん にちじ/さぎょうび/さぎょう にちじ | 3 | date of the visit or work | The day set for it. If a future date does not suit you, ask early about changing it.
   - 点検/定期点検 | てんけん/ていき てんけん | 3 | inspection | A check that equipment works and is safe.
-  - 消防設備点検/消防用設備点検/消防用設備/消防設備 | しょうぼう せつび てんけん/しょうぼうよう せつび てんけん/しょうぼうよう せつび/しょうぼう せつび | 5 | fire equipment (inspection) | The law requires regular checks, which often include alarms inside each flat.
   - 火災報知器/火災警報器/感知器/火災感知器/自動火災報知設備 | かさい ほうちき/かさい けいほうき/かんちき/かさい かんちき/じどう かさい ほうち せつび | 4 | fire alarm | Detectors are on ceilings and sometimes inside cupboards. They can sound during a test.
   - 避難はしご/避難器具/避難ハッチ | ひなん はしご/ひなん きぐ/ひなん ハッチ | 4 | escape ladder | Usually on the balcony. Keep the space above and below it clear.
   - 消火器 | しょうかき | 2 | fire extinguisher | Find out where the nearest one is kept.
@@ -32,3 +31,5 @@ terms:
   - 撤去 | てっきょ | 4 | removal | Things are taken away, sometimes at the owner's cost.
   - 駐輪場 | ちゅうりんじょう | 3 | bicycle parking | Bicycles often need a sticker to be left there.
   - 駐車場 | ちゅうしゃじょう | 1 | car park | Check whether it needs a contract or a fee.
+  - 消防設備点検/消防用設備点検 | しょうぼう せつび てんけん/しょうぼうよう せつび てんけん | 5 | fire safety inspection | The law requires it regularly, and it often includes the alarms inside each flat.
+  - 消防用設備/消防設備 | しょうぼうよう せつび/しょうぼう せつび | 4 | fire safety equipment | Alarms, extinguishers and escape ladders, which must be checked regularly by law.

@@ -35,3 +35,4 @@ terms:
   - 母子健康手帳/母子手帳 | ぼし けんこう てちょう/ぼし てちょう | 4 | mother and child health book | The record of a child's check-ups and vaccinations. Take it to each one.
   - 乳幼児健診/乳幼児健康診査 | にゅうようじ けんしん/にゅうようじ けんこう しんさ | 5 | child health check | The city's check of growth and development at set ages.
   - 妊婦健診/妊婦健康診査 | にんぷ けんしん/にんぷ けんこう しんさ | 4 | pregnancy check-up | The city's vouchers cover much of the cost.
+  - 保育の必要性 | ほいく の ひつようせい | 3 | need for childcare | The reason, such as work or study, that qualifies you for a nursery place.

@@ -54,5 +54,11 @@ terms:
   - 国勢調査 | こくせい ちょうさ | 5 | national census | Everyone living in Japan must answer, whatever their nationality. It never asks for money.
   - 無作為/無作為抽出 | むさくい/むさくい ちゅうしゅつ | 4 | chosen at random | People were picked by chance, not because of anything they did.
   - 無記名 | むきめい | 3 | anonymous | You do not write your name.
-  - 投票所入場券/投票所 | とうひょうじょ にゅうじょうけん/とうひょうじょ | 4 | polling card or station | For voting in an election. Only Japanese nationals can vote in these.
   - 期日前投票 | きじつぜん とうひょう | 3 | early voting | Lets a voter cast a ballot before election day.
+  - 投票所入場券 | とうひょうじょ にゅうじょうけん | 5 | polling card | A voter takes it to the polling station. Only Japanese nationals can vote in elections.
+  - 給付 | きゅうふ | 2 | benefit or grant | Money or a service that is given, not lent.
+  - 手当月額 | てあて げつがく | 4 | monthly allowance | The benefit for one month. Several months are often paid together.
+  - 支給開始年月 | しきゅう かいし ねんげつ | 3 | first month of the benefit | The month that the benefit is counted from. The money comes later.
+  - 所得基準 | しょとく きじゅん | 3 | income threshold | Compare your household's assessed income with this.
+  - 異動日 | いどうび | 3 | date of the change | The day that you moved or your situation changed. Time limits count from it.
+  - 投票所 | とうひょうじょ | 2 | polling station | Where a registered voter goes to vote.

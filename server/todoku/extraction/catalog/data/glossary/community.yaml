@@ -41,4 +41,6 @@ terms:
   - 社会福祉協議会 | しゃかい ふくし きょうぎかい | 2 | social welfare council | A local non-profit body that runs welfare services and emergency loans.
   - 地域包括支援センター | ちいき ほうかつ しえん センター | 3 | support centre for older people | The first place to ask about care for an older person.
   - 託児 | たくじ | 3 | childminding | Care for children during an event. It usually has to be booked.
-  - 中止/延期 | ちゅうし/えんき | 2 | called off or postponed | Check what it depends on, such as the weather.
+  - 中止 | ちゅうし | 2 | called off | Check what it depends on, such as the weather.
+  - 延期 | えんき | 2 | postponed | Moved to a later date.
+  - 一口 | ひとくち | 3 topic | one unit | The suggested sum for a donation or membership. You can give more than one.

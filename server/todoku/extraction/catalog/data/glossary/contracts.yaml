@@ -25,5 +25,9 @@ terms:
   - 定期購入 | ていき こうにゅう | 4 | subscription order | Goods keep coming, and being billed, until you cancel.
   - 送料 | そうりょう | 1 | delivery charge | The cost of sending the goods.
   - クーリングオフ/クーリング・オフ | クーリング オフ | 4 | cooling-off | The right to cancel some sales, such as doorstep ones, within a short period.
-  - 保証書/保証期間 | ほしょうしょ/ほしょう きかん | 2 | guarantee | Cover that lasts for a set period. Keep the paper that proves it.
   - リコール | リコール | 5 | product recall | The maker repairs or replaces a faulty product free of charge.
+  - 保証書 | ほしょうしょ | 2 | written guarantee | Keep it, as you need it to make a claim.
+  - 保証期間 | ほしょう きかん | 2 | guarantee period | The guarantee applies only between these dates.
+  - 返品 | へんぴん | 3 | returning goods | There is usually a short time limit for it.
+  - 数量 | すうりょう | 1 | quantity | How many of each item are counted.
+  - 不具合 | ふぐあい | 3 | fault | Something that does not work as it should.

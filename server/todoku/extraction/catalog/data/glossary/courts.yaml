@@ -36,3 +36,4 @@ terms:
   - 架空請求 | かくう せいきゅう | 4 | fake bill | A demand for a debt that does not exist. Get advice before calling or paying.
   - 詐欺/特殊詐欺/振り込め詐欺 | さぎ/とくしゅ さぎ/ふりこめ さぎ | 3 | fraud | Real offices never ask for your PIN or for payment in gift cards.
   - 還付金詐欺 | かんぷきん さぎ | 3 | refund fraud | Callers promise a refund and send you to an ATM. No real refund works that way.
+  - 原債権者 | げんさいけんしゃ | 4 | original creditor | The company that first billed you. It can confirm that the debt is real.

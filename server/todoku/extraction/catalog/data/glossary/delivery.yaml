@@ -19,7 +19,8 @@ terms:
   - ゆうパック/宅配便 | ゆうパック/たくはいびん | 2 | parcel service | A tracked parcel, normally handed over at the door.
   - 宅配ボックス | たくはい ボックス | 3 | parcel locker | A locker at your building. The carrier's slip gives its number and code.
   - 国際郵便 | こくさい ゆうびん | 2 | international post | Customs charges can be due on items from abroad.
-  - 冷蔵/冷凍 | れいぞう/れいとう | 2 | chilled or frozen | Carriers keep such parcels for only a short time.
   - 税関 | ぜいかん | 3 | customs | Checks items that come from abroad and can hold them until you answer.
   - 関税 | かんぜい | 4 | customs duty | Tax on goods from abroad. They are released once it is paid.
   - 通関/通関手続(き)/通関料 | つうかん/つうかん てつづき/つうかんりょう | 4 | customs clearance | The check before an item may enter Japan. Proof of its price can be needed.
+  - 冷蔵 | れいぞう | 1 | chilled | Needs to be kept cold, so a carrier holds it for only a short time.
+  - 冷凍 | れいとう | 1 | frozen | Needs to be kept frozen, so a carrier holds it for only a short time.

@@ -101,7 +101,7 @@ terms:
   - 再発行/再交付 | さいはっこう/さいこうふ | 3 | reissue | A new copy that replaces an earlier one.
   - 交付 | こうふ | 2 | issue | An office handing over a card or certificate.
   - 返納/返却 | へんのう/へんきゃく | 3 | handing back | Returning a card, key or other item to whoever issued it.
-  - 失効/無効 | しっこう/むこう | 4 | no longer valid | Once this happens, the card, right or contract cannot be used.
+  - 失効/無効 | しっこう/むこう | 3 | no longer valid | Once this happens, the card, right or contract cannot be used.
   - 審査 | しんさ | 2 | assessment | A check of an application before a decision is made.
   - 承認/認定 | しょうにん/にんてい | 2 | approval | The formal decision that the conditions are met.
   - 却下/不承認/不支給 | きゃっか/ふしょうにん/ふしきゅう | 4 | refusal | A decision not to grant an application. You can ask for the reason.
@@ -111,3 +111,10 @@ terms:
   - 個人情報 | こじん じょうほう | 1 | personal data | Details about you, such as your name and address.
   - 保管 | ほかん | 1 | keeping | Storing something safely for later.
   - 見本 | みほん | 2 | sample | An example only. Its details are not yours.
+  - 変更前 | へんこうまえ | 3 | before the change | The old details, shown for comparison.
+  - 変更後/改定後/更正後 | へんこうご/かいていご/こうせいご | 4 | after the change | The new details, which replace the old ones.
+  - 変更理由/変更事由 | へんこう りゆう/へんこう じゆう | 3 | reason for the change | Says why the earlier details no longer apply.
+  - 理由 | りゆう | 1 | reason | The grounds for a decision or request.
+  - 申請者/申請人 | しんせいしゃ/しんせいにん | 1 | applicant | The person who is applying.
+  - 通知番号 | つうち ばんごう | 2 | notice number | Quote it when you contact the sender.
+  - 保留 | ほりゅう | 3 | on hold | Not granted for now, but not finally refused.

@@ -26,7 +26,6 @@ terms:
   - 子育て支援金 | こそだて しえんきん | 2 topic | child support levy | A part of the premium that funds support for families.
   - 平等割/平等割額 | びょうどうわり/びょうどうわりがく | 3 | per-household part | A fixed amount for each household, whatever its size.
   - 賦課限度額 | ふか げんどがく | 2 | premium cap | The most that a household can be charged in a year.
-  - 軽減/軽減額 | けいげん/けいげんがく | 3 | reduction | A lower charge. Reductions for low income apply only if your income has been declared.
   - 簡易申告書/所得申告書 | かんい しんこくしょ/しょとく しんこくしょ | 5 | short income form | Tells the city last year's income. Even an income of zero must be declared to get a reduction.
   - 非自発的失業者 | ひじはつてき しつぎょうしゃ | 3 | person who lost a job | If you did not choose to leave, you can apply for a lower health premium.
   - 自己負担/自己負担額/自己負担金/窓口負担 | じこ ふたん/じこ ふたんがく/じこ ふたんきん/まどぐち ふたん | 3 | your own share | The part of a cost that is not covered for you.
@@ -58,3 +57,5 @@ terms:
   - 介護保険/介護保険料 | かいご ほけん/かいご ほけんりょう | 4 | long-term care insurance | Public insurance for nursing care. Residents pay into it from the age of forty.
   - 要介護認定/要介護/要支援 | ようかいご にんてい/ようかいご/ようしえん | 4 | assessed need for care | The level that the city assigns decides which care services are covered.
   - 所得段階/保険料段階 | しょとく だんかい/ほけんりょう だんかい | 3 | premium band | The band, based on household income, that sets the premium.
+  - 軽減/軽減額 | けいげん/けいげんがく | 3 topic | reduction | A lower charge. Reductions for low income apply only if your income has been declared.
+  - 負傷原因 | ふしょう げんいん | 4 | cause of the injury | The insurer asks because injuries at work, or caused by others, are paid for differently.

@@ -44,3 +44,4 @@ terms:
   - 訳文/日本語訳/和訳/翻訳文 | やくぶん/にほんごやく/わやく/ほんやくぶん | 3 | Japanese translation | Papers in another language usually need one, with the translator's name.
   - 通訳 | つうやく | 2 | interpreter | Ask in advance whether one is available in your language.
   - 帰化 | きか | 3 | naturalisation | Becoming a Japanese citizen.
+  - 意見聴取 | いけん ちょうしゅ | 5 | hearing | Your chance to give your side before a decision is made.

@@ -62,3 +62,4 @@ terms:
   - 寄附金受領証明書 | きふきん じゅりょう しょうめいしょ | 5 | donation receipt | You need it to claim the donation in a tax return.
   - 住宅借入金等特別控除/住宅ローン控除 | じゅうたく かりいれきんとう とくべつ こうじょ/じゅうたく ローン こうじょ | 3 | home loan tax credit | Lowers your tax while you repay a mortgage. The first year needs a tax return.
   - 租税条約 | そぜい じょうやく | 4 | tax treaty | An agreement with another country that can lower Japanese tax if you apply.
+  - 社会保険料等の金額 | しゃかい ほけんりょうとう の きんがく | 4 | social insurance paid | The year's health, pension and employment premiums. They lower your taxable income.

@@ -49,3 +49,4 @@ terms:
   - 捜索 | そうさく | 3 | search | Officials can enter a home to look for property to seize.
   - 公売/換価 | こうばい/かんか | 3 | sale of seized property | Seized things can be sold to cover the debt.
   - 徴収猶予/納税の猶予/換価の猶予 | ちょうしゅう ゆうよ/のうぜい の ゆうよ/かんか の ゆうよ | 4 | postponed collection | After illness, disaster or hardship, you can apply for more time to pay.
+  - 差押財産 | さしおさえ ざいさん | 5 | seized property | What is taken or frozen to cover the debt.

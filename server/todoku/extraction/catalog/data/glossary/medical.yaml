@@ -16,7 +16,6 @@ terms:
   - 任意接種 | にんい せっしゅ | 4 | optional vaccination | Outside the public programme, so you normally pay for it yourself.
   - 接種期限/接種期間 | せっしゅ きげん/せっしゅ きかん | 4 | time limit for the vaccination | After it, public funding normally ends.
   - 接種券 | せっしゅけん | 4 | vaccination voucher | Take it to the appointment.
-  - 麻しん/風しん | ましん/ふうしん | 3 | measles or rubella | One combined vaccine, called MR, protects against both.
   - 副反応 | ふくはんのう | 3 | side effects | Ask the doctor what to watch for after the vaccine.
   - 公費 | こうひ | 3 | publicly funded | The government covers this part of the cost.
   - 指定医療機関/実施医療機関/協力医療機関/委託医療機関 | してい いりょう きかん/じっし いりょう きかん/きょうりょく いりょう きかん/いたく いりょう きかん | 3 | participating clinics | The offer applies only at these clinics.
@@ -43,3 +42,6 @@ terms:
   - 処方箋/処方せん | しょほうせん | 4 | prescription | It is valid for only a few days, so take it to a pharmacy soon.
   - 調剤 | ちょうざい | 2 | pharmacy dispensing | Medicine supplied on prescription.
   - アレルギー | アレルギー | 2 | allergy | Tell the staff about any allergy in advance.
+  - 麻しん/麻疹 | ましん | 3 | measles | A very infectious disease. The MR vaccine protects against it and rubella.
+  - 風しん/風疹 | ふうしん | 2 | rubella | It is dangerous in pregnancy. The MR vaccine protects against it and measles.
+  - 基準値 | きじゅんち | 3 | normal range | The figures to compare your own results with.

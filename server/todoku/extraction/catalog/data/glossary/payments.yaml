@@ -121,3 +121,4 @@ terms:
   - 集金/集金袋 | しゅうきん/しゅうきんぶくろ | 3 | collection of money | Money gathered by the organiser, often as cash in an envelope.
   - 見積書/見積(り) | みつもりしょ/みつもり | 4 | quotation | The expected price of work or goods. It is not a bill.
   - 納品書 | のうひんしょ | 4 | delivery note | Lists what was supplied. It is not a bill by itself.
+  - 軽減税率 | けいげん ぜいりつ | 2 | reduced tax rate | The lower rate of consumption tax, mainly for food.

@@ -46,3 +46,5 @@ terms:
   - 年金証書 | ねんきん しょうしょ | 4 | pension certificate | Proves your right to a pension. Keep it safe.
   - 年金振込通知書/年金額改定通知書 | ねんきん ふりこみ つうちしょ/ねんきんがく かいてい つうちしょ | 5 | pension payment notice | Shows how much pension is paid to you.
   - 確定拠出年金 | かくてい きょしゅつ ねんきん | 4 | defined contribution pension | Your own invested pension pot. It has to be moved when you leave an employer.
+  - 年金支払額 | ねんきん しはらいがく | 4 | pension before deductions | Tax and premiums can be taken off this figure.
+  - 控除後振込額 | こうじょご ふりこみがく | 4 | amount after deductions | What actually reaches your account.

@@ -2,7 +2,6 @@
 # term | reading | importance and conditions | meaning | why it matters
 categories: [utility]
 terms:
-  - 通話料/通信料/データ通信料 | つうわりょう/つうしんりょう/データ つうしんりょう | 3 | call or data charge | The cost of calls or data.
   - 分割支払金/端末代金/機種代金/端末分割金 | ぶんかつ しはらいきん/たんまつ だいきん/きしゅ だいきん/たんまつ ぶんかつきん | 4 | payment for a device or purchase | Any instalments that remain are still owed if you cancel the service.
   - ユニバーサルサービス料 | ユニバーサル サービスりょう | 3 | universal service fee | A tiny charge on every phone number that supports nationwide phone service.
   - 電話リレーサービス料 | でんわ リレー サービスりょう | 2 | phone relay fee | A tiny charge that funds calls for people who are deaf.
@@ -20,3 +19,5 @@ terms:
   - 地上契約 | ちじょう けいやく | 4 | terrestrial contract | The cheaper NHK contract, for homes that cannot receive satellite channels.
   - 衛星契約 | えいせい けいやく | 4 | satellite contract | The dearer NHK contract, for homes that can receive satellite channels.
   - 割増金 | わりましきん | 4 | surcharge | An extra sum that can be claimed when the rules of a contract are not followed.
+  - 通話料 | つうわりょう | 3 | call charge | The cost of phone calls.
+  - 通信料/データ通信料 | つうしんりょう/データ つうしんりょう | 2 | data charge | The cost of using the network.

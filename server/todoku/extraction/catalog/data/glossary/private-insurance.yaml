@@ -4,7 +4,6 @@ categories: []
 terms:
   - 火災保険/家財保険/火災保険料 | かさい ほけん/かざい ほけん/かさい ほけんりょう | 4 | home insurance | Covers fire and other damage. Most rental contracts require it.
   - 地震保険 | じしん ほけん | 3 | earthquake insurance | Ordinary home insurance does not cover earthquakes without it.
-  - 生命保険/医療保険 | せいめい ほけん/いりょう ほけん | 2 | life or medical insurance | Cover that pays out on death, illness or injury.
   - 家財 | かざい | 4 | household contents | Your furniture, clothes and other belongings, as opposed to the building.
   - 借家人賠償責任/借家人賠償 | しゃっかにん ばいしょう せきにん/しゃっかにん ばいしょう | 4 | tenant's liability cover | Pays the landlord if you damage the home by accident, such as by fire.
   - 個人賠償責任/個人賠償 | こじん ばいしょう せきにん/こじん ばいしょう | 3 | personal liability cover | Pays if you accidentally hurt someone or damage their property.
@@ -14,7 +13,9 @@ terms:
   - 保険金 | ほけんきん | 3 | insurance payout | Money that the insurer pays after a claim.
   - 補償/補償内容 | ほしょう/ほしょう ないよう | 3 | cover | The losses that are paid for.
   - 免責金額 | めんせき きんがく | 3 | excess | The part of each claim that you bear yourself.
-  - 保険証券/証券番号 | ほけん しょうけん/しょうけん ばんごう | 3 | policy document or number | You need the number to make a claim or a change.
   - 解約返戻金 | かいやく へんれいきん | 4 | refund on cancelling | What the insurer pays back if a policy ends early.
   - 払込猶予期間 | はらいこみ ゆうよ きかん | 4 | grace period | Cover can end if the premium is still unpaid when this runs out.
   - 証明額/申告額 | しょうめいがく/しんこくがく | 3 | certified or declared amount | A figure for your tax paperwork. It is not a new charge.
+  - 生命保険 | せいめい ほけん | 2 | life insurance | Its premiums can lower your tax if you declare them.
+  - 保険証券 | ほけん しょうけん | 3 | policy document | The proof of your insurance and what it covers.
+  - 証券番号 | しょうけん ばんごう | 2 | policy number | You need it to make a claim or a change.

@@ -37,7 +37,6 @@ terms:
   - 財産/動産/不動産 | ざいさん/どうさん/ふどうさん | 2 scam | property | Lists of things that could be taken are there to frighten you.
   - 信用情報/ブラックリスト | しんよう じょうほう/ブラックリスト | 3 scam | credit record | A common threat. An invented debt does not go on your credit record.
   - 弁護士/法律事務所 | べんごし/ほうりつ じむしょ | 3 scam | lawyer | Scams borrow real names. Check the lawyer's number with the bar association.
-  - 還付金/給付金/払(い)戻(し)/返金 | かんぷきん/きゅうふきん/はらいもどし/へんきん | 4 scam | refund or benefit | A real one never needs a fee first or a visit to an ATM.
   - 当選/当選金/賞金 | とうせん/とうせんきん/しょうきん | 5 scam | prize | A prize that needs a fee, or from a draw that you never entered, is a known scam.
   - 暗証番号/パスワード/認証コード | あんしょう ばんごう/パスワード/にんしょう コード | 5 scam | PIN or password | No bank or office asks you to tell them this.
   - キャッシュカード/口座番号/カード番号/口座情報 | キャッシュ カード/こうざ ばんごう/カード ばんごう/こうざ じょうほう | 4 scam | card or account details | Do not send a card or its details to a sender that you have not checked.
@@ -45,3 +44,5 @@ terms:
   - 口座凍結/凍結/利用停止 | こうざ とうけつ/とうけつ/りよう ていし | 4 scam | account freeze | Check with your bank or provider, on the number from your card or contract.
   - 在留資格/在留カード/強制送還/退去強制/強制退去 | ざいりゅう しかく/ざいりゅう カード/きょうせい そうかん/たいきょ きょうせい/きょうせい たいきょ | 5 scam | your visa, or deportation | Scams aimed at foreigners threaten your right to stay. Ask immigration directly.
   - QRコード | キューアール コード | 3 scam | QR code | It can lead to a fake site, so do not scan it.
+  - 還付金/払(い)戻(し)/返金 | かんぷきん/はらいもどし/へんきん | 4 scam | refund | A real one never needs a fee first or a visit to an ATM.
+  - 給付金 | きゅうふきん | 4 scam | benefit payment | A real one never needs a fee first. Ask city hall whether it exists.

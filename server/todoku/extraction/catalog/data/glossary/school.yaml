@@ -24,12 +24,20 @@ terms:
   - 担任 | たんにん | 3 | class teacher | Your first contact at school. Forms usually go back to this teacher.
   - 連絡帳 | れんらくちょう | 3 | contact notebook | The book that carries messages between home and the teacher.
   - 運動会 | うんどうかい | 4 | sports day | Families usually come to watch. If it is at a weekend, a weekday is often taken off.
-  - 入学式/卒業式 | にゅうがくしき/そつぎょうしき | 3 | entrance or graduation ceremony | A formal event that parents usually attend.
-  - 始業式/終業式 | しぎょうしき/しゅうぎょうしき | 3 | first or last day of term | School often ends early that day.
   - 振替休業日/振替休日 | ふりかえ きゅうぎょうび/ふりかえ きゅうじつ | 3 | substitute day off | A weekday off in place of a weekend event or holiday.
   - 学級閉鎖/臨時休校 | がっきゅう へいさ/りんじ きゅうこう | 5 | class or school closure | Children stay at home on these days, even if they are well.
   - 出席停止 | しゅっせき ていし | 4 | required to stay home | Applies to certain infections. The days do not count as absence.
-  - 登校/下校 | とうこう/げこう | 2 | going to or from school | Times printed with this say when children arrive or leave.
   - 集合/集合場所/集合時間 | しゅうごう/しゅうごう ばしょ/しゅうごう じかん | 2 | meeting up | Where and when everyone gathers before the start.
   - 上履き | うわばき | 3 | indoor shoes | Outdoor shoes are not worn inside. Visitors bring slippers.
-  - 雨天/雨天中止/雨天決行/雨天順延 | うてん/うてん ちゅうし/うてん けっこう/うてん じゅんえん | 3 | if it rains | Look for 中止 (cancelled), 決行 (goes ahead) or 順延 (postponed).
+  - 入学式 | にゅうがくしき | 3 | entrance ceremony | A formal event at the start of school that families usually attend.
+  - 卒業式 | そつぎょうしき | 3 | graduation ceremony | A formal event at the end of school that families usually attend.
+  - 始業式 | しぎょうしき | 3 | first day of term | School often ends early that day.
+  - 終業式 | しゅうぎょうしき | 3 | last day of term | School often ends early that day.
+  - 登校 | とうこう | 2 | going to school | A time printed with this says when children should arrive.
+  - 下校 | げこう | 2 | leaving school | A time printed with this says when children set off for home.
+  - 雨天 | うてん | 2 | if it rains | Look for 中止 (cancelled), 決行 (goes ahead) or 順延 (postponed) after it.
+  - 雨天中止 | うてん ちゅうし | 3 | cancelled if it rains | Check with the organiser if the weather is doubtful.
+  - 雨天決行 | うてん けっこう | 3 | goes ahead in rain | Ordinary rain does not change the plan.
+  - 雨天順延 | うてん じゅんえん | 3 | postponed if it rains | Keep the backup date free as well.
+  - 指定校 | していこう | 3 | designated school | For children, this is the public school that serves your address.
+  - 行事予定/行事 | ぎょうじ よてい/ぎょうじ | 2 | events | Special days, which can change the usual times.

@@ -32,4 +32,6 @@ terms:
   - 学生証 | がくせいしょう | 3 | student card | Your proof of being a student. A copy should show both sides.
   - 履修登録 | りしゅう とうろく | 4 | course registration | You get no credit for a class that you did not register for in time.
   - 留学生/私費外国人留学生 | りゅうがくせい/しひ がいこくじん りゅうがくせい | 2 | international student | Usually means someone on a student visa.
-  - 選考/面接 | せんこう/めんせつ | 3 | selection or interview | Applicants are assessed, so applying does not guarantee a place.
+  - 選考 | せんこう | 3 | selection | Applicants are assessed, so applying does not guarantee success.
+  - 面接 | めんせつ | 3 | interview | Ask in advance which language it is held in.
+  - 応募資格/申請資格 | おうぼ しかく/しんせい しかく | 4 | who can apply | Check these conditions before you prepare any papers.

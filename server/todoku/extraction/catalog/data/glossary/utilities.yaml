@@ -34,7 +34,11 @@ terms:
   - 漏水 | ろうすい | 4 | water leak | If the meter turns while every tap is closed, water is leaking somewhere.
   - メーター交換/メーター取替 | メーター こうかん/メーター とりかえ | 4 | meter replacement | Meters are changed at set intervals by law, normally free of charge.
   - 定期保安点検/保安点検/法定点検/定期調査 | ていき ほあん てんけん/ほあん てんけん/ほうてい てんけん/ていき ちょうさ | 5 | routine safety inspection | A regular check that equipment is safe. Anyone who calls at your home should show ID.
-  - ガス漏れ検査/ガス漏れ | ガスもれ けんさ/ガスもれ | 3 | gas leak (check) | If you ever smell gas, open the windows, use no flame or switch, and call the supplier.
   - 給排気設備 | きゅうはいき せつび | 3 | air supply and flue | A blocked flue on a gas appliance can cause carbon monoxide poisoning.
-  - 給湯器/ガス機器 | きゅうとうき/ガス きき | 2 | water heater or gas appliance | Keep the space around it clear, so that it works safely and can be checked.
   - 警報器 | けいほうき | 2 | alarm | Warns of gas or smoke. It is sometimes rented from the supplier.
+  - 給湯器 | きゅうとうき | 2 | water heater | Keep the space around it clear, so that it works safely and can be checked.
+  - ガス機器 | ガス きき | 2 | gas appliances | Includes the cooker and the water heater.
+  - ガス漏れ検査 | ガスもれ けんさ | 4 | gas leak test | A check that no gas escapes from the pipes.
+  - ガス漏れ | ガスもれ | 2 | gas leak | If you ever smell gas, open the windows, use no flame or switch, and call the supplier.
+  - 計量法 | けいりょうほう | 3 | Measurement Act | The law that requires meters to be replaced at set intervals.
+  - 口座振替済のお知らせ | こうざ ふりかえずみ の おしらせ | 4 | notice of an earlier debit | This part records a bill that is already settled. It is not a new charge.

@@ -29,3 +29,6 @@ terms:
   - 保管所/保管場所 | ほかんじょ/ほかん ばしょ | 3 | where it is kept | Check the opening hours before you go.
   - 撤去保管料/撤去費用/保管料 | てっきょ ほかんりょう/てっきょ ひよう/ほかんりょう | 4 | removal or storage fee | It is usually charged when the item is collected.
   - 防犯登録 | ぼうはん とうろく | 3 | bicycle registration | Links a bicycle to its owner in police records.
+  - 車検満了日 | しゃけん まんりょうび | 4 | day the inspection expires | The vehicle may not be driven after this day without a new inspection.
+  - 法定費用 | ほうてい ひよう | 3 | costs set by law | Taxes and compulsory insurance, on top of the company's own charge.
+  - 車台番号 | しゃだい ばんごう | 2 | chassis number | Compare it with your vehicle's papers.

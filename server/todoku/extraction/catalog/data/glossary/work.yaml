@@ -16,7 +16,6 @@ terms:
   - 雇用保険/雇用保険料 | こよう ほけん/こよう ほけんりょう | 3 | employment insurance | Pays benefits if you lose your job or take parental leave.
   - 労災/労災保険 | ろうさい/ろうさい ほけん | 3 | work accident insurance | Covers injuries at work or on the way there, instead of health insurance.
   - 雇用契約書/労働条件通知書 | こよう けいやくしょ/ろうどう じょうけん つうちしょ | 4 | terms of employment | States your pay, hours and contract period. Immigration can ask for a copy.
-  - 在職証明書/在籍証明書 | ざいしょく しょうめいしょ/ざいせき しょうめいしょ | 4 | proof that you work or study there | Your employer or school issues it on request.
   - 内定 | ないてい | 4 | provisional offer | A job or place is offered, and you usually have to confirm that you accept.
   - 試用期間 | しよう きかん | 3 | probation | The first period of a job, when the terms can differ.
   - 就業規則 | しゅうぎょう きそく | 2 | work rules | The employer's rules, which staff have a right to see.
@@ -33,3 +32,5 @@ terms:
   - 受給資格者証 | じゅきゅう しかくしゃしょう | 4 | benefit entitlement card | Proves that you qualify for the benefit.
   - ハローワーク/公共職業安定所 | ハローワーク/こうきょう しょくぎょう あんていじょ | 2 | public job centre | Handles job searches and unemployment benefit.
   - 勤務先/事業主 | きんむさき/じぎょうぬし | 2 | employer | The company or person that you work for.
+  - 在職証明書 | ざいしょく しょうめいしょ | 4 | certificate of employment | Proves that you work there. Your employer issues it on request.
+  - 認定日 | にんていび | 3 | date of assessment | The day on which an office confirms that you qualify.
