@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Document } from '../api/types';
-import { describeScanStatus } from '../screens/Tracker/services/scanStatus';
+import { describeScanStatus } from '../rules/scanStatus';
 import { sizes } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

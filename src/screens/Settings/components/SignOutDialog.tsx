@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { formatCount } from '../../../utils/formatNumber';
 import type { SignOutFlow } from '../viewmodel/useSignOut';
 
@@ -12,19 +12,13 @@ export function SignOutDialog({ flow }: { flow: SignOutFlow }): ReactElement {
       : `You have ${formatCount(flow.unsentEditCount, 'unsent change')} on this phone. Signing out discards unsent changes. To keep them, connect to the internet first.`;
 
   return (
-    <Dialog
+    <ConfirmDialog
       visible={flow.isWarningVisible}
       title="Sign out?"
       message={message}
+      confirmLabel="Sign out"
       onClose={flow.closeWarning}
-      actions={[
-        { label: 'Cancel', variant: 'neutral', onPress: flow.closeWarning },
-        {
-          label: 'Sign out',
-          variant: 'destructive',
-          onPress: flow.confirmSignOut,
-        },
-      ]}
+      onConfirm={flow.confirmSignOut}
     />
   );
 }

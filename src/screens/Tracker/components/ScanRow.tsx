@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Tile } from '../../../components/IconTile';
 import { Spinner } from '../../../components/Spinner';
 import { Typography } from '../../../components/Typography';
-import { describeScanStatus } from '../services/scanStatus';
+import { describeScanStatus } from '../../../rules/scanStatus';
 import type { GroupPosition } from '../services/trackerItems';
 import { styles } from '../styles/Row.styles';
 import { GroupCell } from './GroupCell';

@@ -1,10 +1,13 @@
 import type { AmountKind, Document } from '../../../api/types';
 import {
+  getInstallmentLabel,
+  getSenderLabel,
+} from '../../../rules/documentLabels';
+import {
   needsPastDueConfirmation,
   needsVerification,
 } from '../../../rules/documentStatus';
 import { type DueState, getDueState } from '../../../rules/dueState';
-import { getCurrentInstallmentIndex } from '../../../rules/installments';
 import { DEADLINE_VERBS } from '../../../rules/reminders';
 import type { ColorToken } from '../../../theme';
 import { type CalendarDate, getJapanDate } from '../../../utils/calendarDate';
@@ -96,11 +99,8 @@ function describePayment({
   installments,
   amountKind,
 }: Document): ColoredText | null {
-  const installmentText =
-    installments.length > 1
-      ? `Instalment ${getCurrentInstallmentIndex(installments) + 1} of ${installments.length}`
-      : undefined;
-  const text = AMOUNT_KIND_ANNOTATIONS[amountKind] ?? installmentText;
+  const text =
+    AMOUNT_KIND_ANNOTATIONS[amountKind] ?? getInstallmentLabel(installments);
   return text ? { text, color: 'textMuted' } : null;
 }
 
@@ -113,8 +113,7 @@ export function describeRow(
 
   return {
     dueState,
-    // A scam usually borrows the name of a real organization.
-    sender: document.isSuspectedScam ? 'Unverified sender' : document.issuerEn,
+    sender: getSenderLabel(document),
     date: describeDate(document, today),
     countdown:
       hasCountdown && document.deadline !== null

@@ -1,4 +1,4 @@
-import type { Document, FailureCode } from '../../../api/types';
+import type { Document, FailureCode } from '../api/types';
 
 interface ScanStatusText {
   title: string;
@@ -22,6 +22,12 @@ export function describeScanStatus({
     return {
       title: 'Reading your letter',
       message: 'This can take up to a minute.',
+    };
+  }
+  if (failureReason?.code === 'quota_exceeded') {
+    return {
+      title: 'No free scans were left',
+      message: 'This letter was not saved. Scan it again with Premium.',
     };
   }
   if (

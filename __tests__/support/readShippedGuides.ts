@@ -1,0 +1,28 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse } from 'yaml';
+
+import type { Guide } from '../../src/api/types';
+
+const GUIDE_DIRECTORY = path.join(__dirname, '../../server/guides');
+
+/** Reads the guides that the server publishes, in the shape of `GET /guides`. */
+export function readShippedGuides(): Guide[] {
+  return readdirSync(GUIDE_DIRECTORY)
+    .map(fileName => {
+      const content = readFileSync(
+        path.join(GUIDE_DIRECTORY, fileName),
+        'utf8',
+      );
+      const [, frontMatter, bodyMarkdown] = content.split(/^---$/m);
+      const slug = path.basename(fileName, '.md');
+      return {
+        id: slug,
+        slug,
+        sourceDate: null,
+        ...parse(frontMatter),
+        bodyMarkdown,
+      };
+    })
+    .sort((first, second) => first.sortOrder - second.sortOrder);
+}
