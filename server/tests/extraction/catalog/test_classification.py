@@ -62,6 +62,12 @@ def test_clearly_read_character_in_a_short_keyword_is_not_a_slip():
     assert get_type_id("# 国税調査\n対象の一覧") is None
 
 
+def test_politely_titled_letter_about_a_missed_payment_is_a_demand():
+    layout = "# お支払いのお願い\n電気料金 | 11月分\nご入金の確認がとれておりません。"
+
+    assert get_type_id(layout) == "utility_demand"
+
+
 def test_price_revision_is_not_a_bill():
     assert get_type_id("# 電気料金のお知らせ(料金改定)\n従量電灯B") == "utility_price_change"
 

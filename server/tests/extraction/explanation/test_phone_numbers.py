@@ -6,7 +6,12 @@ from todoku.extraction.explanation.phone_numbers import find_inquiry_number
 
 @pytest.mark.parametrize(
     "text",
-    ["電話 045-123-4567", "TEL 045(123)4567", "☎(045)123-4567", "電話〇四五(一二三)四五六七"],
+    [
+        "料金センター045-123-4567",
+        "TEL 045(123)4567",
+        "☎(045)123-4567",
+        "電話〇四五(一二三)四五六七",
+    ],
 )
 def test_printed_forms_give_one_format(text):
     assert find_inquiry_number(create_lines(text)) == "045-123-4567"

@@ -56,6 +56,8 @@ class MatchRule(DataModel):
     """One of these must be in a heading."""
     labels: Keywords = Field(default_factory=dict)
     """Three of these, anywhere, stand in for the title. For slips that have none."""
+    statements: Keywords = Field(default_factory=dict)
+    """One of these, anywhere, stands in for the title. For letters whose title is vague."""
     subject: Keywords = Field(default_factory=dict)
     """If given, the letter must also be about one of these."""
     min_subject_evidence: float = 0.3

@@ -7,6 +7,7 @@ from itertools import groupby
 from statistics import fmean, median
 
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
+from todoku.extraction.selection.geometry import is_same_row
 
 # Two kanji or kana in a row: 通知
 JAPANESE_WORD = re.compile(r"[一-鿿ぁ-んァ-ヶ]{2}")
@@ -67,29 +68,37 @@ def find_headings(lines: Sequence[TextLine]) -> list[Heading]:
     if top_score < MIN_TITLE_SCORE:
         return []
     headings = [
-        Heading(_extend_upward(line, lines), score / top_score)
+        Heading(_collect_title_lines(line, lines), score / top_score)
         for score, line in scored_lines
         if score / top_score >= MIN_PROMINENCE
     ]
     return sorted(headings, key=lambda heading: -heading.prominence)
 
 
-def _extend_upward(line: TextLine, lines: Sequence[TextLine]) -> tuple[TextLine, ...]:
-    """Prepend the first half of a wrapped title: a line of the same size directly above."""
+def _collect_title_lines(line: TextLine, lines: Sequence[TextLine]) -> tuple[TextLine, ...]:
+    """Prepend the first half of a title that wraps or has a wide space in it."""
     if line.is_vertical or not TITLE_ENDING.search(line.text):
         return (line,)
-    for other in lines:
-        heights = sorted((line.box.height, other.box.height))
+    for other in reversed(lines):
         if (
             other.page_index == line.page_index
-            and other.box.center_y < line.box.top < other.box.bottom + MAX_WRAP_GAP * heights[0]
-            and other.box.left < line.box.center_x
-            and line.box.left < other.box.right
-            and heights[1] <= MAX_WRAP_SIZE_RATIO * heights[0]
+            and _directly_precedes(other.box, line.box)
             and _has_title_form(other)
+            and not TITLE_ENDING.search(other.text)
         ):
             return other, line
     return (line,)
+
+
+def _directly_precedes(first: Box, second: Box) -> bool:
+    size, larger_size = sorted((first.height, second.height))
+    if larger_size > MAX_WRAP_SIZE_RATIO * size:
+        return False
+    max_gap = MAX_WRAP_GAP * size
+    if is_same_row(first, second):
+        return first.center_x < second.left < first.right + max_gap
+    is_above = first.center_y < second.top < first.bottom + max_gap
+    return is_above and first.left < second.center_x and second.left < first.right
 
 
 def _score_page(lines: Sequence[TextLine]) -> list[tuple[float, TextLine]]:

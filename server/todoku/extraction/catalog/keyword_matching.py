@@ -45,7 +45,7 @@ def _matches_with_slip(line: TextLine, keyword: str, slip_index: int) -> bool:
 
 
 def _count_content_characters(keyword: str) -> int:
-    """Leave out hiragana, since endings such as のお知らせ (notice of) are common to many titles."""
+    """Leave out hiragana, since many titles share endings such as のお知らせ (notice of)."""
     return len(HIRAGANA.sub("", keyword))
 
 

@@ -13,6 +13,9 @@ from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.catalog.text_pattern import TextPattern
 
 SCAM_THRESHOLD = 5
+# Real demand letters apply pressure too, so no amount of it can flag a letter.
+PRESSURE_WEIGHT = 1
+MAX_TOTAL_PRESSURE = 2
 MAX_LABEL_LENGTH = 8
 MAX_SHOWN_INDICATORS = 5
 
@@ -54,10 +57,16 @@ def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
         for indicator in rules.counter_indicators
         if _has_context(letter, indicator) and indicator.matches_any(letter.sentences)
     )
-    if sum(indicator.weight for indicator in indicators) - counter_weight < SCAM_THRESHOLD:
+    if _sum_weights(indicators) - counter_weight < SCAM_THRESHOLD:
         return ()
     indicators.sort(key=lambda indicator: -indicator.weight)
     return tuple(indicator.gloss for indicator in indicators[:MAX_SHOWN_INDICATORS])
+
+
+def _sum_weights(indicators: Sequence[WeightedPattern]) -> int:
+    weights = [indicator.weight for indicator in indicators]
+    pressure = weights.count(PRESSURE_WEIGHT) * PRESSURE_WEIGHT
+    return sum(weights) - pressure + min(pressure, MAX_TOTAL_PRESSURE)
 
 
 def _join_labels_to_values(sentences: Sequence[str]) -> list[str]:

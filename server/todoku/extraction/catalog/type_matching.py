@@ -21,6 +21,7 @@ CERTAIN_POINTS = 7.0
 
 MIN_LABEL_COUNT = 3
 LABELS_AS_TITLE_EVIDENCE = 0.65
+STATEMENT_AS_TITLE_EVIDENCE = 0.8
 # A title that needs no subject, such as 源泉徴収票 (withholding slip), names the subject itself.
 IMPLIED_SUBJECT_EVIDENCE = 1.2
 MIN_VETO_PROMINENCE = 0.8
@@ -44,9 +45,11 @@ def rank_types(letter: LetterText, document_types: Iterable[DocumentType]) -> li
 
 def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | None:
     rule = document_type.match
-    title_evidence = measure_title_evidence(letter, rule.title)
-    if count_keywords(letter, rule.labels) >= MIN_LABEL_COUNT:
-        title_evidence = max(title_evidence, LABELS_AS_TITLE_EVIDENCE)
+    title_evidence = max(
+        measure_title_evidence(letter, rule.title),
+        LABELS_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.labels) >= MIN_LABEL_COUNT),
+        STATEMENT_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.statements) > 0),
+    )
     if not title_evidence or _is_vetoed(letter, rule):
         return None
 

@@ -20,8 +20,8 @@ BILLING_MONTHS = re.compile(
 OTHER_MONTH = re.compile(r"前回|前月|先月|前年|次回|翌月|分(から|より|以降|まで)")
 # Period of use or billing period: ご使用期間
 PERIOD_LABEL = re.compile(r"^(今回)?ご?(使用|利用|請求)期間")
-# Usage or water used, this time: ご使用量, 今回使用水量(m3)
-USAGE_LABEL = re.compile(r"^(今回|今月|当月)?の?(電気|ガス|水道)?ご?使用(電力|水)?量(?!の|等)")
+# Usage or water used, but not last time's (前, 昨, 先): ご使用量, 今回使用水量(m3)
+USAGE_LABEL = re.compile(r"^[^前昨先]{0,14}?使用(電力|水)?量(?!の|等)")
 KILOWATT_HOURS = re.compile(r"(\d[\d,]*) ?kWh", re.IGNORECASE)
 CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方|㎥)")
 # 第2期 is "installment 2".

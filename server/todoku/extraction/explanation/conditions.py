@@ -14,21 +14,21 @@ def evaluate_conditions(
     letter: LetterText, classification: Classification, fields: SelectedFields
 ) -> dict[str, bool]:
     """Return every condition by name, with whether it holds."""
+    action = _select_action(classification.document_type, fields)
     signals = {
         name: pattern.matches_any(letter.sentences)
         for name, pattern in load_patterns("signals").items()
     }
     return {
         **signals,
-        **_evaluate_fields(fields),
-        **_evaluate_type(classification.document_type, fields),
+        **_evaluate_fields(fields, action),
+        **_evaluate_type(classification.document_type, action),
         "urgent": classification.is_urgent,
         INFORMATION_ONLY: _is_information_only(classification, fields) and not signals["request"],
     }
 
 
-def _evaluate_fields(fields: SelectedFields) -> dict[str, bool]:
-    action = _get_action(fields)
+def _evaluate_fields(fields: SelectedFields, action: DeadlineKind) -> dict[str, bool]:
     # A payment deadline still means "pay" when the amount was not found.
     is_unread_payment = fields.amount_kind is AmountKind.NONE and action is DeadlineKind.PAY
     amount_kind = AmountKind.DUE if is_unread_payment else fields.amount_kind
@@ -43,12 +43,12 @@ def _evaluate_fields(fields: SelectedFields) -> dict[str, bool]:
     }
 
 
-def _evaluate_type(document_type: DocumentType | None, fields: SelectedFields) -> dict[str, bool]:
+def _evaluate_type(document_type: DocumentType | None, action: DeadlineKind) -> dict[str, bool]:
     traits = document_type.traits if document_type else frozenset()
     has_own_action_steps = (
         document_type is not None
         and not document_type.is_broad
-        and document_type.deadline_kind is _get_action(fields)
+        and document_type.deadline_kind is action
     )
     return {
         **{trait.value: trait in traits for trait in Trait},
@@ -61,13 +61,17 @@ def _is_information_only(classification: Classification, fields: SelectedFields)
     return (
         classification.document_type is not None
         and classification.document_type.is_information_only
-        and _get_action(fields) is DeadlineKind.NONE
+        and fields.deadline is None
+        and fields.arrival_period is None
         and fields.amount_kind is not AmountKind.DUE
         and not fields.doubts
     )
 
 
-def _get_action(fields: SelectedFields) -> DeadlineKind:
+def _select_action(document_type: DocumentType | None, fields: SelectedFields) -> DeadlineKind:
     if fields.deadline is None and fields.arrival_period:
         return fields.arrival_period.kind
+    # The letter still asks for the type's usual action when its date was not found.
+    if document_type and Doubt.DEADLINE_MISSING in fields.doubts:
+        return document_type.deadline_kind
     return fields.deadline_kind

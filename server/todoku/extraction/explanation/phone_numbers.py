@@ -10,7 +10,8 @@ from todoku.extraction.selection.geometry import is_same_row, measure_distance
 TO_ASCII = str.maketrans("〇一二三四五六七八九ー−‐", "0123456789---")
 # 03-1234-5678, 045(123)4567 or (045)123-4567, but not part of a longer reference number.
 PHONE_NUMBER = re.compile(
-    r"(?<![\d-])(?P<area>0\d{1,4})[-()] ?(?P<exchange>\d{1,4})[-)] ?(?P<line>\d{3,4})(?![\d-])"
+    r"(?<!\d)(?<!\d-)(?P<area>0\d{1,4})[-()] ?"
+    r"(?P<exchange>\d{1,4})[-)] ?(?P<line>\d{3,4})(?![\d-])"
 )
 PHONE_DIGIT_COUNTS = (10, 11)
 MIN_DIGIT_SCORE = 0.5
@@ -33,7 +34,7 @@ INQUIRY_LABEL = re.compile(
 # "Phone", "direct line", or a department (section, desk, center, reception): 電話, 納税課
 PHONE_LABEL = re.compile(r"電話|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE)
 # A company, an office or a department: 株式会社, 年金事務所
-ORGANIZATION = re.compile(r"会社|法人|事務[所局]|役所|センター|[課係署]")
+ORGANIZATION = re.compile(r"会社|\(株\)|法人|事務[所局]|役所|センター|[課係署]")
 # A slip prints the payer's own number under their name: 山田様
 ADDRESSEE = re.compile(r"様$|依頼人", re.MULTILINE)
 # Toll-free and shared-cost numbers belong to organizations.

@@ -25,11 +25,11 @@ def _compile_label(pattern: str) -> re.Pattern[str]:
 
 
 # Place or venue, perhaps of collection, check-in, storage or a check-up: 場所, 交付場所, 会場
-VENUE_LABEL = _compile_label("(交付|受取|受付|実施|開催|保管|出頭|健診)?(場所|会場)")
+VENUE_LABEL = _compile_label("(交付|受取|受付|実施|開催|保管|出頭|健診)?(場所|会場)|ところ")
 # Where to hand it in: 提出先
 SUBMISSION_LABEL = _compile_label("提出(先|場所)")
 # Date and time, or the day of an event or of works: 日時, 実施日, 断水日時
-EVENT_LABEL = _compile_label(".{0,9}日時|(実施|開催|作業|工事|断水|停電)(予定)?日|期日")
+EVENT_LABEL = _compile_label(".{0,9}日時|(実施|開催|作業|工事|断水|停電)(予定)?日|期日|とき")
 # Check-in or opening hours: 受付時間
 RECEPTION_LABEL = _compile_label("受付(時間)?")
 # A short name with the word for an office, center, hall, school, room, floor or counter in it.

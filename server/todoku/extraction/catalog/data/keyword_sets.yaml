@@ -24,6 +24,7 @@ bill:
   料金等のお知らせ: notice of charges
   払込票: payment slip
   払込書: payment slip
+  のご請求: bill for
   払込取扱票: postal payment slip
   払込受領証: payment slip receipt
   振込依頼書: bank transfer form
@@ -147,6 +148,8 @@ form:
   異動届: change report
   登録票: registration form
 notice:
+  警告: warning
+  注意: caution
   知らせ: notice
   通知: notification
   案内: guide
@@ -202,6 +205,32 @@ amount_labels:
   合計: total
   金額: amount
 
+# Wording by which a politely titled letter says that a payment was missed.
+arrears_statements:
+  未納となっています: is unpaid
+  未納となっており: is unpaid
+  未納になっています: is unpaid
+  未納になっており: is unpaid
+  未納のままで: remains unpaid
+  未払いとなっています: is unpaid
+  未払いとなっており: is unpaid
+  滞納となっています: is in arrears
+  滞納となっており: is in arrears
+  入金の確認がとれており: payment not confirmed
+  入金の確認が取れており: payment not confirmed
+  入金の確認ができており: payment not confirmed
+  入金が確認できており: payment not confirmed
+  入金を確認できており: payment not confirmed
+  支払いの確認がとれており: payment not confirmed
+  支払いの確認が取れており: payment not confirmed
+  支払いの確認ができており: payment not confirmed
+  支払いが確認できており: payment not confirmed
+  納付が確認できて: payment not confirmed
+  納付の確認ができて: payment not confirmed
+  振替ができなかったため: because the debit failed
+  振替ができませんでした: the debit failed
+  しができませんでした: the withdrawal failed
+
 # Words that nearly every letter prints.
 letter_labels:
   問い合: inquiries
@@ -250,6 +279,7 @@ national_health_insurance:
   国民健康保険: National Health Insurance
   国保: National Health Insurance (short)
 employee_health_insurance:
+  傷病手当金: sick pay
   健康保険協会: Japan Health Insurance Association
   協会けんぽ: Japan Health Insurance Association (short)
   健康保険組合: health insurance society
@@ -261,6 +291,7 @@ care_insurance:
 national_pension:
   国民年金: National Pension
 pension:
+  年金生活者: pensioners
   国民年金: National Pension
   厚生年金: employees' pension
   年金機構: Japan Pension Service
@@ -276,6 +307,12 @@ my_number_card:
   マイナンバーカード: My Number Card
   個人番号カード: My Number Card
 municipality:
+  教育委員会: board of education
+  市民会館: civic hall
+  公民館: community center
+  市立図書館: city library
+  区立図書館: ward library
+  会計管理者: municipal treasurer
   市内に住: living in the city
   市内在住: living in the city
   市からの: from the city
@@ -402,11 +439,16 @@ credit_card:
   キャッシング: cash advance
   利用可能枠: credit limit
 loan:
+  ショッピングクレジット: shopping credit
+  分割支払総額: total of the installments
   ローン: loan
   返済: repayment
   借入: borrowing
   融資: lending
 bank_account:
+  証券口座: securities account
+  NISA: tax-free investment account
+  投資信託: investment fund
   当行: this bank
   弊行: this bank
   当金庫: this credit union

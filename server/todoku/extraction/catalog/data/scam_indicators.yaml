@@ -1,6 +1,6 @@
 # A letter is a suspected scam when its indicators outweigh its counter-indicators by 5 or more.
 # Weights: 4 for what no real sender does, 3 for what is very unusual, 2 for what is unusual,
-# and 1 for pressure that real demand letters also apply.
+# and 1 for pressure that real demand letters also apply. Pressure counts for 2 at most in all.
 
 warning_sentence:
   gloss: Says "we never ask for this", "beware" or "this is fraud"
@@ -11,7 +11,7 @@ indicators:
   - gloss: Asks for payment by prepaid card or gift card
     weight: 4
     example: コンビニで電子マネーを購入し、番号をお伝えください。
-    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,40}((購入|買|お求め).{0,60}(番号|コード)|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による|のみ).{0,6}(支払|納付|納め)|(電子マネー|プリペイドカード|ギフトカード|ギフト券).{0,20}購入(し|の上|のうえ|くだ|下さ)
+    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,40}((購入|買|お求め).{0,60}(番号|コード)|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による|のみ).{0,6}(支払|納付|納め)|(電子マネー|プリペイドカード|ギフトカード|ギフト券).{0,20}購入(し|の上|のうえ|くだ|下さ|いただ)|(電子マネー|プリペイド|ギフトカード|プリカ).{0,25}(のみ|に限)
     unless: プレゼント|進呈|抽選|できません|いただけません
   - gloss: Asks you to pass on a code from a card
     weight: 2
@@ -51,11 +51,11 @@ indicators:
   - gloss: Tells you to keep it secret
     weight: 3
     example: ご家族や第三者へは口外しないで下さい。
-    pattern: 口外|他言|内密に|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
+    pattern: 口外|他言|内密に|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を|なさら|され)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
   - gloss: Tells you not to contact the real office
     weight: 3
     example: 市役所の窓口では対応できません。
-    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|通常の|お近くの|最寄りの).{0,16}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|手続き?)(は|が)?(でき|して(おり|い)|いたしかね))
+    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|通常の|お近くの|最寄りの).{0,16}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|把握)(は|が)?(でき|して(おり|い)|いたしかね))
   - gloss: Offers to withdraw a lawsuit if you get in touch
     weight: 3
     context: {訴訟: lawsuit, 訴状: complaint, 裁判: trial}
@@ -64,8 +64,8 @@ indicators:
   - gloss: Uses an official-sounding name of a kind seen in scams
     weight: 3
     example: 法務省管轄支局 民事訴訟管理センター
-    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)
-    unless: 紛争解決|紛争処理
+    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)
+    unless: 紛争解決|紛争処理|滞納整理|地方税|裁判所
   - gloss: Does not say clearly what the fee is for
     weight: 2
     example: 総合消費料金が未納です。
@@ -90,8 +90,14 @@ indicators:
   - gloss: Asks for a transfer to a private person's account
     weight: 3
     context: official_sender
+    example: 担当者の口座へお振り込みください。
+    pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座
+    unless: ご?本人|世帯主|代理人
+  - gloss: Gives a bank account that seems to be in a person's name
+    weight: 2
+    context: {振り込みください: please transfer, 振込みください: please transfer, 振込ください: please transfer, 振り込んで: transfer it, 振込み下さい: please transfer, 振り込み下さい: please transfer, 送金してください: please send}
     example: 口座名義 ヤマダ タロウ
-    pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座|名義人?[:)】]? ?[ァ-ヶー・ ]{4,14}$
+    pattern: 名義人?[:)】]? ?[ァ-ヶー・ ]{4,14}$
     unless: カブシキ|センタ|キヨク|キョク|カイケイ|スイドウ|デンリ|ガス|ホウジン|ベンゴシ|アズカリ|ホウリツ|ガクエン|クミアイ|キヨウカイ|キョウカイ|サ-?ービス|ご?本人|世帯主
   - gloss: Refuses the usual ways to pay
     weight: 2
@@ -131,6 +137,15 @@ indicators:
     weight: 2
     example: 後日95%が返金されます。
     pattern: (後日|後に|終了後|完了後|確認後).{0,12}(全額|\d+%).{0,4}(返金|返還|お返し)
+  - gloss: Urges you to respond immediately
+    weight: 1
+    example: 至急ご連絡ください。
+    pattern: 至急|直ちに|今すぐ|^\W*緊急\W*$|緊急(の|通知|連絡$)
+  - gloss: Accepts payment only through its own link or QR code
+    weight: 3
+    context: official_sender
+    example: お支払いは下記のQRコードからのみ受け付けます。
+    pattern: (支払|納付).{0,20}(QR|二次元コード|専用(サイト|ページ)|URL).{0,12}(のみ|に限)|(QR|二次元コード|専用(サイト|ページ)).{0,12}のみ.{0,10}(支払|納付)|PayPay.{0,12}(送金|ID)
   - gloss: Insists that you phone them yourself
     weight: 1
     example: 必ずご本人様からご連絡ください。
@@ -146,7 +161,7 @@ indicators:
   - gloss: Says that you lose the money or item unless you act
     weight: 1
     example: 期限を過ぎると受給資格が失効します。
-    pattern: (権利|資格|還付金|当選|荷物).{0,12}(失効|消滅|無効|廃棄|放棄|処分)|期限.{0,6}過ぎて(おり|い)ますが
+    pattern: (権利|資格|還付金|当選|荷物).{0,12}(失効|消滅|無効|廃棄|放棄|処分)|期限.{0,6}過ぎて(おり|い)ますが|過ぎ.{0,16}(受け?取れ|受け取り|還付|払い?戻し?).{0,6}(なく|ません)
     unless: 時効|年を経過
   - gloss: Does not address you by name
     weight: 1

@@ -34,7 +34,7 @@ application_receipt:
 insurance_proof:
   gloss: proof of health insurance
   example: 資格確認書
-  pattern: 保険証|資格確認書
+  pattern: 保険証|資格確認書|健康保険の資格
   unless: 本人確認|身分証|免許証
 maternal_handbook:
   gloss: the mother and child health handbook
@@ -89,15 +89,19 @@ employment_certificate:
   gloss: a certificate from your employer
   example: 在職証明書
   pattern: (在職|就労|勤務)証明
+leaving_certificate:
+  gloss: proof that you left your last job
+  example: 退職証明書
+  pattern: 退職証明|離職票
 employment_contract:
   gloss: your employment contract
   example: 雇用契約書
   pattern: 雇用契約書|労働条件通知書
 student_proof:
-  gloss: proof that you are a student
+  gloss: your student ID or enrolment certificate
   example: 在学証明書
   pattern: 在学証明|学生証
-  unless: 本人確認|身分証|免許証|保険証|資格確認書
+  unless: 本人確認|身分証|免許証|保険証|資格確認書|社員証
 transcript:
   gloss: your grades or attendance record
   example: 成績証明書
@@ -118,6 +122,10 @@ written_explanation:
   gloss: a written explanation
   example: 理由書
   pattern: 理由書|説明書
+urine_sample:
+  gloss: a urine sample
+  example: 当日朝の尿
+  pattern: (の|採|検)尿|尿\(
 towel:
   gloss: a towel
   example: バスタオル

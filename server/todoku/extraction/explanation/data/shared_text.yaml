@@ -18,6 +18,7 @@ summary_details:
       text: Word by word, its heading says “{title_gloss}”.
   money:
     - when: [due, installments]
+      unless: installments_incomplete
       text: It lists {installment_count} instalments to pay.
     - when: [due, payment_slip, numbered_installments]
       text: This slip is for instalment {installment_number}.
@@ -75,9 +76,12 @@ summary_details:
     - when: [due, legal_action]
       unless: urgent
       text: The letter warns of legal action if it stays unpaid.
-    - when: [due, service_stop]
+    - when: [due, service_stop, overdue]
       unless: urgent
       text: The letter warns that the service can be suspended while it is unpaid.
+    - when: [due, service_stop]
+      unless: urgent
+      text: If it is left unpaid, the service can be stopped.
     - when: [due, late_charge, overdue]
       text: Late charges can be added on top.
     - when: [due, late_charge]
@@ -97,7 +101,7 @@ summary_filler:
   - when: [due, overdue]
     text: Check it and settle it soon, or talk to the sender.
   - when: due
-    text: It asks you to make the payment yourself.
+    text: You need to make this payment yourself.
   - when: information_only
     text: We found nothing in it to send or settle.
   - when: [deadline, optional]
@@ -119,6 +123,8 @@ summary_caveats:
       text: It asks you to act within {time_limit} of receiving it.
     - when: [deadline_missing, amount_missing]
       text: We could not find the deadline or the amount.
+    - when: [deadline_missing, to_visit]
+      text: We could not find the date.
     - when: deadline_missing
       text: We could not find the deadline.
     - when: amount_missing
@@ -132,6 +138,8 @@ opening_steps:
       text: Count {time_limit} from the day the letter arrived, and set that date with Edit.
     - when: [deadline_missing, amount_missing]
       text: Look for the deadline (期限) and the amount (金額) on the letter or an enclosed slip, and add them with Edit.
+    - when: [deadline_missing, to_visit]
+      text: Look for the date (日時 or 期限) on the letter, or ask the sender, and add it with Edit.
     - when: deadline_missing
       text: Look for a date beside 期限 or まで on the letter, or ask the sender, and add it with Edit.
     - when: amount_missing
@@ -172,7 +180,7 @@ action_steps:
       text: Take {items}. Check the letter's list for anything else.
     - when: to_submit
       unless: packing_list
-      text: The letter's list includes {items}. Check which apply to you.
+      text: Its list of papers includes {items}. Check the full list for what applies to you.
   post:
     - when: [deadline, must_arrive]
       unless: [to_pay, to_visit]

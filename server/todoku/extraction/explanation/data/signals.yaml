@@ -118,11 +118,11 @@ pay_ahead:
 old_slips_void:
   gloss: Earlier slips must not be used
   example: 以前お送りした払込票は使用しないでください
-  pattern: (以前|先に|前回|既に|すでに|変更前|古い|当初).{0,16}(納付書|払込票|払込用紙).{0,12}(使用しない|使わ|使用せず|破棄|使用できません|使えません)
+  pattern: (以前|お送りした|先に|前回|既に|すでに|変更前|古い|当初).{0,16}(納付書|払込票|払込用紙).{0,12}(使用しない|使わ|使用せず|破棄|使用できません|使えません)
 original_slip:
   gloss: The earlier slip is to be used
   example: お手持ちの納付書により納めてください
-  pattern: (お手持ち|お手元|先に.{0,6}|送付済み)の?納付書(で|により|にて)
+  pattern: (お手持ち|お手元|先に.{0,6}|送付済み)の?納付書(で|に)
 not_a_slip:
   gloss: This paper cannot be used to pay
   example: このお知らせでお支払いはできません
@@ -215,3 +215,12 @@ power_cut:
   gloss: The power will be off
   example: 停電のお知らせ
   pattern: 停電
+guarantor_paid:
+  gloss: The guarantor has paid on the reader's behalf
+  example: 当社が賃貸人へ立替払いをいたしました
+  pattern: 代位弁済(の|を|いた|しま|通知)|立て?替え?(払い)?を?(いた)?しま
+  unless: 場合
+tax_not_settled:
+  gloss: No year-end adjustment was made
+  example: 年末調整未済
+  pattern: 年末?調整?未済

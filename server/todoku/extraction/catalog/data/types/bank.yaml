@@ -4,6 +4,8 @@
     title: [bill, debit_notice, {ご利用代金明細: card statement, ご利用明細: statement, お支払金額のお知らせ: notice of the amount, ご請求額: billed amount}]
     subject: credit_card
     not_in_title: [demand, failed_debit]
+    text: {カード: card}
+    not_in_text: arrears_statements
   amount_kind: direct_debit
   expects_amount: true
   title: Credit card statement
@@ -51,6 +53,7 @@
 - id: card_or_loan_demand
   category: bank
   match:
+    statements: arrears_statements
     title: [demand, {お支払いのお願い: request to pay, 期限の利益: loss of the right to installments}]
     subject: [credit_card, loan]
   deadline_kind: pay
@@ -77,6 +80,7 @@
   match:
     title: {在留カード: residence card, 在留期間: period of stay, 在留期限: end of the period of stay, 在留資格: residence status, 在留情報: residence details}
     subject: [bank_account, {銀行: bank, 信用金庫: credit union}]
+    not_in_text: [employer, {学生課: student office}]
   deadline_kind: submit
   expects_deadline: true
   title: Bank needs your residence card
@@ -135,7 +139,7 @@
 - id: bank_card_delivery
   category: bank
   match:
-    title: {カード送付: card enclosed, カードの送付: card enclosed, カードをお届け: delivering your card, カードのお届け: delivery of your card, カード発行のご案内: card issued, 更新カード: renewed card, 新しいカード: new card}
+    title: {カード更新のご案内: card renewal, カード送付: card enclosed, カードの送付: card enclosed, カードをお届け: delivering your card, カードのお届け: delivery of your card, カード発行のご案内: card issued, 更新カード: renewed card, 新しいカード: new card}
     not_in_title: [my_number_card, {在留: residence}]
   is_information_only: true
   title: Your new card
@@ -157,7 +161,7 @@
   amount_kind: direct_debit
   title: Loan repayment notice
   summary:
-    - This is about the repayments on your loan.
+    - This is about the repayments on your loan or instalment purchase.
   closing_steps:
     - Check the figures against your contract, and keep the letter with it.
   guides: [paying-bills]

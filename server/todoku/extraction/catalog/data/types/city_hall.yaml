@@ -2,7 +2,8 @@
   category: city_hall
   match:
     title: {交付通知書: notice of issue, カード交付: card issue, 発行通知書: notice of issue, 受取: collection, 受け取り: collection, 交付のお知らせ: notice of issue, 交付のご案内: guide to collection}
-    subject: my_number_card
+    statements: {カードができました: your card is ready, カードが準備でき: your card is ready, カードの交付場所: where to collect the card}
+    subject: [my_number_card, {電子証明書: digital certificate}]
     not_in_title: [form, {公金受取: account for public payments, 給付金: benefit}]
   deadline_kind: visit
   title: My Number Card ready
@@ -87,7 +88,7 @@
   category: city_hall
   match:
     title: {給付金: benefit payment, 支給要件確認書: eligibility confirmation form, 支援金: support payment, 応援手当: support allowance, 調整給付: adjustment benefit, 不足額給付: top-up benefit}
-    not_in_title: {決定: decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
+    not_in_title: {お支払: payout, 決定: decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
   deadline_kind: submit
   amount_kind: refund
   title: Support payment
@@ -112,6 +113,7 @@
     title: {支給決定: decision to pay, 交付決定: decision to grant, 振込のお知らせ: transfer notice, 振込通知: transfer notice, 助成決定: decision to subsidize}
     subject: {給付金: benefit payment, 補助金: subsidy, 助成: subsidy, 支援金: support payment}
     not_in_title: {不支給: refusal, 不交付: refusal, 休業給付: leave benefit}
+    not_in_text: {療養費: medical cost benefit, 健康保険: health insurance, 証券番号: policy number}
   amount_kind: refund
   expects_amount: true
   title: Support payment approved
@@ -162,6 +164,7 @@
 
 - id: vaccination_notice
   category: city_hall
+  has_variable_category: true
   match:
     title: {予防接種: vaccination, ワクチン: vaccine, 接種券: vaccination voucher, 定期接種: routine vaccination}
   deadline_kind: visit
@@ -286,9 +289,21 @@
     - Note any days or rules that differ from what you do now. 可燃 or 燃やす is burnable, 不燃 is non-burnable and 資源 is recycling.
   phrase: ask_rubbish
   terms:
-    収集日: Put rubbish out only on these days.
     粗大ごみ: Large items follow separate rules.
     分別: How the letter wants rubbish separated.
+
+- id: library_overdue_notice
+  category: city_hall
+  match:
+    title: [demand, {返却: return, 延滞: overdue}]
+    subject: {図書館: library}
+  deadline_kind: visit
+  title: Overdue library items
+  summary:
+    - The library says that books or other items you borrowed are overdue.
+  steps:
+    - Return them as soon as you can. If they are lost or already back, tell the library.
+  phrase: ask_action
 
 - id: election_notice
   category: city_hall

@@ -4,7 +4,9 @@
   has_variable_category: true
   is_broad: true
   match:
+    statements: arrears_statements
     title: demand
+    not_in_text: {図書館: library}
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -29,7 +31,8 @@
     title: [bill, payment_request]
     labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
     text: [due_labels, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
-    not_in_title: [form, refund]
+    not_in_title: [form, refund, {保険金: insurance payout, 給付金: benefit}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -113,6 +116,21 @@
     - Keep it. Public insurance premiums on it can go on your year-end adjustment or tax return.
   guides: [tax-return]
   phrase: use_for_deduction
+
+- id: contract_notice
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: [price_change, {契約更新: contract renewal, 更新のご案内: renewal guide, 更新のお知らせ: renewal notice, 継続のご案内: renewal guide, 規約変更: change of terms, 契約内容: contract details, 解約: cancellation}]
+    text: {契約: contract, 会員: member, 会費: membership fee, 規約: terms, 料金: charges}
+  traits: [title_gloss]
+  title: Notice about a contract
+  summary:
+    - This is about the renewal, price or terms of a contract or membership.
+  closing_steps:
+    - If you no longer want the service, ask the sender how to cancel (解約) and by when.
+  phrase: ask_contract
 
 - id: survey
   category: other

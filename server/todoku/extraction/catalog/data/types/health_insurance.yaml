@@ -4,6 +4,7 @@
     title: [bill, assessment, debit_notice]
     subject: national_health_insurance
     not_in_title: [demand, refund, reassessment, {支給: benefit payment, 減免: reduction}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -53,6 +54,7 @@
 - id: health_insurance_demand
   category: health_insurance
   match:
+    statements: arrears_statements
     title: demand
     subject: national_health_insurance
   deadline_kind: pay
@@ -165,7 +167,7 @@
   category: health_insurance
   match:
     title: {支給決定: decision to pay a benefit, 振込通知: transfer notice, 支払通知: payment notice}
-    subject: {療養費: medical cost benefit, 傷病手当金: sick pay, 出産育児一時金: childbirth lump sum, 出産手当金: maternity pay, 葬祭費: funeral benefit}
+    subject: {保険給付: insurance benefit, 療養費: medical cost benefit, 傷病手当金: sick pay, 出産育児一時金: childbirth lump sum, 出産手当金: maternity pay, 葬祭費: funeral benefit}
     not_in_title: {不支給: refusal}
   amount_kind: refund
   expects_amount: true

@@ -13,8 +13,8 @@
     - when: due
       text: The renewal costs are on top of your usual rent.
   steps:
-    - Decide whether to stay. If you are leaving, tell the agent now, as your lease sets a notice period.
-    - To stay, check the new rent and fees against your lease, then sign and return any papers.
+    - If you would rather leave, tell the agent now, as your lease sets a notice period.
+    - Check the new rent and fees against your lease. Sign and return any papers that came with this.
   phrase: renew_contract
   terms:
     更新料: This is on top of your usual rent. Check that your lease provides for it.
@@ -26,6 +26,7 @@
 - id: rent_arrears
   category: housing
   match:
+    statements: arrears_statements
     title: [demand, failed_debit, {代位弁済: payment by the guarantor, 立替: payment on your behalf, 契約解除: ending the contract}]
     subject: rent
   deadline_kind: pay
@@ -36,6 +37,8 @@
   title: Unpaid rent
   summary:
     - The sender says that your rent has not been received.
+    - when: guarantor_paid
+      text: Your guarantor company has covered it and now wants the money from you.
   steps:
     - Check your bank records. If the rent has already gone out, tell the sender the date.
   closing_steps:
@@ -54,7 +57,8 @@
   match:
     title: [bill, payment_request, debit_notice]
     subject: [rent, {管理費: management fee, 修繕積立金: repair fund, 駐車場使用料: parking fee, 礼金: key money}]
-    not_in_title: [demand, failed_debit, {更新: renewal, 保証料: guarantee fee, 保証委託料: guarantee fee, 保険: insurance, 退去: moving out, 原状回復: restoration}]
+    not_in_title: [demand, failed_debit, {代位弁済: payment by the guarantor, 更新: renewal, 保証料: guarantee fee, 保証委託料: guarantee fee, 保険: insurance, 退去: moving out, 原状回復: restoration}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true

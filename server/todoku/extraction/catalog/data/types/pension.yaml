@@ -4,6 +4,7 @@
     title: [bill, debit_notice, {保険料額通知: notice of the contribution}]
     subject: national_pension
     not_in_title: [demand, refund, {年金請求書: pension claim, 脱退一時金: lump sum, 追納: back payment}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -27,6 +28,7 @@
 - id: pension_demand
   category: pension
   match:
+    statements: arrears_statements
     title: demand
     subject: pension
   deadline_kind: pay
@@ -148,8 +150,8 @@
   terms:
     ねんきん定期便: It lets you check that your contributions were recorded.
     受給資格期間: You need 120 months here for an old-age pension.
-    厚生年金保険: The months when you were insured through work.
-    老齢基礎年金: An estimate of the yearly basic pension from age 65.
+    厚生年金保険: The part of your record that comes from work.
+    老齢基礎年金: The figure is a yearly estimate from age 65, based on your record so far.
 
 - id: pension_deduction_certificate
   category: pension

@@ -28,7 +28,7 @@
   category: other
   match:
     title: {奨学金: scholarship, 奨学生: scholarship student, 授業料免除: tuition waiver, 授業料減免: tuition reduction}
-    not_in_title: [demand, {返還: repayment, 返済: repayment}]
+    not_in_title: [demand, {交流会: social gathering, 懇親会: party, 返還: repayment, 返済: repayment}]
   deadline_kind: submit
   traits: [title_gloss]
   title: Scholarship or fee waiver
@@ -47,7 +47,7 @@
 - id: school_fee_notice
   category: other
   match:
-    title: [bill, payment_request, debit_notice, assessment, {給食費: lunch fee, 徴収金: collected fees, 教材費: materials fee, 諸費: sundry fees, PTA会費: PTA fee}]
+    title: [bill, payment_request, debit_notice, assessment, reassessment, {給食費: lunch fee, 徴収金: collected fees, 教材費: materials fee, 諸費: sundry fees, PTA会費: PTA fee}]
     subject: {給食費: lunch fee, 学校徴収金: school fees, 教材費: materials fee, 学年費: class fee, PTA会費: PTA fee, 学校諸費: school fees}
     not_in_title: [demand, failed_debit, price_change, {無償: free of charge, 授業料: tuition, 学納金: tuition, 学費: tuition}]
   deadline_kind: pay

@@ -239,3 +239,15 @@
   terms:
     数量: Check this against what arrived.
     返品: Look here for how to send something back.
+
+- id: insurance_payout_notice
+  category: other
+  match:
+    title: {保険金お支払: insurance payout, 保険金のお支払: insurance payout, 保険金支払: insurance payout, 給付金お支払: benefit payout, 給付金のお支払: benefit payout, 共済金: mutual insurance payout}
+    not_in_title: form
+  amount_kind: refund
+  expects_amount: true
+  title: Insurance payout
+  summary:
+    - Your insurer is writing about money that it owes you on a claim.
+  phrase: ask_transfer

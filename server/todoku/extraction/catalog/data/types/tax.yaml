@@ -4,6 +4,7 @@
     title: [bill, assessment, debit_notice]
     subject: resident_tax
     not_in_title: [demand, refund, {特別徴収税額: tax taken from salary, 保険: insurance, 保育料: nursery fee, 給付金: benefit}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -78,6 +79,7 @@
 - id: resident_tax_demand
   category: tax
   match:
+    statements: arrears_statements
     title: demand
     subject: resident_tax
   deadline_kind: pay
@@ -106,6 +108,7 @@
 - id: tax_demand
   category: tax
   match:
+    statements: arrears_statements
     title: demand
     subject: [property_tax, national_tax, other_tax]
     not_in_text: resident_tax
@@ -227,7 +230,7 @@
   match:
     title: {申告: declaration}
     subject: resident_tax
-    not_in_title: {確定申告: income tax return, 保険: insurance, 扶養控除等: dependants form, 特例申請: one-stop application}
+    not_in_title: {納税管理人: tax agent, 確定申告: income tax return, 保険: insurance, 扶養控除等: dependants form, 特例申請: one-stop application}
   deadline_kind: submit
   title: Residence tax declaration
   summary:
@@ -317,6 +320,7 @@
     title: [bill, assessment, debit_notice]
     subject: {自動車税: vehicle tax}
     not_in_title: [demand, refund]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -342,6 +346,7 @@
     title: [bill, assessment, debit_notice, {課税明細書: statement of taxed property}]
     subject: property_tax
     not_in_title: [demand, refund]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -373,7 +378,10 @@
     - It is a record, not a bill.
   steps:
     - Check your name and the yearly total (支払金額) against your payslips.
-    - Keep it. You need its figures if you file a tax return.
+    - when: tax_not_settled
+      text: It says that the year's tax was not settled (年末調整未済). Show it to any new employer, or use it to file a tax return.
+    - unless: tax_not_settled
+      text: Keep it. You need its figures if you file a tax return.
   guides: [tax-return]
   phrase: tax_return
   terms:

@@ -4,7 +4,8 @@
     title: [bill, payment_request, meter_slip, debit_notice, {ご利用明細: statement}]
     labels: {kWh: kilowatt hours, 燃料費調整: fuel cost adjustment, 検針日: meter reading day, 請求: billing, お客さま番号: customer number}
     subject: electricity
-    not_in_title: [demand, failed_debit, price_change]
+    not_in_title: [demand, failed_debit, price_change, {・ガス: and gas, ガス・: gas and}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -25,7 +26,8 @@
   match:
     title: [bill, payment_request, debit_notice, {ご利用明細: statement}]
     subject: gas
-    not_in_title: [demand, failed_debit, price_change]
+    not_in_title: [demand, failed_debit, price_change, {電気: electricity, でんき: electricity}]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -40,6 +42,24 @@
     従量料金: The part that depends on how much gas you used.
     基本料金: Charged every month, even if you use no gas.
     繰越額: Anything left over from your last bill.
+
+- id: electricity_and_gas_bill
+  category: utility
+  match:
+    title: [bill, payment_request, meter_slip, debit_notice]
+    subject: {電気・ガス: electricity and gas, ガス・電気: gas and electricity, でんき・ガス: electricity and gas}
+    min_subject_evidence: 0.9
+    not_in_title: [demand, failed_debit, price_change]
+    not_in_text: arrears_statements
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  title: Electricity and gas bill
+  summary:
+    - This is your combined electricity and gas bill[ for {period}].
+  guides: [paying-bills]
+  phrase: pay
 
 - id: gas_meter_slip
   category: utility
@@ -65,6 +85,7 @@
     title: [bill, payment_request, debit_notice]
     subject: water
     not_in_title: [demand, failed_debit, price_change]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -118,6 +139,8 @@
   title: Cut-off warning
   summary:
     - This is an urgent warning that your {service} will be cut off over unpaid bills.
+    - when: deadline
+      text: To prevent that, pay by the deadline.
   steps:
     - Deal with this today. If you have already paid or cannot pay it all, call the sender now.
   guides: [missed-payments, paying-bills]
@@ -132,6 +155,7 @@
 - id: utility_demand
   category: utility
   match:
+    statements: arrears_statements
     title: demand
     subject: [electricity, gas, water, mobile_phone, internet, nhk]
   deadline_kind: pay
@@ -158,6 +182,7 @@
     title: [bill, payment_request, debit_notice, {ご利用明細: statement, ご利用料金: charges}]
     subject: mobile_phone
     not_in_title: [demand, failed_debit, price_change]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -178,6 +203,7 @@
     title: [bill, payment_request, debit_notice, {ご利用明細: statement, ご利用料金: charges}]
     subject: internet
     not_in_title: [demand, failed_debit, price_change]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -198,6 +224,7 @@
     title: [bill, payment_request, debit_notice]
     subject: nhk
     not_in_title: [demand, failed_debit]
+    not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
   expects_amount: true
