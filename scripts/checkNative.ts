@@ -119,15 +119,14 @@ function checkReleaseBundle(
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
   ]);
 
   const sources: string[] = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
   ).sources;
-  assert(sources.includes('App.tsx'), 'The source map does not list App.tsx');
+  assert(sources.includes('/App.tsx'), 'The source map does not list App.tsx');
   const devSources = sources.filter(source =>
-    /^(dev|node_modules\/react-native-web)\//.test(source),
+    /^\/(dev|node_modules\/react-native-web)\//.test(source),
   );
   assert(
     devSources.length === 0,

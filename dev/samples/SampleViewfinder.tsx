@@ -40,7 +40,16 @@ export function SampleViewfinder({
 
   return (
     <View style={[styles.container, style]}>
-      <Image source={pageUrls[pageIndex]} style={StyleSheet.absoluteFill} />
+      <Image
+        source={pageUrls[pageIndex]}
+        blurRadius={40}
+        style={styles.backdrop}
+      />
+      <Image
+        source={pageUrls[pageIndex]}
+        contentFit="contain"
+        style={styles.page}
+      />
       <Pressable
         role="button"
         aria-label="Next sample letter"
@@ -58,6 +67,8 @@ export function SampleViewfinder({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'flex-end' },
+  backdrop: { position: 'absolute', inset: -80, opacity: 0.35 },
+  page: { position: 'absolute', top: 64, right: 44, bottom: 28, left: 44 },
   button: {
     alignItems: 'center',
     backgroundColor: '#0b0f17e6',

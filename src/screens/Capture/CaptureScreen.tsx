@@ -11,6 +11,7 @@ import {
   CameraProblemScreen,
 } from './components/CameraProblem';
 import { DiscardDialog } from './components/DiscardDialog';
+import { ImportWarning } from './components/ImportWarning';
 import { PageActions } from './components/PageActions';
 import { PagePreview } from './components/PagePreview';
 import { PageStrip } from './components/PageStrip';
@@ -46,6 +47,7 @@ export function CaptureScreen(props: RootScreenProps<'Capture'>): ReactElement {
         header={header}
         problem={camera.problem}
         isImporting={viewModel.isImporting}
+        importWarning={viewModel.importWarning}
         onResolve={camera.resolveProblem}
         onPickPhotos={viewModel.pickPhotos}
       />
@@ -74,6 +76,10 @@ export function CaptureScreen(props: RootScreenProps<'Capture'>): ReactElement {
         {selectedPage && (
           <PagePreview page={selectedPage} onClose={viewModel.clearSelection} />
         )}
+        <ImportWarning
+          text={viewModel.importWarning}
+          style={styles.importWarning}
+        />
       </View>
       <PageStrip
         pages={pages}

@@ -27,6 +27,7 @@ export function ProcessingScreen(
         pages={pages}
         problem={problem}
         isImporting={viewModel.isImporting}
+        importWarning={viewModel.importWarning}
         onRetake={viewModel.retakePage}
         onPickPhoto={viewModel.replacePageFromLibrary}
         onClose={viewModel.returnToCapture}

@@ -7,6 +7,7 @@ import { Footer } from '../../../components/Footer';
 import { Screen } from '../../../components/Screen';
 import { styles } from '../styles/CameraProblem.styles';
 import type { CameraProblem } from '../viewmodel/useCameraControls';
+import { ImportWarning } from './ImportWarning';
 
 const PROBLEM_TEXTS = {
   denied: {
@@ -31,6 +32,7 @@ interface CameraProblemProps {
 interface CameraProblemScreenProps extends CameraProblemProps {
   header: ReactNode;
   isImporting: boolean;
+  importWarning: string | null;
   onPickPhotos: () => void;
 }
 
@@ -39,6 +41,7 @@ export function CameraProblemScreen({
   header,
   problem,
   isImporting,
+  importWarning,
   onResolve,
   onPickPhotos,
 }: CameraProblemScreenProps): ReactElement {
@@ -50,6 +53,7 @@ export function CameraProblemScreen({
       contentStyle={styles.screenContent}
       footer={
         <Footer transparent>
+          <ImportWarning text={importWarning} />
           <Button label={actionLabel} onPress={onResolve} />
           <Button
             label="Pick from photo library"

@@ -30,6 +30,7 @@ interface CaptureViewModel {
   retakeIndex: number | null;
   hint: string;
   isImporting: boolean;
+  importWarning: string | null;
   canImport: boolean;
   canSubmit: boolean;
   takePhoto(): void;
@@ -56,7 +57,13 @@ export function useCaptureViewModel({
   const discardConfirmation = useDiscardConfirmation(
     isFocused && pages.length > 0,
   );
-  const { isImporting, importFromCamera, importFromLibrary } = usePageImport();
+  const {
+    isImporting,
+    importWarning,
+    clearImportWarning,
+    importFromCamera,
+    importFromLibrary,
+  } = usePageImport();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   // A route parameter, so that Processing can start a retake too.
   const retakeIndex = route.params?.retakeIndex ?? null;
@@ -85,6 +92,7 @@ export function useCaptureViewModel({
     retakeIndex,
     hint: getViewfinderHint(pages.length, retakeIndex),
     isImporting,
+    importWarning,
     canImport:
       !isImporting && (retakeIndex !== null || pages.length < MAX_PAGE_COUNT),
     canSubmit: !isImporting && pages.length > 0,
@@ -92,6 +100,7 @@ export function useCaptureViewModel({
       importFromCamera(camera.capturePhoto, retakeIndex).then(finishImport),
     pickPhotos: () => importFromLibrary(retakeIndex).then(finishImport),
     togglePageSelection(index) {
+      clearImportWarning();
       clearSelection();
       setSelectedIndex(index === selectedIndex ? null : index);
     },
@@ -109,6 +118,7 @@ export function useCaptureViewModel({
     movePage: (fromIndex, toIndex) =>
       updatePages(reorderItems(pages, fromIndex, toIndex)),
     submitPages() {
+      clearImportWarning();
       if (quota?.remainingCount === 0) {
         navigation.navigate('Paywall');
       } else {

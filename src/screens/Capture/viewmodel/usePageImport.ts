@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from '../../../components/Toast';
 import { type LocalImage, usePlatform } from '../../../platform';
 import {
   MAX_PAGE_COUNT,
@@ -19,6 +18,9 @@ import { convertPhotos } from '../services/convertPhotos';
  */
 interface PageImport {
   isImporting: boolean;
+  /** Why the last import added fewer pages than the user chose. */
+  importWarning: string | null;
+  clearImportWarning(): void;
   importFromCamera(
     capturePhoto: () => Promise<string>,
     retakeIndex: number | null,
@@ -31,6 +33,7 @@ export function usePageImport(): PageImport {
   const dispatch = useAppDispatch();
   const pages = useAppSelector(selectDraftPages);
   const [isImporting, setIsImporting] = useState(false);
+  const [importWarning, setImportWarning] = useState<string | null>(null);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -60,12 +63,13 @@ export function usePageImport(): PageImport {
   ): Promise<boolean> {
     const pageLimit = retakeIndex === null ? MAX_PAGE_COUNT - pages.length : 1;
     setIsImporting(true);
-    const photoUris = await getPhotoUris(pageLimit).catch(() => {
-      showToast(failureMessage, 'error');
-      return [];
-    });
-    const result = await convertPhotos(platform, photoUris, pageLimit);
+    setImportWarning(null);
+    const photoUris = await getPhotoUris(pageLimit).catch(() => null);
+    const result = await convertPhotos(platform, photoUris ?? [], pageLimit);
     setIsImporting(false);
+    setImportWarning(
+      photoUris === null ? failureMessage : describeSkippedPhotos(result),
+    );
 
     if (!isMounted.current) {
       // The scan was abandoned during compression.
@@ -73,10 +77,6 @@ export function usePageImport(): PageImport {
         platform.fileCache.deleteTemporaryFile(uri),
       );
       return false;
-    }
-    const skippedPhotosMessage = describeSkippedPhotos(result);
-    if (skippedPhotosMessage !== null) {
-      showToast(skippedPhotosMessage, 'error');
     }
     if (result.pages.length === 0) {
       return false;
@@ -87,6 +87,8 @@ export function usePageImport(): PageImport {
 
   return {
     isImporting,
+    importWarning,
+    clearImportWarning: () => setImportWarning(null),
     importFromCamera: (capturePhoto, retakeIndex) =>
       importPhotos(
         async () => [await capturePhoto()],

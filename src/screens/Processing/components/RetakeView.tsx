@@ -7,6 +7,7 @@ import { Footer } from '../../../components/Footer';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import type { LocalImage } from '../../../platform';
+import { ImportWarning } from '../../Capture/components/ImportWarning';
 import type { UnreadablePage } from '../services/scanProblem';
 import { styles } from '../styles/ProcessingScreen.styles';
 import { FramedPage } from './FramedPage';
@@ -17,6 +18,7 @@ interface RetakeViewProps {
   pages: LocalImage[];
   problem: UnreadablePage;
   isImporting: boolean;
+  importWarning: string | null;
   onRetake: (pageIndex: number | null) => void;
   onPickPhoto: (pageIndex: number) => void;
   onClose: () => void;
@@ -26,6 +28,7 @@ export function RetakeView({
   pages,
   problem: { pageIndex, cause },
   isImporting,
+  importWarning,
   onRetake,
   onPickPhoto,
   onClose,
@@ -36,6 +39,7 @@ export function RetakeView({
       header={<Header onClose={onClose} />}
       footer={
         <Footer transparent>
+          <ImportWarning text={importWarning} />
           <Button
             label={
               pageIndex === null

@@ -30,7 +30,7 @@ const PAGE_DEFECTS: Partial<Record<FailedOutcome['code'], string>> = {
 };
 
 const RETRYABLE_FAILURES: Record<
-  UnsuccessfulOutcome['kind'],
+  UnsuccessfulOutcome['kind'] | 'rateLimited',
   Omit<RetryableFailure, 'kind'>
 > = {
   failed: {
@@ -38,6 +38,12 @@ const RETRYABLE_FAILURES: Record<
     title: 'We could not finish this scan',
     message:
       'It did not use up a scan. Your pages are still here, so you can try again.',
+    mayStillFinish: false,
+  },
+  rateLimited: {
+    tone: 'warning',
+    title: 'Too many scans in a short time',
+    message: 'It did not use up a scan. Wait a few minutes, then try again.',
     mayStillFinish: false,
   },
   interrupted: {
@@ -69,6 +75,9 @@ export function describeScanProblem(
       pageIndex,
       cause: `${subject} ${PAGE_DEFECTS[outcome.code]}.`,
     };
+  }
+  if (outcome.kind === 'failed' && outcome.code === 'rate_limited') {
+    return { kind: 'retryable', ...RETRYABLE_FAILURES.rateLimited };
   }
   return { kind: 'retryable', ...RETRYABLE_FAILURES[outcome.kind] };
 }

@@ -15,6 +15,7 @@ interface ProcessingViewModel {
   /** The server has the pages and no result yet, so the Tracker has a row for them. */
   isInTracker: boolean;
   isImporting: boolean;
+  importWarning: string | null;
   retryScan(): void;
   retakePage(pageIndex: number | null): void;
   replacePageFromLibrary(pageIndex: number): void;
@@ -29,7 +30,7 @@ export function useProcessingViewModel({
   const [pages] = useState(useAppSelector(selectDraftPages));
   const [isUploaded, setIsUploaded] = useState(false);
   const [problem, setProblem] = useState<ScanProblem | null>(null);
-  const { isImporting, importFromLibrary } = usePageImport();
+  const { isImporting, importWarning, importFromLibrary } = usePageImport();
 
   function openDocument(documentId: string): void {
     // Reusing the route's key keeps the Tracker mounted.
@@ -67,6 +68,7 @@ export function useProcessingViewModel({
     isInTracker:
       isUploaded && problem?.kind === 'retryable' && problem.mayStillFinish,
     isImporting,
+    importWarning,
     retryScan() {
       setIsUploaded(false);
       setProblem(null);
