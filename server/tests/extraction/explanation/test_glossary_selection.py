@@ -75,8 +75,8 @@ def test_term_that_wraps_to_the_next_line_is_found():
     assert "滞納処分" in select_terms("期限までに納付がないときは、滞納処 分を行います。")
 
 
-def test_title_term_comes_first():
-    assert next(iter(select_terms("滞納処分 納付書", title="納付書"))) == "納付書"
+def test_title_term_outranks_an_equal_term():
+    assert next(iter(select_terms("滞納処分 督促状", title="督促状"))) == "督促状"
 
 
 def test_label_of_the_deadline_outranks_an_equal_term():
@@ -90,7 +90,7 @@ def test_label_of_the_deadline_outranks_an_equal_term():
         printed_text="1月29日",
     )
 
-    terms = select_terms("提出期限 有効期限 有効期限", source_regions=(region,))
+    terms = select_terms("提出期限 保管期限 保管期限", source_regions=(region,))
 
     assert next(iter(terms)) == "提出期限"
 
@@ -99,6 +99,12 @@ def test_key_term_context_applies_to_another_spelling():
     terms = select_terms("差し押さえ", key_terms={"差押え": "Specific to this type."})
 
     assert terms["差し押さえ"].context_en == "Specific to this type."
+
+
+def test_key_term_context_does_not_apply_to_a_synonym():
+    terms = select_terms("検針", key_terms={"検針日": "The day of the reading."})
+
+    assert terms["検針"].context_en != "The day of the reading."
 
 
 def test_key_term_that_is_not_printed_is_skipped():

@@ -21,7 +21,7 @@ def test_known_organization_has_its_english_name():
         ("若葉市水道局", "Wakaba City Waterworks Bureau"),
         ("横浜市港北区役所", "Yokohama City Kohoku Ward Office"),
         ("東京出入国在留管理局", "Tokyo Regional Immigration Services Bureau"),
-        ("あおぞら電力", "Aozora Electric Power"),
+        ("あおぞら光電力", "Aozorahikari Electric Power"),
         ("桜台町", "Sakuradai Town"),
         ("国立市", "Kunitachi City"),
     ],

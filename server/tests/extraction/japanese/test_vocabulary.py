@@ -28,6 +28,16 @@ def test_verb_with_the_same_spelling_is_no_match():
     assert list_values("入浴はお控えください") == []
 
 
+def test_doubtful_character_may_differ():
+    [match] = VOCABULARY.find_matches("提山期限", doubtful_indexes={1})
+
+    assert match.spelling == "提出期限"
+
+
+def test_trusted_character_may_not_differ():
+    assert VOCABULARY.find_matches("提示期限") == []
+
+
 @settings(derandomize=True, deadline=None)
 @given(st.text("村控え再提出期限の a"))
 def test_segments_join_to_the_text(text):

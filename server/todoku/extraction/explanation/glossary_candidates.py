@@ -6,12 +6,14 @@ from dataclasses import dataclass, field
 from functools import cache
 
 from todoku.extraction.catalog.glossary import Condition, GlossaryEntry, load_glossary
-from todoku.extraction.japanese.vocabulary import Vocabulary, keep_longest_matches
+from todoku.extraction.japanese.vocabulary import Vocabulary, VocabularyMatch, keep_longest_matches
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.result import AmountKind, Category
 
 # A letter that prints this many of a topic's unconditional terms is about that topic.
 MIN_TOPIC_TERM_COUNT = 3
+# A character with a lower OCR score may be a look-alike: 普通微収 for 普通徴収.
+MIN_TRUSTED_CHARACTER_SCORE = 0.9
 
 
 @dataclass(frozen=True)
@@ -54,7 +56,7 @@ def find_candidates(
     lines: Sequence[TextLine], category: Category, amount_kind: AmountKind, is_suspected_scam: bool
 ) -> list[TermCandidate]:
     """Return the printed terms that have a context sentence that is true for this letter."""
-    matches_by_line = [load_glossary_vocabulary().find_matches(line.text) for line in lines]
+    matches_by_line = [_find_matches(line) for line in lines]
     longest_spellings = {
         match.spelling for matches in matches_by_line for match in keep_longest_matches(matches)
     }
@@ -74,8 +76,17 @@ def find_candidates(
     return [candidate for candidate in candidates.values() if candidate.occurrences]
 
 
+def _find_matches(line: TextLine) -> list[VocabularyMatch]:
+    doubtful_indexes = {
+        index
+        for index, score in enumerate(line.character_scores)
+        if score < MIN_TRUSTED_CHARACTER_SCORE
+    }
+    return _load_vocabulary().find_matches(line.text, doubtful_indexes)
+
+
 @cache
-def load_glossary_vocabulary() -> Vocabulary[list[GlossaryEntry]]:
+def _load_vocabulary() -> Vocabulary[list[GlossaryEntry]]:
     return Vocabulary(load_glossary())
 
 

@@ -6,12 +6,12 @@ from todoku.extraction.explanation.glossary_candidates import Occurrence, TermCa
 from todoku.extraction.result import SourceRegion
 
 # Each weight is in steps of an entry's importance, which runs from 1 to 5.
-TITLE_WEIGHT = 1.5
-KEY_TERM_WEIGHT = 1.0
-FIELD_LABEL_WEIGHT = 1.0
-TOPIC_WEIGHT = 0.3
-REPETITION_WEIGHT = 0.3
-LENGTH_WEIGHT = 0.05
+TITLE_WEIGHT = 0.8
+KEY_TERM_WEIGHT = 1.2
+FIELD_LABEL_WEIGHT = 0.8
+TOPIC_WEIGHT = 0.2
+REPETITION_WEIGHT = 0.4
+LENGTH_WEIGHT = 0.12
 MAX_COUNTED_REPETITIONS = 3
 MAX_COUNTED_LENGTH = 6
 

@@ -16,7 +16,7 @@ from todoku.extraction.selection.selected_fields import SelectedFields
 MIN_TERM_COUNT = 3
 MAX_TERM_COUNT = 8
 # A term with a lower score is shown only to reach MIN_TERM_COUNT.
-MIN_USEFUL_SCORE = 2.3
+MIN_USEFUL_SCORE = 2.5
 DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ in this letter."
 
 # The glossary lists terms without the polite prefixes お and ご.
@@ -40,7 +40,8 @@ def select_glossary(
     ignores them, since they describe the genuine letter that it imitates.
     """
     title = printed_title or ""
-    key_contexts = {} if is_suspected_scam else _index_by_headword(key_terms)
+    key_contexts = {} if is_suspected_scam else _resolve_key_terms(key_terms)
+    key_headwords = {entry.headword for entry in key_contexts}
     candidates = find_candidates(
         join_paragraphs(lines), category, selected_fields.amount_kind, is_suspected_scam
     )
@@ -49,7 +50,7 @@ def select_glossary(
             candidate,
             title,
             selected_fields.source_regions,
-            is_key_term=candidate.entry.headword in key_contexts,
+            is_key_term=candidate.entry.headword in key_headwords,
         )
         for candidate in candidates
     }
@@ -64,9 +65,9 @@ def find_key_term_entries(key_term: str) -> list[GlossaryEntry]:
     return glossary.get(key_term) or glossary.get(_POLITE_PREFIX.sub("", key_term), [])
 
 
-def _index_by_headword(key_terms: Mapping[str, str]) -> dict[str, str]:
+def _resolve_key_terms(key_terms: Mapping[str, str]) -> dict[GlossaryEntry, str]:
     return {
-        entry.headword: context
+        entry: context
         for key_term, context in key_terms.items()
         for entry in find_key_term_entries(key_term)
     }
@@ -90,16 +91,23 @@ def _is_near_duplicate(entry: GlossaryEntry, chosen_entry: GlossaryEntry) -> boo
     )
 
 
-def _create_term(entry: GlossaryEntry, key_contexts: Mapping[str, str]) -> ExtractedTerm:
-    # A sentence written for this letter's amount kind is more exact than one for the whole type.
-    is_amount_specific = not entry.conditions.isdisjoint(AmountKind)
-    key_context = None if is_amount_specific else key_contexts.get(entry.headword)
+def _create_term(entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, str]) -> ExtractedTerm:
     return ExtractedTerm(
         term_ja=entry.spelling,
         reading=format_reading(entry.kana),
         meaning_en=capitalize_first_letter(entry.meaning),
-        context_en=key_context or entry.context,
+        context_en=_choose_context(entry, key_contexts),
     )
+
+
+def _choose_context(entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, str]) -> str:
+    # A sentence written for this letter's amount kind is more exact than one for the whole type.
+    if entry.conditions.isdisjoint(AmountKind):
+        for key_entry, context in key_contexts.items():
+            # The sentence fits other spellings of its term, but not always a synonym.
+            if (key_entry.headword, key_entry.kana) == (entry.headword, entry.kana):
+                return context
+    return entry.context
 
 
 def _find_dictionary_terms(texts: Iterable[str], spellings: list[str]) -> Iterator[ExtractedTerm]:

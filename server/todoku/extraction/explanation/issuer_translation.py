@@ -16,6 +16,8 @@ ISSUER_NAMES_PATH = Path(__file__).parent / "data" / "issuer_names.yaml"
 
 # A town or its office or mayor: 穂波台町, 穂波台町役場, 穂波台町長.
 _MUNICIPALITY = re.compile(r"(.+?)((?:[市町村]|(?<![地学])区)(?:役所|役場|長)?)")
+# A power company, waterworks, bank, hospital, clinic or academy.
+_BUSINESS = re.compile("(.+)(電力|水道|銀行|病院|医院|学園)")
 
 
 class _IssuerNames(DataModel):
@@ -32,14 +34,16 @@ def translate_issuer(issuer_ja: str) -> str:
     """
     name = unicodedata.normalize("NFKC", issuer_ja)
     core_name = _load_legal_form_pattern().sub(" ", name)
-    parts = _split_municipal_suffix(name) if core_name == name else [core_name]
+    # A name with a legal form is no town, even if it ends like one: 株式会社田村.
+    is_municipality = core_name == name and _MUNICIPALITY.fullmatch(name)
+    parts = _split_suffix(core_name.strip(), _MUNICIPALITY if is_municipality else _BUSINESS)
     words = [word for part in parts for word in _translate_words(part) if word]
     return " ".join(words) or UNKNOWN_ISSUER
 
 
-def _split_municipal_suffix(name: str) -> list[str]:
+def _split_suffix(name: str, pattern: re.Pattern[str]) -> list[str]:
     """Split off a suffix that the tokenizer joins to the name, as it does in 穂波|台町."""
-    match = _MUNICIPALITY.fullmatch(name)
+    match = pattern.fullmatch(name)
     if match and all(token.start != match.end(1) for token in split_tokens(name)):
         return list(match.groups())
     return [name]

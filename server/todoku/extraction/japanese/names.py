@@ -22,7 +22,7 @@ _SCRIPT_RUN = re.compile(
 )
 # A longer gloss explains a loanword instead of giving its source.
 _SOURCE_WORD = re.compile(r"[A-Za-z-]+( [A-Za-z]+)?")
-# How a kanji is read inside a name that the tokenizer does not know: 汐見野 is Shiomino, not -ya.
+# How a character is read in a name that the tokenizer does not know: 汐見野 is Shiomino.
 _NAME_READINGS = {
     "野": "の",
     "山": "やま",
@@ -33,6 +33,7 @@ _NAME_READINGS = {
     "里": "さと",
     "谷": "たに",
     "丘": "おか",
+    "ケ": "が",
 }
 
 

@@ -1,6 +1,6 @@
 """Find the entries of a word list in text that has no spaces."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
@@ -17,6 +17,7 @@ class VocabularyMatch:
     spelling: str
     start: int
     end: int
+    is_exact: bool
 
 
 class Vocabulary(Generic[ValueT]):
@@ -26,13 +27,19 @@ class Vocabulary(Generic[ValueT]):
         for spelling in values_by_spelling:
             self._spellings_by_initial.setdefault(spelling[0], []).append(spelling)
 
-    def find_matches(self, text: str) -> list[VocabularyMatch]:
-        """Return every match in `text`, including those that overlap."""
+    def find_matches(
+        self, text: str, doubtful_indexes: Collection[int] = ()
+    ) -> list[VocabularyMatch]:
+        """Return every match in `text`, including those that overlap.
+
+        A long spelling may differ from `text` in one inner character among `doubtful_indexes`.
+        """
         matches = [
-            VocabularyMatch(spelling, start, start + len(spelling))
+            VocabularyMatch(spelling, start, start + len(spelling), is_exact)
             for start, character in enumerate(text)
             for spelling in self._spellings_by_initial.get(character, ())
-            if text.startswith(spelling, start)
+            if (is_exact := text.startswith(spelling, start))
+            or _is_misread(spelling, text, start, doubtful_indexes)
         ]
         if not matches:
             return []
@@ -56,10 +63,20 @@ class Vocabulary(Generic[ValueT]):
         return [(segment, value) for segment, value in segments if segment]
 
 
+def _is_misread(spelling: str, text: str, start: int, doubtful_indexes: Collection[int]) -> bool:
+    last_index = start + len(spelling) - 1
+    if len(spelling) < MIN_UNAMBIGUOUS_LENGTH or not text.startswith(spelling[-1], last_index):
+        return False
+    differing_indexes = [
+        index for index, character in enumerate(spelling, start) if text[index] != character
+    ]
+    return len(differing_indexes) == 1 and differing_indexes[0] in doubtful_indexes
+
+
 def keep_longest_matches(matches: Iterable[VocabularyMatch]) -> list[VocabularyMatch]:
     """Drop each match that overlaps a longer one, and return the rest in text order."""
     kept_matches: list[VocabularyMatch] = []
-    for match in sorted(matches, key=lambda match: -len(match.spelling)):
+    for match in sorted(matches, key=lambda match: (-len(match.spelling), not match.is_exact)):
         if all(match.end <= other.start or other.end <= match.start for other in kept_matches):
             kept_matches.append(match)
     return sorted(kept_matches, key=lambda match: match.start)

@@ -46,3 +46,7 @@ terms:
   - 年間取引報告書 | ねんかん とりひき ほうこくしょ | 5 | yearly investment report | Shows gains and the tax taken. Keep it in case you file a return.
   - 特定口座 | とくてい こうざ | 3 | investment account with tax reporting | The broker works out your gains and can deduct the tax for you.
   - 送金目的 | そうきん もくてき | 4 | purpose of the transfer | Banks must ask what the money is for before they handle it.
+  - 戻し手数料 | もどし てすうりょう | 4 | fee rebate | The part of the credit fees that is taken off when you repay early.
+  - 一括返済/一括請求/早期完済 | いっかつ へんさい/いっかつ せいきゅう/そうき かんさい | 4 | settling the whole debt | Everything that remains is paid at once instead of in instalments.
+  - 分割手数料 | ぶんかつ てすうりょう | 3 | instalment fee | The cost of spreading a payment, like interest.
+  - 口座解約/口座凍結 | こうざ かいやく/こうざ とうけつ | 4 | closing or freezing an account | Direct debits and salary payments on the account stop working.

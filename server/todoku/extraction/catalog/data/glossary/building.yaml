@@ -3,7 +3,7 @@
 categories: [housing]
 terms:
   - 立(ち)会(い) | たちあい | 4 | being present | Where this is needed, you or another adult must be there during the visit.
-  - 在宅 | ざいたく | 4 | being at home | Work inside a home can be done only if someone is there to open the door.
+  - 在宅 | ざいたく | 3 | being at home | Work inside a home can be done only if someone is there to open the door.
   - 入室 | にゅうしつ | 4 | entering the room | Workers coming inside. Check whether someone needs to be there.
   - 不在/留守 | ふざい/るす | 3 | not at home | The letter usually says next to this what happens if you are out.
   - 予備日 | よびび | 4 | backup date | A second date, used if the first does not work.

@@ -5,7 +5,7 @@ terms:
   - 児童手当 | じどう てあて | 5 | child allowance | A benefit for people raising children. It has to be applied for again after moving city.
   - 児童扶養手当 | じどう ふよう てあて | 5 | single-parent allowance | An income-tested benefit that is separate from the ordinary child allowance.
   - 現況届 | げんきょうとどけ | 5 | yearly status report | Confirms that you still qualify. A benefit or place can be stopped until it is returned.
-  - 差(し)止(め)/支給停止 | さしとめ/しきゅう ていし | 4 | payments put on hold | While this applies, the benefit is not paid.
+  - 差(し)止(め)/支給停止 | さしとめ/しきゅう ていし | 5 | payments put on hold | While this applies, the benefit is not paid.
   - 認定請求書 | にんてい せいきゅうしょ | 4 | benefit application | The form that starts a benefit. Months before you apply are usually not paid.
   - 認定通知書 | にんてい つうちしょ | 4 | notice of approval | Confirms that you qualify. Keep it as proof.
   - 額改定 | がく かいてい | 4 | change of amount | The benefit changes, for example after a birth or a child's birthday.
@@ -36,3 +36,8 @@ terms:
   - 乳幼児健診/乳幼児健康診査 | にゅうようじ けんしん/にゅうようじ けんこう しんさ | 5 | child health check | The city's check of growth and development at set ages.
   - 妊婦健診/妊婦健康診査 | にんぷ けんしん/にんぷ けんこう しんさ | 4 | pregnancy check-up | The city's vouchers cover much of the cost.
   - 保育の必要性 | ほいく の ひつようせい | 3 | need for childcare | The reason, such as work or study, that qualifies you for a nursery place.
+  - 認定区分 | にんてい くぶん | 4 | approval category | The kind of care that is approved. It affects the hours and the fee.
+  - 多子軽減 | たし けいげん | 3 | reduction for siblings | Fees are lower for a second or later child.
+  - 身体計測/身体測定 | しんたい けいそく/しんたい そくてい | 2 | height and weight check | Clothes that are easy to take off make it quicker.
+  - フッ素塗布/フッ化物塗布 | フッそ とふ/フッかぶつ とふ | 3 | fluoride treatment | An optional coating that protects teeth.
+  - 歯科健診/歯科検診 | しか けんしん | 3 | dental check | A routine look at teeth and gums.

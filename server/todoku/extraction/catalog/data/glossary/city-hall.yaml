@@ -29,7 +29,7 @@ terms:
   - 電子証明書 | でんし しょうめいしょ | 4 | digital certificate | It is in your My Number Card's chip and has its own expiry date. Online services depend on it.
   - 署名用電子証明書 | しょめいよう でんし しょうめいしょ | 3 | signing certificate | Signs online forms such as a tax return. It uses your longer password.
   - 利用者証明用電子証明書 | りようしゃ しょうめいよう でんし しょうめいしょ | 3 | login certificate | Identifies you at clinics, online and at convenience store printers. It uses a four-digit PIN.
-  - 暗証番号 | あんしょう ばんごう | 4 | PIN | Your secret code. You type it in yourself, and real staff never ask you to tell them.
+  - 暗証番号 | あんしょう ばんごう | 3 | PIN | Your secret code. You type it in yourself, and real staff never ask you to tell them.
   - マイナポータル | マイナポータル | 2 | Mynaportal | The government's online service. You sign in with your My Number Card.
   - 電子申請/オンライン申請 | でんし しんせい/オンライン しんせい | 2 | online application | A way to apply without posting a form or visiting.
   - 給付金/支援給付金/臨時特別給付金 | きゅうふきん/しえん きゅうふきん/りんじ とくべつ きゅうふきん | 4 | benefit payment | Money paid to people who qualify. It often has to be claimed by a set date.

@@ -44,3 +44,7 @@ terms:
   - 中止 | ちゅうし | 2 | called off | Check what it depends on, such as the weather.
   - 延期 | えんき | 2 | postponed | Moved to a later date.
   - 一口 | ひとくち | 3 topic | one unit | The suggested sum for a donation or membership. You can give more than one.
+  - 共同募金/赤い羽根共同募金/共同募金運動 | きょうどう ぼきん/あかい はね きょうどう ぼきん/きょうどう ぼきん うんどう | 4 | community fundraising | A yearly charity appeal for local welfare. Giving is voluntary.
+  - 祭り/まつり | まつり | 3 | festival | A local event that anyone can usually join.
+  - 介護 | かいご | 2 | long-term care | Everyday help for older or disabled people.
+  - 耐震/耐震診断 | たいしん/たいしん しんだん | 3 | earthquake resistance | Many cities help with the cost of checking older homes.

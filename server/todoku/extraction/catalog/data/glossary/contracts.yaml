@@ -13,7 +13,6 @@ terms:
   - 解約金/違約金/契約解除料/解約手数料 | かいやくきん/いやくきん/けいやく かいじょりょう/かいやく てすうりょう | 4 | cancellation fee | It can be charged if you end a contract early or break its terms.
   - 最低利用期間 | さいてい りよう きかん | 4 | minimum term | Leaving before it ends usually costs a fee.
   - 初期費用/入会金 | しょき ひよう/にゅうかいきん | 4 | upfront cost | A one-off charge at the start, separate from the regular price.
-  - 年会費/月会費/会費 | ねんかいひ/つきかいひ/かいひ | 4 | membership fee | It is charged for each period for as long as you are a member.
   - 料金改定/価格改定/値上げ/改定 | りょうきん かいてい/かかく かいてい/ねあげ/かいてい | 4 | change of price or terms | The new terms normally apply automatically from the stated date.
   - 規約/約款/利用規約 | きやく/やっかん/りよう きやく | 2 | terms and conditions | The standard rules of a contract.
   - キャンペーン | キャンペーン | 3 | promotion | A sales offer. Its closing date is not something that you have to meet.
@@ -31,3 +30,9 @@ terms:
   - 返品 | へんぴん | 3 | returning goods | There is usually a short time limit for it.
   - 数量 | すうりょう | 1 | quantity | How many of each item are counted.
   - 不具合 | ふぐあい | 3 | fault | Something that does not work as it should.
+  - 年会費/月会費 | ねんかいひ/つきかいひ | 4 | membership fee | It is charged for each period for as long as you are a member.
+  - 会費 | かいひ | 4 | fee for members or guests | What it costs to belong to a group or to attend a gathering.
+  - 休会 | きゅうかい | 3 | pausing a membership | It usually has to be requested by a set day of the month before.
+  - ポイント失効/失効予定 | ポイント しっこう/しっこう よてい | 2 | due to expire | Points or rights that are not used in time are lost.
+  - レンタル料/リース料 | レンタルりょう/リースりょう | 3 | rental charge | The equipment stays the company's and has to be returned.
+  - サービス終了/提供終了 | サービス しゅうりょう/ていきょう しゅうりょう | 5 | end of a service | Check whether you need to switch to something else before then.

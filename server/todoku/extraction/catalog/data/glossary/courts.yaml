@@ -24,7 +24,7 @@ terms:
   - 債権者 | さいけんしゃ | 3 | creditor | The side that claims the money.
   - 債務者 | さいむしゃ | 3 | debtor | The side that is said to owe the money.
   - 債務/債権 | さいむ/さいけん | 2 | debt | Money that one side owes to another.
-  - 債権譲渡 | さいけん じょうと | 4 | transfer of a debt | The right to collect passes to another company. The original one can confirm it.
+  - 債権譲渡/債権譲受 | さいけん じょうと/さいけん ゆずりうけ | 4 | transfer of a debt | The right to collect passes to another company. The original one can confirm it.
   - 債権回収/債権回収会社 | さいけん かいしゅう/さいけん かいしゅう がいしゃ | 4 | debt collection | Only lawyers and licensed companies may do this for others. The Ministry of Justice lists the companies.
   - 受任通知/受任通知書/受任 | じゅにん つうち/じゅにん つうちしょ/じゅにん | 4 | lawyer's appointment | A lawyer now handles the matter for their client.
   - 弁護士/法律事務所 | べんごし/ほうりつ じむしょ | 3 | lawyer | You can check a lawyer's name with the bar association.

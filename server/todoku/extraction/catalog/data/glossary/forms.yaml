@@ -18,9 +18,9 @@ terms:
   - 手続(き)期限/届出期限 | てつづき きげん/とどけで きげん | 4 | deadline for the procedure | The paperwork should be finished by this day.
   - 締(め)切(り)/締切日 | しめきり/しめきりび | 3 | closing date | The last day on which something is accepted.
   - 期限/期日 | きげん/きじつ | 1 | time limit | The day by which, or on which, something has to happen.
-  - 有効期限/有効期間 | ゆうこう きげん/ゆうこう きかん | 4 | period of validity | The card, ticket or certificate cannot be used once this has passed.
-  - 必着 | ひっちゃく | 4 | must arrive by | It has to reach them by that day. Posting it on the day is too late.
-  - 消印有効/当日消印有効 | けしいん ゆうこう/とうじつ けしいん ゆうこう | 4 | postmark date counts | It is in time if the post office stamps it by that day. Ask at the counter to be sure.
+  - 有効期限/有効期間 | ゆうこう きげん/ゆうこう きかん | 3 | period of validity | The card, ticket or certificate cannot be used once this has passed.
+  - 必着 | ひっちゃく | 5 | must arrive by | It has to reach them by that day. Posting it on the day is too late.
+  - 消印有効/当日消印有効 | けしいん ゆうこう/とうじつ けしいん ゆうこう | 5 | postmark date counts | It is in time if the post office stamps it by that day. Ask at the counter to be sure.
   - 基準日 | きじゅんび | 3 | reference date | Your situation on this day decides what applies to you. It is not a deadline.
   - 発行日/作成日/通知日 | はっこうび/さくせいび/つうちび | 1 | date of issue | The day the letter was made. It is not a deadline.
   - 年度 | ねんど | 1 | fiscal year | Runs from April to March, so its last three months fall in the next calendar year.
@@ -34,7 +34,7 @@ terms:
   - 確認書 | かくにんしょ | 4 | confirmation form | A paper for checking details. It often has to be signed and returned.
   - 申立書/理由書/説明書 | もうしたてしょ/りゆうしょ/せつめいしょ | 3 | written statement | A written explanation of facts or reasons.
   - 回答書/回答票/回答用紙 | かいとうしょ/かいとうひょう/かいとう ようし | 4 | reply form | The part that you fill in with your answer.
-  - 照会書/照会 | しょうかいしょ/しょうかい | 3 | enquiry | A formal request to check or confirm something.
+  - 照会書/照会 | しょうかいしょ/しょうかい | 2 | enquiry | A formal request to check or confirm something.
   - 委任状 | いにんじょう | 3 | letter of authority | A note signed by you that lets someone else act for you.
   - 代理人/法定代理人 | だいりにん/ほうてい だいりにん | 2 | representative | Someone who acts for another person. They usually need ID and proof of their role.
   - 本人確認書類/身分証明書/本人確認資料 | ほんにん かくにん しょるい/みぶん しょうめいしょ/ほんにん かくにん しりょう | 4 | proof of identity | A residence card, My Number Card or driving licence is usually accepted.
@@ -53,7 +53,6 @@ terms:
   - 別紙 | べっし | 2 | separate sheet | The details are on another page.
   - 裏面 | りめん | 1 | back of the page | The other side of a sheet or card.
   - 返信用封筒/返送用封筒 | へんしんよう ふうとう/へんそうよう ふうとう | 3 | return envelope | An envelope for sending papers back. Check whether it needs a stamp.
-  - 返信用はがき/返信はがき/往復はがき | へんしんよう はがき/へんしん はがき/おうふく はがき | 3 | reply postcard | A postcard, or half of a double one, that carries the answer.
   - 切手不要/料金受取人払 | きって ふよう/りょうきん うけとりにんばらい | 2 | no stamp needed | The receiver pays the postage.
   - 返送 | へんそう | 2 | sending back | Returning something by post.
   - 郵送 | ゆうそう | 1 | by post | Sent by post, not handed over or done online.
@@ -118,3 +117,18 @@ terms:
   - 申請者/申請人 | しんせいしゃ/しんせいにん | 1 | applicant | The person who is applying.
   - 通知番号 | つうち ばんごう | 2 | notice number | Quote it when you contact the sender.
   - 保留 | ほりゅう | 3 | on hold | Not granted for now, but not finally refused.
+  - 返信用はがき/返信はがき/往復はがき/返信用葉書/返信用ハガキ/返信葉書/返信ハガキ | へんしんよう はがき/へんしん はがき/おうふく はがき/へんしんよう はがき/へんしんよう ハガキ/へんしん はがき/へんしん ハガキ | 4 | reply postcard | A postcard, or half of a double one, that carries the answer.
+  - 平服 | へいふく | 4 | no formal dress | On an invitation it means smart clothes, such as a suit, not everyday wear.
+  - 懇親会/交流会 | こんしんかい/こうりゅうかい | 3 | social gathering | A chance to meet people, often with food and a fee.
+  - 招待状/招待 | しょうたいじょう/しょうたい | 3 | invitation | The host usually expects an answer, even if you cannot go.
+  - 申出書/申(し)出 | もうしでしょ/もうしで | 3 | request | You have to tell the sender yourself for this to apply.
+  - 依頼書 | いらいしょ | 2 | request form | A form that asks someone to do something.
+  - 証明書 | しょうめいしょ | 1 | certificate | An official paper that proves a fact.
+  - 顔写真/証明写真 | かお じゃしん/しょうめい しゃしん | 3 | photo of your face | Photos for forms must be recent and of the stated size.
+  - 本状到着後/本書到着後/本書到達後 | ほんじょう とうちゃくご/ほんしょ とうちゃくご/ほんしょ とうたつご | 4 | after this letter arrives | The time limit counts from the day it reached you, not from the printed date.
+  - 二次元コード/QRコード | にじげん コード/キューアール コード | 1 | QR code | Scan it with a phone to open the related page or payment.
+  - 二重線/訂正印 | にじゅうせん/ていせいいん | 2 | correcting a mistake | Cross out an error with two lines. Correction fluid is usually not accepted.
+  - 未提出 | みていしゅつ | 3 | not handed in | The sender has no record of receiving the papers.
+  - 遡及 | そきゅう | 3 | backdated | It applies to past months as well.
+  - 切(り)替え/切替 | きりかえ | 3 | switching over | A change from one method, card or scheme to another.
+  - 兼 | けん | 1 | and also | Joins two names in a title, when one paper serves as both.

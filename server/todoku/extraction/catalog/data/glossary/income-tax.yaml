@@ -38,7 +38,6 @@ terms:
   - 前年所得/前年の所得/前年中の所得 | ぜんねん しょとく/ぜんねん の しょとく/ぜんねんちゅう の しょとく | 3 | last year's income | What counts is the previous calendar year, not what you earn now.
   - 収入/給与収入/収入金額 | しゅうにゅう/きゅうよ しゅうにゅう/しゅうにゅう きんがく | 2 | gross income | Money received, before tax and deductions.
   - 給与所得 | きゅうよ しょとく | 3 | salary income | Income from employment. For tax, it is your pay less a standard deduction.
-  - 給与所得控除/給与所得控除後の金額 | きゅうよ しょとく こうじょ/きゅうよ しょとく こうじょご の きんがく | 4 | salary deduction | A standard amount is taken off an employee's pay before tax is worked out.
   - 事業所得 | じぎょう しょとく | 2 | business income | Profit from self-employment, which you declare yourself.
   - 雑所得 | ざつしょとく | 3 | other income | Includes pensions, side jobs and gains on crypto assets.
   - 譲渡所得 | じょうと しょとく | 3 | capital gains | Profit from selling property or shares.
@@ -63,3 +62,7 @@ terms:
   - 住宅借入金等特別控除/住宅ローン控除 | じゅうたく かりいれきんとう とくべつ こうじょ/じゅうたく ローン こうじょ | 3 | home loan tax credit | Lowers your tax while you repay a mortgage. The first year needs a tax return.
   - 租税条約 | そぜい じょうやく | 4 | tax treaty | An agreement with another country that can lower Japanese tax if you apply.
   - 社会保険料等の金額 | しゃかい ほけんりょうとう の きんがく | 4 | social insurance paid | The year's health, pension and employment premiums. They lower your taxable income.
+  - 給与所得控除 | きゅうよ しょとく こうじょ | 3 | salary deduction | A standard amount that is taken off an employee's pay before tax is worked out.
+  - 給与所得控除後の金額 | きゅうよ しょとく こうじょご の きんがく | 4 | pay after the salary deduction | Your assessed income from this job. It is not an amount to pay.
+  - 勤労学生控除/勤労学生 | きんろう がくせい こうじょ/きんろう がくせい | 2 | working student deduction | Students with a small income from work can claim it.
+  - 過不足税額/過不足額 | かふそく ぜいがく/かふそくがく | 4 | amount over or under | The difference between what was paid and what was due.

@@ -50,3 +50,6 @@ terms:
   - 公売/換価 | こうばい/かんか | 3 | sale of seized property | Seized things can be sold to cover the debt.
   - 徴収猶予/納税の猶予/換価の猶予 | ちょうしゅう ゆうよ/のうぜい の ゆうよ/かんか の ゆうよ | 4 | postponed collection | After illness, disaster or hardship, you can apply for more time to pay.
   - 差押財産 | さしおさえ ざいさん | 5 | seized property | What is taken or frozen to cover the debt.
+  - 宛名番号 | あてな ばんごう | 1 | addressee number | The city's own reference for you. It is not your My Number.
+  - 住宅用地/小規模住宅用地 | じゅうたく ようち/しょうきぼ じゅうたく ようち | 2 | residential land | Land with a home on it is taxed on a reduced value.
+  - 縦覧 | じゅうらん | 2 | public inspection | A period in which you may look at official records. It asks nothing of you.

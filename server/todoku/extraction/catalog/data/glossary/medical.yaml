@@ -45,3 +45,5 @@ terms:
   - 麻しん/麻疹 | ましん | 3 | measles | A very infectious disease. The MR vaccine protects against it and rubella.
   - 風しん/風疹 | ふうしん | 2 | rubella | It is dangerous in pregnancy. The MR vaccine protects against it and measles.
   - 基準値 | きじゅんち | 3 | normal range | The figures to compare your own results with.
+  - 文書料 | ぶんしょりょう | 2 | document fee | The charge for certificates, which insurance does not cover.
+  - 柔道整復/整骨院/接骨院 | じゅうどう せいふく/せいこついん/せっこついん | 3 | bone and joint therapy | Insurance covers it only for certain injuries, not for general aches.

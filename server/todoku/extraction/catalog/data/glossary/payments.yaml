@@ -13,7 +13,7 @@ terms:
   - 期別 | きべつ | 3 | instalment number | Shows which part of the year's bill an amount or slip belongs to.
   - 全期/全期前納 | ぜんき/ぜんき ぜんのう | 3 | whole year at once | Covers the same money as the separate instalments, so only one of the two is paid.
   - 随時/随時期 | ずいじ/ずいじき | 1 | at any time | Outside the regular schedule.
-  - 納付書 | のうふしょ | 4 | payment slip | The slip used to pay a public bill by hand at a bank or, with a barcode, a convenience store.
+  - 納付書 | のうふしょ | 3 | payment slip | The slip used to pay a public bill by hand at a bank or, with a barcode, a convenience store.
   - 納付書 | のうふしょ | 2 direct_debit | payment slip | A slip for paying by hand. It is not needed for money that is collected automatically.
   - 納入通知書/納付通知書/納入告知書 | のうにゅう つうちしょ/のうふ つうちしょ/のうにゅう こくちしょ | 5 | official notice of a charge | The formal notice of how much has been charged and when it falls due.
   - 払込票/払込用紙/振込用紙/払込書/支払用紙 | はらいこみひょう/はらいこみ ようし/ふりこみ ようし/はらいこみしょ/しはらい ようし | 3 | payment slip | A slip for paying by hand. Convenience stores accept it only if it has a barcode.
@@ -26,7 +26,7 @@ terms:
   - 領収書/領収証 | りょうしゅうしょ/りょうしゅうしょう | 5 paid | receipt | Proof of a payment that has been made. Keep it in case the payment is questioned.
   - 領収日付印/領収印/収納印 | りょうしゅう ひづけいん/りょうしゅういん/しゅうのういん | 2 | cashier's stamp | The cashier stamps this box on taking a payment. Paying by app leaves it empty.
   - 請求書兼領収書/請求書兼領収証 | せいきゅうしょ けん りょうしゅうしょ/せいきゅうしょ けん りょうしゅうしょう | 5 | bill and receipt in one | It is a bill until it is stamped, and a receipt after that.
-  - 請求書 | せいきゅうしょ | 3 | bill or claim form | From a company it is a bill. At a public office it is often a form for claiming something.
+  - 請求書 | せいきゅうしょ | 2 | bill or claim form | From a company it is a bill. At a public office it is often a form for claiming something.
   - 請求金額/請求額/請求合計額 | せいきゅう きんがく/せいきゅうがく/せいきゅう ごうけいがく | 3 | amount billed | The sum charged, as opposed to the separate items that make it up.
   - 今回請求額/今回御請求額/今回ご請求額/今回ご請求金額 | こんかい せいきゅうがく/こんかい ごせいきゅうがく/こんかい ごせいきゅうがく/こんかい ごせいきゅう きんがく | 4 | amount billed this time | The figure for this bill. The page may also show the previous one.
   - 前回請求額/前回御請求額/前回ご請求額 | ぜんかい せいきゅうがく/ぜんかい ごせいきゅうがく/ぜんかい ごせいきゅうがく | 3 | amount billed last time | The previous bill, shown for reference.
@@ -83,13 +83,13 @@ terms:
   - 延滞利息/遅延利息/遅延損害金/延滞損害金 | えんたい りそく/ちえん りそく/ちえん そんがいきん/えんたい そんがいきん | 4 | late payment interest | Interest that can be charged for each day that a payment is late.
   - 延滞事務手数料/回収事務手数料/再請求手数料/延滞手数料 | えんたい じむ てすうりょう/かいしゅう じむ てすうりょう/さいせいきゅう てすうりょう/えんたい てすうりょう | 4 | late handling fee | A fee that can be added each time the sender has to bill you again.
   - 延滞 | えんたい | 3 | late payment | Paying after the due date, which can add charges.
-  - 未納/未払(い)/未入金 | みのう/みはらい/みにゅうきん | 4 | unpaid | Describes money that the sender has no record of receiving.
+  - 未納/未払(い)/未入金 | みのう/みはらい/みにゅうきん | 3 | unpaid | Describes money that the sender has no record of receiving.
   - 未納額/未納金額/未納料金/未払(い)料金/未払(い)額/未払金/未収金 | みのうがく/みのう きんがく/みのう りょうきん/みはらい りょうきん/みはらいがく/みはらいきん/みしゅうきん | 4 | unpaid amount | What is still open in the sender's records. A very recent payment may not be counted.
   - 滞納/滞納額/滞納金額 | たいのう/たいのうがく/たいのう きんがく | 4 | arrears | Money left unpaid after its due date. Arrears can lead to extra charges and legal steps.
   - 完納/完済 | かんのう/かんさい | 3 | payment in full | Everything that was owed has to be paid for this to apply.
   - 行(き)違い/入れ違い | いきちがい/いれちがい | 3 | crossed in the post | The letter may have been sent before your own payment or reply was recorded.
   - 納付相談/納税相談 | のうふ そうだん/のうぜい そうだん | 3 | advice on paying | If paying is hard, this is where to ask for more time or smaller payments.
-  - 減免 | げんめん | 3 | reduction or waiver | A charge can be lowered in cases such as hardship, usually only if you apply.
+  - 減免 | げんめん | 4 | reduction or waiver | A charge can be lowered in cases such as hardship, usually only if you apply.
   - 免除 | めんじょ | 3 | exemption | Being excused from a payment or duty. You usually have to apply for it.
   - 猶予 | ゆうよ | 3 | postponement | More time is allowed, but the payment or duty does not go away.
   - 還付/還付金/還付額/還付金額 | かんぷ/かんぷきん/かんぷがく/かんぷ きんがく | 4 | refund | Money given back when too much was paid. A real refund never needs you to operate an ATM.
@@ -122,3 +122,8 @@ terms:
   - 見積書/見積(り) | みつもりしょ/みつもり | 4 | quotation | The expected price of work or goods. It is not a bill.
   - 納品書 | のうひんしょ | 4 | delivery note | Lists what was supplied. It is not a bill by itself.
   - 軽減税率 | けいげん ぜいりつ | 2 | reduced tax rate | The lower rate of consumption tax, mainly for food.
+  - 不足額/追加徴収/追徴 | ふそくがく/ついか ちょうしゅう/ついちょう | 3 | shortfall | The gap when less was paid or deducted than was due.
+  - 二重納付/重複納付/二重払い | にじゅう のうふ/ちょうふく のうふ/にじゅうばらい | 4 | paying twice | Check your receipts so that the same bill is not paid again.
+  - 既納付額/既納額 | きのうふがく/きのうがく | 3 | paid so far | What the sender had received when the letter was made.
+  - 領収金額/領収額 | りょうしゅう きんがく/りょうしゅうがく | 2 | amount received | The sum that a receipt is for.
+  - 前納報奨金/前納割引 | ぜんのう ほうしょうきん/ぜんのう わりびき | 3 | discount for paying ahead | It applies only when the whole period is paid in advance.

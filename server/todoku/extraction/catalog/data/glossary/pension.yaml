@@ -4,7 +4,6 @@ categories: [pension]
 terms:
   - 国民年金 | こくみん ねんきん | 3 | National Pension | The basic public pension. Residents aged twenty to fifty-nine belong to it, whatever their nationality.
   - 国民年金保険料 | こくみん ねんきん ほけんりょう | 4 | National Pension contribution | A flat monthly amount. On a low income, you can apply to have it waived or put off.
-  - 厚生年金/厚生年金保険/厚生年金保険料 | こうせい ねんきん/こうせい ねんきん ほけん/こうせい ねんきん ほけんりょう | 4 | employee pension | The pension that you join through a job. Your employer pays half and deducts the rest.
   - 基礎年金番号 | きそ ねんきん ばんごう | 3 | pension number | Your number for life in the pension system. You need it for every pension enquiry.
   - 基礎年金番号通知書/年金手帳 | きそ ねんきん ばんごう つうちしょ/ねんきん てちょう | 4 | proof of your pension number | Keep it. You need the number for a new job or a refund after leaving Japan.
   - 年金事務所 | ねんきん じむしょ | 2 | pension office | The local branch of the Japan Pension Service, where you can ask in person.
@@ -48,3 +47,9 @@ terms:
   - 確定拠出年金 | かくてい きょしゅつ ねんきん | 4 | defined contribution pension | Your own invested pension pot. It has to be moved when you leave an employer.
   - 年金支払額 | ねんきん しはらいがく | 4 | pension before deductions | Tax and premiums can be taken off this figure.
   - 控除後振込額 | こうじょご ふりこみがく | 4 | amount after deductions | What actually reaches your account.
+  - 厚生年金/厚生年金保険 | こうせい ねんきん/こうせい ねんきん ほけん | 4 | employee pension | The pension that you join through a job. It is paid on top of the basic pension.
+  - 厚生年金保険料 | こうせい ねんきん ほけんりょう | 3 | employee pension contribution | Your employer pays half and takes the other half from your salary.
+  - 早割 | はやわり | 4 | early payment discount | A small discount for paying earlier than the normal due date.
+  - 合算対象期間 | がっさん たいしょう きかん | 3 | periods that only count for qualifying | They help you to qualify for a pension but add nothing to its amount.
+  - 標準賞与額 | ひょうじゅん しょうよがく | 2 | standard bonus amount | The rounded bonus used to work out contributions.
+  - 年金記録/加入記録 | ねんきん きろく/かにゅう きろく | 3 | membership record | If a job or period is missing, ask for it to be checked.

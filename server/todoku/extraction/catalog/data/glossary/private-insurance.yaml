@@ -18,4 +18,4 @@ terms:
   - 証明額/申告額 | しょうめいがく/しんこくがく | 3 | certified or declared amount | A figure for your tax paperwork. It is not a new charge.
   - 生命保険 | せいめい ほけん | 2 | life insurance | Its premiums can lower your tax if you declare them.
   - 保険証券 | ほけん しょうけん | 3 | policy document | The proof of your insurance and what it covers.
-  - 証券番号 | しょうけん ばんごう | 2 | policy number | You need it to make a claim or a change.
+  - 証券番号 | しょうけん ばんごう | 3 | policy number | You need it to make a claim or a change.

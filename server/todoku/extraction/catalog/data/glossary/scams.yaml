@@ -16,15 +16,13 @@ terms:
   - 出廷/出頭 | しゅってい/しゅっとう | 3 scam | appearing in person | Check any summons with the court or office, on a number that you find yourself.
   - 支払督促/特別送達 | しはらい とくそく/とくべつ そうたつ | 4 scam | court order or court delivery | Real court mail is handed to you and needs an answer. Ask the court itself whether it sent this.
   - 未納料金/未払(い)料金/未納/未払(い)/滞納 | みのう りょうきん/みはらい りょうきん/みのう/みはらい/たいのう | 4 scam | unpaid charges | Fake bills are often vague about what you bought and when.
-  - 総合消費料金/消費料金 | そうごう しょうひ りょうきん/しょうひ りょうきん | 5 scam | "consumer charges" | A vague name that is known from fake bills. It names no real service.
-  - 契約不履行/債務不履行 | けいやく ふりこう/さいむ ふりこう | 4 scam | breach of contract | A real claim says which contract it means, and with whom.
+  - 契約不履行/債務不履行 | けいやく ふりこう/さいむ ふりこう | 5 scam | breach of contract | A real claim says which contract it means, and with whom.
   - 有料サイト/有料動画/有料コンテンツ/情報サイト | ゆうりょう サイト/ゆうりょう どうが/ゆうりょう コンテンツ/じょうほう サイト | 4 scam | paid website | Fees for a site that you do not remember are a common story in fake bills.
-  - 債権譲渡/譲渡 | さいけん じょうと/じょうと | 5 scam | transfer of a debt | Scams say this to explain why you do not know the sender. Ask the original company.
-  - 債権回収/債権 | さいけん かいしゅう/さいけん | 3 scam | debt or its collection | Real collection companies are licensed and listed by the Ministry of Justice.
+  - 債権譲渡/債権譲受/譲渡 | さいけん じょうと/さいけん ゆずりうけ/じょうと | 5 scam | transfer of a debt | Scams say this to explain why you do not know the sender. Ask the original company.
   - 電子マネー/プリペイドカード/ギフトカード/ギフト券 | でんし マネー/プリペイド カード/ギフト カード/ギフトけん | 5 scam | prepaid or gift card money | No real office asks for card codes. Money sent this way can rarely be recovered.
   - 暗号資産/仮想通貨 | あんごう しさん/かそう つうか | 5 scam | cryptocurrency | No public office collects money this way, and it cannot be called back.
   - 振込先/指定口座/振(り)込(み) | ふりこみさき/してい こうざ/ふりこみ | 3 scam | bank transfer details | Send nothing until you have checked the sender through another route.
-  - 遅延損害金/延滞金/延滞料金/損害賠償/違約金 | ちえん そんがいきん/えんたいきん/えんたい りょうきん/そんがい ばいしょう/いやくきん | 3 scam | penalty charges | Growing charges are often used to make you pay before checking.
+  - 遅延損害金/延滞金/延滞料金/損害賠償/違約金 | ちえん そんがいきん/えんたいきん/えんたい りょうきん/そんがい ばいしょう/いやくきん | 4 scam | penalty charges | Growing charges are often used to make you pay before checking.
   - 手数料/調査費用/保証金/供託金/和解金/示談金 | てすうりょう/ちょうさ ひよう/ほしょうきん/きょうたくきん/わかいきん/じだんきん | 3 scam | fee or deposit | Scams ask for one payment and then more, often promising to return it.
   - 請求金額/請求額/請求 | せいきゅう きんがく/せいきゅうがく/せいきゅう | 2 scam | claim for money | A printed claim does not prove that you owe anything.
   - 支払(い)期限/最終期日/期限/期日 | しはらい きげん/さいしゅう きじつ/きげん/きじつ | 3 scam | deadline | A very short deadline is meant to stop you from asking anyone.
@@ -42,7 +40,13 @@ terms:
   - キャッシュカード/口座番号/カード番号/口座情報 | キャッシュ カード/こうざ ばんごう/カード ばんごう/こうざ じょうほう | 4 scam | card or account details | Do not send a card or its details to a sender that you have not checked.
   - ATM | エーティーエム | 4 scam | cash machine | Following someone's instructions at an ATM sends your money to them.
   - 口座凍結/凍結/利用停止 | こうざ とうけつ/とうけつ/りよう ていし | 4 scam | account freeze | Check with your bank or provider, on the number from your card or contract.
-  - 在留資格/在留カード/強制送還/退去強制/強制退去 | ざいりゅう しかく/ざいりゅう カード/きょうせい そうかん/たいきょ きょうせい/きょうせい たいきょ | 5 scam | your visa, or deportation | Scams aimed at foreigners threaten your right to stay. Ask immigration directly.
   - QRコード | キューアール コード | 3 scam | QR code | It can lead to a fake site, so do not scan it.
   - 還付金/払(い)戻(し)/返金 | かんぷきん/はらいもどし/へんきん | 4 scam | refund | A real one never needs a fee first or a visit to an ATM.
   - 給付金 | きゅうふきん | 4 scam | benefit payment | A real one never needs a fee first. Ask city hall whether it exists.
+  - 総合消費料金/消費料金 | そうごう しょうひ りょうきん/しょうひ りょうきん | 5 scam | so-called consumer charges | A vague name that is known from fake bills. It names no real service.
+  - 在留資格/在留カード | ざいりゅう しかく/ざいりゅう カード | 4 scam | residence status or card | Scams aimed at foreigners threaten your right to stay. Ask immigration directly.
+  - 強制送還/退去強制/強制退去 | きょうせい そうかん/たいきょ きょうせい/きょうせい たいきょ | 5 scam | forced removal | A threat meant to frighten you. No company can have you deported.
+  - 債権回収 | さいけん かいしゅう | 4 scam | debt collection | Real collection companies are licensed and listed by the Ministry of Justice.
+  - 債権/債務 | さいけん/さいむ | 2 scam | debt | A real claim says what the debt is for and who you first owed it to.
+  - 逮捕/逮捕状/刑事告訴/刑事告発 | たいほ/たいほじょう/けいじ こくそ/けいじ こくはつ | 5 scam | arrest or criminal charge | The police never ask for money to prevent an arrest.
+  - 本人確認 | ほんにん かくにん | 3 scam | identity check | A common excuse for collecting your personal details.

@@ -3,7 +3,7 @@
 categories: [utility]
 terms:
   - 検針票/ご使用量のお知らせ/使用水量のお知らせ | けんしんひょう/ごしようりょう の おしらせ/しよう すいりょう の おしらせ | 5 | meter reading slip | Shows what you used and what it costs. It normally cannot be used to pay.
-  - 検針/検針日/次回検針日 | けんしん/けんしんび/じかい けんしんび | 3 | meter reading | The day of a reading is not a payment deadline.
+  - 検針/検針日/次回検針日 | けんしん/けんしんび/じかい けんしんび | 4 | meter reading | The day of a reading is not a payment deadline.
   - 指示数/指針/今回指針/今回指示数 | しじすう/ししん/こんかい ししん/こんかい しじすう | 4 topic | meter figure | The number on your meter. Your usage is this reading minus the previous one.
   - 使用量/使用電力量 | しようりょう/しよう でんりょくりょう | 3 | amount used | How much you used in the period. It is a quantity, not a price.
   - 使用水量 | しよう すいりょう | 4 | water used | Measured in cubic metres. A sudden rise can mean a leak.

@@ -21,7 +21,7 @@ terms:
   - 就業規則 | しゅうぎょう きそく | 2 | work rules | The employer's rules, which staff have a right to see.
   - 有給休暇/年次有給休暇 | ゆうきゅう きゅうか/ねんじ ゆうきゅう きゅうか | 3 | paid leave | Days off with pay. Unused days lapse after a time.
   - 育児休業/育児休業給付金 | いくじ きゅうぎょう/いくじ きゅうぎょう きゅうふきん | 4 | parental leave | Time off to care for a baby. Employment insurance can replace part of your pay.
-  - 退職/離職 | たいしょく/りしょく | 3 | leaving a job | It changes how you pay health insurance, pension and residence tax.
+  - 退職/離職 | たいしょく/りしょく | 2 | leaving a job | It changes how you pay health insurance, pension and residence tax.
   - 退職金 | たいしょくきん | 3 | leaving payment | A lump sum that some employers pay when you leave.
   - 退職証明書 | たいしょく しょうめいしょ | 4 | proof of leaving a job | Your former employer must issue it if you ask.
   - 解雇/雇止め/解雇予告 | かいこ/やといどめ/かいこ よこく | 4 | job ended by the employer | You can ask for the reason in writing. It affects your benefits.
