@@ -45,3 +45,10 @@ def test_check_fails_with_a_line_for_each_finding(run_command, publish_guide, so
     result = run_command("check")
 
     assert (result.exit_code, result.stdout) == (1, f"pension: source gone: {url} (HTTP 404)\n")
+
+
+def test_missing_database_is_named_as_the_cause(database_url):
+    result = CliRunner(env={"DATABASE_URL": f"{database_url}_missing"}).invoke(app, ["check"])
+
+    assert result.exit_code == 1
+    assert result.output.startswith("Cannot use the database at DATABASE_URL:")

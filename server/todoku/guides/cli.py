@@ -9,6 +9,7 @@ from typing import Annotated
 
 import httpx
 import typer
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from todoku.database import create_database_engine, create_session_factory
@@ -73,5 +74,7 @@ def _open_session() -> Iterator[Session]:
     try:
         with create_session_factory(engine)() as session:
             yield session
+    except OperationalError as error:
+        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from error
     finally:
         engine.dispose()
