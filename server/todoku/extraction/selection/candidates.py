@@ -8,6 +8,7 @@ from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.context import ValueContext
 from todoku.extraction.selection.labels import Label
 from todoku.extraction.selection.rules import Kind, Wording
+from todoku.extraction.selection.spelling import list_label_stems
 from todoku.extraction.selection.weights import load_weights
 
 Value_co = TypeVar("Value_co", covariant=True)
@@ -24,6 +25,10 @@ class Candidate(Generic[Value_co]):
     """The kinds that the value's wording allows, the most likely first. Empty allows all."""
     label: Label | None = None
     """The label that a rule recognized."""
+
+    @property
+    def label_stem(self) -> str:
+        return next(iter(list_label_stems(self.label.text)), "") if self.label else ""
 
     def allows_kind(self, kind: Kind) -> bool:
         return not self.kinds or kind in self.kinds

@@ -48,8 +48,15 @@ def _is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
 
 
 def _is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:
-    is_expected = priors.expects_amount or selection.deadline.kind is DeadlineKind.PAY
-    return is_expected and selection.payment.candidate is None
+    if selection.payment.candidate:
+        return False
+    has_unexplained_amount = any(amount.score > 0 for amount in selection.amounts)
+    usually_has_amount = priors.amount_kind is not AmountKind.NONE
+    return (
+        priors.expects_amount
+        or selection.deadline.kind is DeadlineKind.PAY
+        or (usually_has_amount and has_unexplained_amount)
+    )
 
 
 def _list_due_dates(selection: ValueSelection) -> list[Candidate[object]]:

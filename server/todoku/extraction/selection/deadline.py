@@ -7,6 +7,7 @@ from datetime import date
 from todoku.extraction.parsing.duration import Duration
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.candidates import Candidate, Value, rank_candidates
+from todoku.extraction.selection.legibility import check_weekday
 from todoku.extraction.selection.letter_dates import LetterDates
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.scoring import score_candidate
@@ -48,7 +49,7 @@ def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors)
     limits: list[TimeLimit] = [*dates.dates, *dates.arrival_periods]
     ranking = rank_candidates(
         _apply_letter_evidence(candidate, dates.issue_date, amount_kind, priors)
-        for candidate in map(score_as_deadline, limits)
+        for candidate in map(_weigh_weekday, map(score_as_deadline, limits))
         if candidate.score > 0 and _is_action_needed(candidate, amount_kind, priors)
     )
     threshold = _get_threshold(amount_kind, priors)
@@ -79,6 +80,16 @@ def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candida
         and candidate.value >= (dates.issue_date or date.min)
     )
     return next(iter(ranking), None)
+
+
+def _weigh_weekday(candidate: TimeLimit) -> TimeLimit:
+    """A printed weekday marks a day on which something happens, whatever its label."""
+    has_weekday = check_weekday(candidate) is not None
+    if has_weekday and candidate.label is None and candidate.score >= 0:
+        weights = load_weights().deadline
+        in_prose = candidate.cell.is_in_prose
+        return candidate.raise_score_to(weights.weekday_in_prose if in_prose else weights.weekday)
+    return candidate
 
 
 def _is_action_needed(

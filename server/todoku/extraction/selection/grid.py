@@ -1,9 +1,11 @@
 """Navigate a page's cells by row and column. Ruled lines are not needed."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from functools import cache
 
+from todoku.extraction.ocr.text_line import merge_boxes
+from todoku.extraction.parsing.dates import DateMatch
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import (
     is_same_row,
@@ -15,7 +17,8 @@ from todoku.extraction.selection.geometry import (
 MAX_ROW_GAP = 45
 MAX_COLUMN_GAP = 4.5
 # A right-aligned number need not overlap the centered header of its column.
-MAX_COLUMN_OFFSET = 8
+MAX_COLUMN_OFFSET = 10
+RIGHT_ALIGNED_GAP_FACTOR = 0.05
 
 
 class Grid:
@@ -32,16 +35,16 @@ class Grid:
         return self._cells_by_page[cell.line.page_index]
 
     def walk_left(self, cell: Cell) -> Iterator[Cell]:
-        while neighbor := self.find_left(cell):
-            yield (cell := neighbor)
+        return _walk_cells(cell, self.find_left)
 
     def walk_up(self, cell: Cell) -> Iterator[Cell]:
-        while neighbor := self.find_above(cell):
-            yield (cell := neighbor)
+        return _walk_cells(cell, self.find_above)
+
+    def walk_right(self, cell: Cell) -> Iterator[Cell]:
+        return _walk_cells(cell, self._find_right)
 
     def walk_down(self, cell: Cell) -> Iterator[Cell]:
-        while neighbor := self._find_below(cell):
-            yield (cell := neighbor)
+        return _walk_cells(cell, self._find_below)
 
     def list_row(self, cell: Cell) -> list[Cell]:
         """Return the other cells at the height of `cell`."""
@@ -67,12 +70,14 @@ class Grid:
             default=nearest,
         )
 
+    def _find_right(self, cell: Cell) -> Cell | None:
+        cells_right = [other for other in self.list_row(cell) if self.find_left(other) is cell]
+        return min(cells_right, key=lambda other: other.box.left, default=None)
+
     def _find_below(self, cell: Cell) -> Cell | None:
-        return min(
-            (other for other in self.get_page_cells(cell) if self.find_above(other) is cell),
-            key=lambda other: measure_horizontal_gap(cell.box, other.box),
-            default=None,
-        )
+        page_cells = self.get_page_cells(cell)
+        cells_below = [other for other in page_cells if self.find_above(other) is cell]
+        return min(cells_below, key=lambda other: other.box.top, default=None)
 
     def _find_above(self, cell: Cell) -> Cell | None:
         box = cell.box
@@ -90,14 +95,28 @@ class Grid:
         nearest = max(cells_above, key=lambda other: other.box.bottom)
         return min(
             (other for other in cells_above if is_same_row(nearest.box, other.box)),
-            key=lambda other: measure_horizontal_gap(box, other.box),
+            key=lambda other: _measure_column_offset(cell, other),
         )
 
 
+def _walk_cells(cell: Cell, find_neighbor: Callable[[Cell], Cell | None]) -> Iterator[Cell]:
+    while neighbor := find_neighbor(cell):
+        yield neighbor
+        cell = neighbor
+
+
 def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
-    """`other` overlaps `cell` horizontally, or is near it and nearer than to the rest of `row`."""
+    """`other` overlaps `cell` horizontally, or is near it with no cell of `row` in between."""
     gap = measure_horizontal_gap(cell.box, other.box)
-    return gap < 0 or (
-        gap <= MAX_COLUMN_OFFSET * cell.box.height
-        and all(measure_horizontal_gap(sibling.box, other.box) > gap for sibling in row)
-    )
+    if gap < 0 or gap > MAX_COLUMN_OFFSET * cell.box.height:
+        return gap < 0
+    span = merge_boxes([cell.box, other.box])
+    return all(measure_horizontal_gap(sibling.box, span) > 0 for sibling in row)
+
+
+def _measure_column_offset(first: Cell, second: Cell) -> float:
+    """Numbers are right-aligned, so they belong with the cell to their left, even if further."""
+    gap = measure_horizontal_gap(first.box, second.box)
+    right_cell = max(first, second, key=lambda cell: cell.box.center_x)
+    is_number = not right_cell.has_words and not isinstance(right_cell.match, DateMatch)
+    return gap * RIGHT_ALIGNED_GAP_FACTOR if gap > 0 and is_number else gap

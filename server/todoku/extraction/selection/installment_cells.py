@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import date
+from itertools import takewhile
 
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.geometry import is_same_row, measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Link
 from todoku.extraction.selection.vocabulary import load_vocabulary
@@ -26,7 +26,15 @@ def list_installment_cells(
         is_column = name_link is Link.COLUMN
     else:
         return None
-    return _list_column_cells(cell, grid) if is_column else _list_row_cells(cell, others, grid)
+
+    # A long table is printed in two halves, so a row or column can hold a second installment.
+    other_date_cells = {other.cell for other in others}
+
+    def is_same_installment(other: Cell) -> bool:
+        return not (other.is_in_prose or other in other_date_cells or _is_installment_name(other))
+
+    walks = (grid.walk_up, grid.walk_down) if is_column else (grid.walk_left, grid.walk_right)
+    return [other for walk in walks for other in takewhile(is_same_installment, walk(cell))]
 
 
 def _find_name_link(due_date: Candidate[date]) -> Link | None:
@@ -37,36 +45,6 @@ def _find_name_link(due_date: Candidate[date]) -> Link | None:
         if installment_name.occurs_in(label.text) and not is_on_slip:
             return label.link
     return Link.INLINE if installment_name.occurs_in(due_date.context.text_before) else None
-
-
-def _list_row_cells(cell: Cell, other_dates: Sequence[Candidate[date]], grid: Grid) -> list[Cell]:
-    """A long table is printed in two halves side by side; each starts at an installment name."""
-    row = [other for other in grid.list_row(cell) if not other.is_in_prose]
-    neighbors = [other.cell for other in other_dates if is_same_row(other.cell.box, cell.box)]
-    if not neighbors:
-        return row
-    name_positions = [other.box.left for other in row if _is_installment_name(other)]
-    if len(name_positions) <= len(neighbors):
-        return [other for other in row if _find_nearest(other, [cell, *neighbors]) is cell]
-
-    def get_half_index(other: Cell) -> int:
-        return sum(position <= other.box.left for position in name_positions)
-
-    return [other for other in row if get_half_index(other) == get_half_index(cell)]
-
-
-def _list_column_cells(cell: Cell, grid: Grid) -> list[Cell]:
-    """Return the cells below `cell`, and those above it up to the installment's name."""
-    column = []
-    for other in grid.walk_up(cell):
-        if other.is_in_prose or _is_installment_name(other):
-            break
-        column.append(other)
-    for other in grid.walk_down(cell):
-        if other.is_in_prose or _is_installment_name(other):
-            break
-        column.append(other)
-    return column
 
 
 def _list_clause_cells(due_date: Candidate[date], grid: Grid) -> list[Cell] | None:
@@ -89,7 +67,3 @@ def _is_installment_name(cell: Cell) -> bool:
     return cell.has_words and (
         markers.installment_name.occurs_in(cell.text) or markers.billing_month.occurs_in(cell.text)
     )
-
-
-def _find_nearest(cell: Cell, targets: Sequence[Cell]) -> Cell:
-    return min(targets, key=lambda target: measure_distance(cell.box, target.box))

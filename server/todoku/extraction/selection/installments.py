@@ -1,5 +1,6 @@
 """Pair payment dates with their amounts, in a table or on separate payment slips."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -12,7 +13,6 @@ from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.installment_cells import list_installment_cells
 from todoku.extraction.selection.letter_dates import LetterDates
-from todoku.extraction.selection.spelling import list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
@@ -52,6 +52,7 @@ def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: G
             pairs.append(installment)
         elif cells is not None and not due_date.cell.is_in_prose:
             unpaired_dates.append(due_date)
+    pairs = _drop_unrelated_slips(pairs)
     by_date = {pair.due_date.value: pair for pair in sorted(pairs, key=_rank_pair)}
     installments = [by_date[day] for day in sorted(by_date) if by_date[day].amount.value > 0]
     if not _is_schedule(installments, due_dates, dates.issue_date):
@@ -116,6 +117,19 @@ def _is_marked_paid(
     return has_paid_mark or any(paid.value == amount.value == billed_yen for paid in paid_amounts)
 
 
+def _drop_unrelated_slips(pairs: Sequence[Installment]) -> list[Installment]:
+    """The dates of one schedule are labeled alike, so another label is another kind of date."""
+    dates_by_label = defaultdict(set)
+    for pair in pairs:
+        dates_by_label[pair.due_date.label_stem].add(pair.due_date.value)
+    return [
+        pair
+        for pair in pairs
+        if pair.is_in_table
+        or len(dates_by_label[pair.due_date.label_stem]) >= MIN_INSTALLMENT_COUNT
+    ]
+
+
 def _rank_pair(pair: Installment) -> tuple[bool, int]:
     """For one due date, a table row beats a slip, and a slip beats a larger pay-ahead slip."""
     return pair.is_in_table, -pair.amount.value
@@ -130,18 +144,8 @@ def _is_schedule(
     if not installments or len({item.amount.cell for item in installments}) < len(installments):
         return False
     table_rows = [item for item in installments if item.is_in_table]
-    if not table_rows:
-        return _are_sibling_slips(installments, issue_date)
-    last_row = table_rows[-1].due_date
+    last_row = (table_rows or installments)[-1].due_date
     if issue_date:
         return last_row.value >= issue_date
     strongest = max(due_dates, key=lambda due_date: due_date.score)
     return strongest.value <= last_row.value
-
-
-def _are_sibling_slips(installments: Sequence[Installment], issue_date: date | None) -> bool:
-    """The slips of one schedule are printed from one form, so they label their dates alike."""
-    labels = [installment.due_date.label for installment in installments]
-    stems = {tuple(list_label_stems(label.text)[:1]) if label else () for label in labels}
-    is_current = installments[-1].due_date.value >= (issue_date or date.min)
-    return is_current and len(stems) < len(installments)

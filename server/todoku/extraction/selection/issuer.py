@@ -36,22 +36,22 @@ def select_issuer(paragraphs: Sequence[TextLine]) -> str:
 
 def _score_names(cell: Cell, grid: Grid) -> Iterator[tuple[str, float]]:
     rules = load_vocabulary().issuer
+    text = rules.prefix.pattern.sub("", cell.text)
     for rule in rules.names:
         # Unlike `canonicalize_text`, this keeps offsets, so the name is returned as printed.
-        if match := rule.search(enlarge_small_kana(cell.text)):
+        if match := rule.search(enlarge_small_kana(text)):
             start, end = match.span("name")
             label = grid.find_left(cell) or grid.find_above(cell)
             texts_by_scope = {
                 Scope.LABEL: [
-                    cell.text[: match.start()],
-                    cell.text[:start],
+                    cell.text.removesuffix(text[match.start() :]),
                     label.text if label else "",
                 ],
-                Scope.AFTER: [cell.text[match.end() :]],
+                Scope.AFTER: [text[match.end() :] + cell.line.text[cell.end :]],
                 Scope.SENTENCE: [cell.text],
             }
             modifier_weight = sum_modifiers(rules.modifiers, texts_by_scope)
-            yield cell.text[start:end], rule.weight + modifier_weight + _weigh_position(cell, grid)
+            yield text[start:end], rule.weight + modifier_weight + _weigh_position(cell, grid)
 
 
 def _weigh_position(cell: Cell, grid: Grid) -> float:

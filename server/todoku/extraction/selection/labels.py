@@ -13,7 +13,7 @@ MAX_INLINE_LABEL_LENGTH = 20
 # A value this near the start of a sentence may still be the value of a table row or a heading.
 MAX_PROSE_OFFSET = 8
 # The lines of one table cell are at most this many line heights apart.
-MAX_STACKED_LINE_GAP = 0.6
+MAX_STACKED_LINE_GAP = 0.7
 MAX_STACKED_LINE_LENGTH = 10
 
 
@@ -68,7 +68,7 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
         if cell.has_words:
             if any(skipped.line is cell.line for skipped in skipped_values):
                 return None
-            parts = _find_stacked_lines(cell, value, link, grid)
+            parts = _find_stacked_lines(cell, [value, *skipped_values][-1], link, grid)
             return Label(
                 text="".join(part.text for part in parts),
                 page_box=merge_boxes(part.page_box for part in parts),

@@ -43,7 +43,7 @@ def collect_dates(grid: Grid, letter_text: str, scan_date: date) -> LetterDates:
     ]
     with_year = [match for match in matches if match.value.years]
     full_dates = _resolve_dates(with_year, YearContext(scan_date))
-    issue_date = _select_issue_date(full_dates)
+    issue_date = _find_issue_month(letter_text) or _select_issue_date(full_dates)
     printed_dates = [candidate.value for candidate in full_dates] + find_months(letter_text)
     fiscal_years = find_fiscal_years(letter_text)
     year_context = YearContext(
@@ -81,6 +81,11 @@ def _resolve_dates(
 def _find_nearest_date(dates: Sequence[date], scan_date: date) -> date | None:
     plausible_dates = [day for day in dates if MIN_DATE <= day <= scan_date + MAX_PAGE_DATE_LEAD]
     return min(plausible_dates, key=lambda day: abs(day - scan_date), default=None)
+
+
+def _find_issue_month(letter_text: str) -> date | None:
+    datelines = filter(load_vocabulary().markers.issue_month.occurs_in, letter_text.splitlines())
+    return next((month.replace(day=1) for line in datelines for month in find_months(line)), None)
 
 
 def _select_issue_date(dates: Sequence[Candidate[date]]) -> date | None:

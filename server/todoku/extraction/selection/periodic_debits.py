@@ -24,13 +24,9 @@ def prefer_first_debit(amounts: Sequence[Candidate[int]]) -> Sequence[Candidate[
 
     # A table may have several amounts for each period; the best label marks the debited ones.
     best = max(periodic, key=lambda amount: amount.score)
-    run = [amount for amount in periodic if _get_label_text(amount) == _get_label_text(best)]
+    run = [amount for amount in periodic if amount.label_stem == best.label_stem]
     if len(run) < MIN_RUN_LENGTH:
         return amounts
     run_total = sum(amount.value for amount in run)
     others = [amount for amount in amounts if amount not in periodic and amount.value != run_total]
     return [run[0].raise_score_to(load_weights().amount.first_installment), *others]
-
-
-def _get_label_text(amount: Candidate[int]) -> str | None:
-    return amount.label.text if amount.label else None

@@ -14,6 +14,7 @@ _CONJUNCTION = re.compile("・|及び|および")
 # Everything but kanji and katakana, and the honorific 御. Also 税込 ("tax included"), 円 (yen) and
 # the 金 that opens a formal sum: 合計金12,000円.
 _LABEL_NOISE = re.compile(r"[^一-鿿々ァ-ヶー]|御|(消費)?税込|円|(?<=[計額])金$")
+_NON_HIRAGANA = re.compile("[^ぁ-ん]")
 
 
 class SpellingVariants(DataModel):
@@ -40,12 +41,13 @@ def list_label_stems(label_text: str) -> list[str]:
     """Return the stem of a label, then of its other terms and of each parenthesis in it.
 
     A stem has no hiragana, so お支払いいただく金額 and 御支払金額 ("amount to pay") are both
-    支払金額.
+    支払金額. Only a label that is all hiragana keeps them.
     """
     text = canonicalize_text(label_text)
     main_text = _PARENTHESIS.sub("", text)
     parts = [main_text, *_CONJUNCTION.split(main_text)[:-1], *_PARENTHESIS.findall(text)]
-    return [stem for part in parts if (stem := _LABEL_NOISE.sub("", part))]
+    stems = (_LABEL_NOISE.sub("", part) or _NON_HIRAGANA.sub("", part) for part in parts)
+    return [stem for stem in stems if stem]
 
 
 @cache

@@ -13,11 +13,12 @@ MIN_ADDEND_COUNT = 2
 
 
 def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candidate[int]]:
-    """Lower the score of list items, and raise each labeled total above the amounts it sums."""
+    """Lower the score of list items, and raise each total above the amounts it sums."""
     weights = load_weights().amount
     by_cell = {amount.cell: _discount_list_item(amount, amounts) for amount in amounts}
     for total in amounts:
-        if total.score < weights.min_total_score:
+        is_unlabeled = total.label is None and total.score >= 0
+        if total.score < weights.min_total_score and not is_unlabeled:
             continue
         for path in (grid.walk_up(total.cell), grid.walk_left(total.cell)):
             if addends := _find_addends(total, path, by_cell):

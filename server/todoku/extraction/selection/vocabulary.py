@@ -13,6 +13,7 @@ class RuleList(DataModel):
 
 
 class IssuerRules(DataModel):
+    prefix: Wording
     names: tuple[Rule, ...]
     """Each pattern captures the organization's core name in the group `name`."""
     modifiers: tuple[Modifier, ...]
@@ -21,6 +22,7 @@ class IssuerRules(DataModel):
 class Markers(DataModel):
     issue_origin: Wording
     arrival_origin: Wording
+    issue_month: Wording
     installment_name: Wording
     billing_month: Wording
     paid_mark: Wording

@@ -21,6 +21,8 @@ class DeadlineWeights(DataModel):
     threshold_if_usual: float
     threshold: float
     threshold_if_information_only: float
+    weekday: float
+    weekday_in_prose: float
     before_issue_date: float
     far_ahead: float
     far_ahead_days: int

@@ -21,9 +21,9 @@ labels:
       (消費税等?|内税|外税|税抜|対象|小計|割引|値引|調整|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
       督促料|振込手数料|送料|繰越|預|預金|釣|釣銭|解約金|違約金)(相当)?(金額|額)?
     weight: -2
-  - meaning: total for the year
+  - meaning: total for the year or for a whole loan
     example: 年税額
-    pattern: 年税額|年額|(年間|年度).{0,6}(額|料|税)(合計)?
+    pattern: 年税額|年額|(年間|年度).{0,6}(額|料|税)(合計)?|(分割|割賦|契約|貸与|返還|返済).{0,3}総額
     weight: 3.5
     kinds: [due, direct_debit]
   - meaning: amount received or already paid
@@ -82,7 +82,7 @@ labels:
     kinds: [due, direct_debit]
   - meaning: total
     example: 合計金額
-    pattern: (合計|総計|総)(金額|額|料金)|合計|総計|差引(金額|額)
+    pattern: (合計|総計|総)(予定|見込)?(金額|額|料金)|合計|総計|差引(金額|額)
     weight: 7
   - meaning: the headers of a slip's digit boxes (thousands, hundreds, tens)
     example: 千百十万千百十円
@@ -196,6 +196,16 @@ modifiers:
     pattern: 場合|ときは|ことがあります|過ぎ(る|ます)と|希望(する|され|の)|任意
     scope: sentence
     weight: -3
+  - meaning: a ticked box
+    example: ☑
+    pattern: '[☑✓✔√☒図][^□]{0,8}$'
+    scope: before
+    weight: 5
+  - meaning: a box that is not ticked
+    example: □
+    pattern: □$
+    scope: before
+    weight: -2
   - meaning: a fraud warning, or a quotation such as a fraudster's words
     example: 「還付金が23,000円あります」という電話は詐欺です
     pattern: 詐欺|だまし|騙し|「[^」]*円[^」]*」

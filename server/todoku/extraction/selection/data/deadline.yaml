@@ -110,7 +110,7 @@ labels:
     weight: 7
   - meaning: date of an event or of building work
     example: 日時
-    pattern: 日時|日程|期日|(実施|開催|作業|工事|清掃|交換)(予定)?(日|期間)
+    pattern: 日時|日程|期日|^(とき|いつ|ひにち|日)|(実施|開催|作業|工事|清掃|交換)(予定)?(日|期間)
     weight: 4.5
     kinds: [visit, pay]
 
@@ -166,6 +166,11 @@ modifiers:
     example: バーコードは5月31日まで使用できます
     pattern: (バーコード|コンビニ|この(用紙|納付書|払込票)).*((取扱|使用|利用).*まで(です|とな)|まで.{0,3}(使用|利用|取扱|使え))
     scope: sentence
+    weight: -6
+  - meaning: a time limit of a barcode, a store or an app
+    example: バーコード期限
+    pattern: バーコード|コンビニ|CVS|スマホ
+    scope: label
     weight: -6
   - meaning: only for a reader who wants to reschedule, cancel, decline or correct something
     example: 日時の変更をご希望の方のみ、

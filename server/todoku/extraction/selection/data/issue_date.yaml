@@ -8,6 +8,10 @@ labels:
     example: 今回検針日
     pattern: (配達|検針)(年?月)?(日|日時)
     weight: 5
+  - meaning: any other day or period
+    example: 口座開設日
+    pattern: 日|日時|期間|期限
+    weight: -1
 
 phrases:
   - meaning: issued or prepared on this date

@@ -1,4 +1,10 @@
 # Scores the names of organizations as the sender. `[^\W\d]` is any letter, in any script.
+prefix:
+  meaning: a label that is printed directly before a name, such as "inquiries" or "sender"
+  example: お問い合わせ先
+  pattern: >-
+    ^\W*(お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
+    (管理|引受保険)会社|名称|貸主|支払者|加入者名|受取人|施工|.{0,4}受託者|.{0,4}(認可|許可)(法人)?)
 names:
   - meaning: a mayor, who signs for the municipality
     example: 若葉市長
@@ -15,14 +21,13 @@ names:
   - meaning: a national office, a court, the police or a public insurer
     example: 東京出入国在留管理局
     pattern: >-
-      (問い?合わ?せ先?|差出人|連絡先|送付先|提出先|発行者?元?)?
       (?P<name>[^\W\d]{1,14}?(税務署|国税局|出入国在留管理局|裁判所|公安委員会|警察署|広域連合|健康保険組合|共済組合|公共職業安定所|
       労働基準監督署|労働局|法務局|水道企業団)|出入国在留管理庁|国税庁)
     weight: 8.5
   - meaning: a municipal office, board or department
     example: 若葉市役所
     pattern: >-
-      (問い?合わ?せ先?|差出人|連絡先|担当|提出先|主催|(調査|実施)主体|保険者|発行者?元?)?(東京都|北海道|[一-鿿]{2,3}[府県])?
+      (東京都|北海道|[一-鿿]{2,3}[府県])?
       (?P<name>[^\W\d]{1,7}?[市区町村])(役所|役場|会計管理者|教育委員会|選挙管理委員会|[^\W\d]{0,10}(課|部|局|管理者|事務所|センター|保健所))
     weight: 7
   - meaning: a company name after its legal form
@@ -37,7 +42,7 @@ names:
       pattern: ^(?!.{0,8}(会社|先|[はの人元者名]|貸主)(株式|有限|合同)会社)[\w・]{2,}(株式|有限|合同)会社
   - meaning: a company name before its legal form
     example: あおぞら電力株式会社
-    pattern: (問い?合わ?せ先?|差出人|管理会社|引受保険会社|発行者?元?)?(?P<name>[^\W\d][\w・&]{1,19}?)(?<!会社)(?<![先はの人者名])((株式|有限|合同|相互)会社|\([株有]\))
+    pattern: (?P<name>[^\W\d][\w・&]{1,19}?)(?<!会社)(?<![先はの人者名])(株式|(有限|合同|相互)会社|\([株有]\))
     weight: 7.2
   - meaning: a school, a nursery or a medical institution
     example: 青嶺記念病院
@@ -70,7 +75,7 @@ modifiers:
     weight: -3
   - meaning: a bank account, an employer, a contractor or another third party
     example: 振込先
-    pattern: (振込先|金融機関名?|銀行名?|口座|勤務先|事業所名?|義務者|支払者|施工|業者|委託先|代理店|取りまとめ店|購入店|加盟店|医療機関等?名?|施設名?|会場|場所|行き?先|債権者|原告)\W*$
+    pattern: (振込先|金融機関名?|銀行名?|口座|勤務先|事業所名?|義務者|受託者|施工|業者|委託先|代理店|取りまとめ店|購入店|加盟店|医療機関等?名?|施設名?|会場|場所|行き?先|債権者|原告)\W*$
     scope: label
     weight: -5
   - meaning: the payee or the sender
@@ -93,6 +98,11 @@ modifiers:
     pattern: 税務署承認|印紙税|付につき
     scope: sentence
     weight: -10
+  - meaning: a license number that a governor granted
+    example: (5)第70912号
+    pattern: ^(免許|許可|登録)?\(.{1,4}\)第?[0-9]
+    scope: after
+    weight: -12
   - meaning: a general word for any municipality, bank or service desk
     example: お住まいの市区町村
     pattern: 市区?町村|区市町村|都道府県|お住まい|お近く|最寄り|^(お客様|カスタマー|サポート|コール|料金)センター

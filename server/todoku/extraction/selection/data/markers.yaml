@@ -7,6 +7,10 @@ arrival_origin:
   meaning: the day on which this letter arrived
   example: 本書到着
   pattern: 到着|到達|受領|受取|届い|届き|送達|(通知|書)を受け
+issue_month:
+  meaning: a dateline that gives "an auspicious day" in place of the day
+  example: 令和9年4月吉日
+  pattern: ^(令和)?[0-9〇一二三四五六七八九十]{1,4}年[0-9一二三四五六七八九十]{1,2}月吉日$
 installment_name:
   meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
   example: 第2期

@@ -10,11 +10,17 @@ rules:
     weight: 3
     kinds: [due]
     unless: &conditional
-      meaning: a sentence that applies only to some readers, or that advertises an option
+      meaning: a sentence that applies only to some readers or later bills, or that advertises an option
       example: 口座振替をご利用の方は、納期限に引き落とします
       pattern: >-
         場合|(とき|際)(は|に)|(の|る|た|ない)(方|お客様|世帯)(は|に|へ|も|の)|便利|おすすめ|お勧め|ぜひ|希望|(いただく|されます|ます|する)と、|
-        いただければ|なら、
+        いただければ|なら、|(通常|従来|これまで)(どおり|通り)|以降(は|の|分)|次回(は|から|より|分)
+  - meaning: please pay by a printed date
+    example: 10月14日までに指定口座へお振り込みください
+    pattern: '[0-9十末一二三四五六七八九]日.{0,10}までに.{0,40}(納付|納入|納め|支払|払込|振込).{0,4}(ください|願い)'
+    weight: 2
+    kinds: [due]
+    unless: *conditional
   - meaning: pay with the enclosed slip or at a store
     example: 同封の払込票によりコンビニでお支払いいただけます
     pattern: (同封|本状|本書|この|下の|下記の|右の).{0,6}(納付書|納入書|払込票|払込用紙|払込取扱票|振込用紙|バーコード)(で|により|にて|を使)

@@ -13,6 +13,8 @@ deadline:
   threshold_if_usual: 3.5
   threshold: 5
   threshold_if_information_only: 8.2
+  weekday: 2.5 # The least score of a date that prints its weekday and has no known label.
+  weekday_in_prose: 1.5
   before_issue_date: -4 # Such as the original due date on a demand letter.
   far_ahead: -2.5 # More than `far_ahead_days` after the issue date.
   far_ahead_days: 400
