@@ -147,6 +147,8 @@ function checkReleaseBundle(
 
 function main(): void {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'todoku-native-'));
+  // Metro caches inlined build settings under TMPDIR; a real release must not reuse these.
+  process.env.TMPDIR = outputDirectory;
   try {
     for (const platform of PLATFORMS) {
       for (const runCheck of [
