@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
 
-from todoku.extraction.parsing.periods import find_periods
+from todoku.extraction.parsing.periods import find_periods, find_relative_days
 
 
 @pytest.mark.parametrize(
@@ -43,3 +43,21 @@ def test_any_count_of_days_is_added_to_the_origin(origin, day_count):
     [period] = find_periods(f"発行日から{day_count}日以内")
 
     assert period.get_last_day(origin) == origin + timedelta(days=day_count)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("今月20日", date(2026, 12, 20)),
+        ("当月末", date(2026, 12, 31)),
+        ("翌月末日", date(2027, 1, 31)),
+    ],
+)
+def test_relative_day_is_counted_from_the_issue_date(text, expected):
+    [day] = find_relative_days(text)
+
+    assert day.get_date(date(2026, 12, 5)) == expected
+
+
+def test_month_after_another_event_is_not_a_relative_day():
+    assert find_relative_days("納付対象月の翌月末日") == []

@@ -169,3 +169,23 @@ def test_verb_after_the_date_gives_the_kind(request_text, expected):
     fields = select_from_layout(f"2月5日までに{request_text}。", priors=NO_PRIORS)
 
     assert fields.deadline_kind == expected
+
+
+def test_old_date_in_a_table_does_not_supply_the_year():
+    fields = select_from_layout("""
+        2026年10月吉日
+        11月末日までにご提出ください。
+        口座開設日 | 2024年10月8日
+    """)
+
+    assert fields.deadline == date(2026, 11, 30)
+
+
+def test_weekdays_that_agree_supply_the_year_of_an_old_circular():
+    fields = select_from_layout("日時 | 4月19日(土)\n申込期限 | 4月18日(金)", priors=NO_PRIORS)
+
+    assert fields.deadline == date(2025, 4, 18)
+
+
+def test_page_number_is_not_a_date():
+    assert select_from_layout("納期限\n1/2").deadline is None

@@ -2,7 +2,12 @@ from datetime import date
 
 import pytest
 
-from tests.extraction.selection.layouts import select_from_layout
+from tests.extraction.selection.layouts import (
+    create_line,
+    create_lines,
+    select_from_layout,
+    select_from_lines,
+)
 from todoku.extraction.selection.selected_fields import Doubt
 
 EXPECTED_SCHEDULE = [
@@ -117,3 +122,10 @@ def test_partly_read_table_without_a_total_is_doubted(unread_texts):
         layout = layout.replace(text, "")
 
     assert Doubt.INSTALLMENTS_INCOMPLETE in select_from_layout(layout).doubts
+
+
+def test_right_aligned_amount_belongs_to_the_header_on_its_left():
+    headers = create_lines("期別 | 第1期 | 第2期\n納期限 | R8.6.30 | R8.8.31\n納付額")
+    amounts = [create_line("37,500", left=500, top=80), create_line("37,000", left=820, top=80)]
+
+    assert list_schedule(select_from_lines(headers + amounts)) == EXPECTED_SCHEDULE[:2]

@@ -176,3 +176,13 @@ def test_unstamped_receipt_of_a_payment_slip_is_due():
 )
 def test_finds_no_amount(layout):
     assert select_from_layout(layout, priors=UNKNOWN_TYPE).amount_yen is None
+
+
+def test_ticked_fee_is_the_amount():
+    assert select_from_layout("収入印紙\n□4,000円 ☑6,000円 □10,000円").amount_yen == 6000
+
+
+def test_sum_of_the_charges_is_the_total_even_if_its_label_is_misread():
+    fields = select_from_layout("水道料金 | 3,245円\n下水道使用料 | 2,431円\n含言十 | 5,676円")
+
+    assert fields.amount_yen == 5676

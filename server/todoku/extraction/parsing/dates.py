@@ -45,8 +45,11 @@ _DATE_FORMATS = tuple(
 # ("from"), then perhaps 同年 ("of the same year") or 翌年 ("of the next year").
 _RANGE_LINK = r"(?:\(.?\))?[ 0-9:時分午前後]{0,9}(?:[~〜\-−–—―ー]|から|より)[ 、]?(?:[同翌]年)?"
 _RANGE_SEPARATOR = re.compile(_RANGE_LINK)
-# The end of a range within one month (同月): ~30日, but not から30日以内 ("within 30 days").
-_RANGE_END_DAY = re.compile(rf"{_RANGE_LINK}(?:同月)?{_DAY}(?!日|以内|間|目|後|を経){_WEEKDAY}")
+# The end of a range within one month (同月): ~30日 or ・30日, but not から30日以内 ("within
+# 30 days").
+_RANGE_END_DAY = re.compile(
+    rf"(?:{_RANGE_LINK}|[・、,])(?:同月)?{_DAY}(?!日|以内|間|目|後|を経){_WEEKDAY}"
+)
 
 
 @dataclass(frozen=True)

@@ -28,6 +28,13 @@ _PERIOD = re.compile(
     re.VERBOSE,
 )
 
+# 今月20日 is "the 20th of this month" and 翌月末日 "the end of next month". After の ("of") the
+# month is relative to some other event, and not to the letter.
+_RELATIVE_DAY = re.compile(
+    r"(?<!の)(?:[今当本]|(?P<next_month>[来翌]))月(?:末日?|(?P<day>[0-9]{1,2})日)"
+)
+_MAX_DAY = 31
+
 
 @dataclass(frozen=True)
 class PeriodMatch:
@@ -41,6 +48,27 @@ class PeriodMatch:
     def get_last_day(self, origin: date) -> date:
         last_day = _add_duration(origin, self.duration)
         return last_day - timedelta(days=1) if self.counts_origin_day else last_day
+
+
+@dataclass(frozen=True)
+class RelativeDayMatch:
+    """A day of the month in which the letter was issued, or of the next."""
+
+    start: int
+    end: int
+    month_offset: int
+    day: int
+
+    def get_date(self, issue_date: date) -> date:
+        return _add_months(issue_date, self.month_offset, self.day)
+
+
+def find_relative_days(text: str) -> list[RelativeDayMatch]:
+    return [
+        RelativeDayMatch(match.start(), match.end(), 1 if match["next_month"] else 0, day)
+        for match in _RELATIVE_DAY.finditer(text)
+        if 1 <= (day := int(match["day"] or _MAX_DAY)) <= _MAX_DAY
+    ]
 
 
 def find_periods(text: str) -> list[PeriodMatch]:
@@ -64,12 +92,13 @@ def _add_duration(origin: date, duration: Duration) -> date:
         case DurationUnit.WEEK:
             return origin + timedelta(weeks=duration.count)
         case DurationUnit.MONTH:
-            return _add_months(origin, duration.count)
+            return _add_months(origin, duration.count, origin.day)
         case DurationUnit.YEAR:
-            return _add_months(origin, 12 * duration.count)
+            return _add_months(origin, 12 * duration.count, origin.day)
 
 
-def _add_months(origin: date, month_count: int) -> date:
+def _add_months(origin: date, month_count: int, day: int) -> date:
+    """Return `day` of the later month, or its last day if that month is shorter."""
     year, month_index = divmod(12 * origin.year + origin.month - 1 + month_count, 12)
     day_count = calendar.monthrange(year, month_index + 1)[1]
-    return date(year, month_index + 1, min(origin.day, day_count))
+    return date(year, month_index + 1, min(day, day_count))

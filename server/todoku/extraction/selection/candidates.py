@@ -5,7 +5,8 @@ from dataclasses import dataclass, replace
 from typing import Generic, Self, TypeVar
 
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.context import ValueContext
+from todoku.extraction.selection.context import ValueContext, describe_value
+from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label
 from todoku.extraction.selection.rules import Kind, Wording
 from todoku.extraction.selection.spelling import list_label_stems
@@ -45,11 +46,23 @@ class Candidate(Generic[Value_co]):
     def has_label(self, wording: Wording) -> bool:
         return any(wording.occurs_in(label.text) for label in self.context.labels)
 
+    def replace_value(self, value: Value) -> "Candidate[Value]":
+        return Candidate(value, self.cell, self.context, self.score, self.kinds, self.label)
+
     def add_score(self, weight: float) -> Self:
         return replace(self, score=self.score + weight)
 
     def raise_score_to(self, min_score: float) -> Self:
         return replace(self, score=max(self.score, min_score))
+
+
+def list_candidates(grid: Grid, match_type: type[Value]) -> list[Candidate[Value]]:
+    """Return an unscored candidate for each cell that holds a `match_type`."""
+    return [
+        Candidate(cell.match, cell, describe_value(cell, grid))
+        for cell in grid.cells
+        if isinstance(cell.match, match_type)
+    ]
 
 
 def rank_candidates(candidates: Iterable[Candidate[Value]]) -> list[Candidate[Value]]:

@@ -44,7 +44,8 @@ def _is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
         return False
     if amount_kind in AUTOMATIC_AMOUNT_KINDS:
         return priors.expects_deadline and priors.deadline_kind is not DeadlineKind.PAY
-    return priors.expects_deadline or amount_kind is AmountKind.DUE
+    is_requested = selection.refers_to_deadline and not priors.is_information_only
+    return priors.expects_deadline or is_requested or amount_kind is AmountKind.DUE
 
 
 def _is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:

@@ -1,18 +1,16 @@
 """Select the date by which the reader must act, and the day of an automatic transfer."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 
 from todoku.extraction.parsing.duration import Duration
 from todoku.extraction.result import AmountKind, DeadlineKind
-from todoku.extraction.selection.candidates import Candidate, Value, rank_candidates
-from todoku.extraction.selection.legibility import check_weekday
+from todoku.extraction.selection.candidates import Candidate, rank_candidates
+from todoku.extraction.selection.deadline_scoring import score_as_deadline
 from todoku.extraction.selection.letter_dates import LetterDates
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.scoring import score_candidate
 from todoku.extraction.selection.selected_fields import ArrivalPeriod
-from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
@@ -30,26 +28,11 @@ class DeadlineChoice:
     arrival_period: ArrivalPeriod | None = None
 
 
-def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
-    """Score `candidate`. If its wording names no action, the next verb in its sentence does."""
-    vocabulary = load_vocabulary()
-    scored = score_candidate(candidate, vocabulary.deadline)
-    text = canonicalize_text(candidate.context.text_after)
-    verbs = [
-        (match.start(), rule.kinds)
-        for rule in vocabulary.deadline_verbs.rules
-        if (match := rule.search(text))
-    ]
-    if scored.kinds or not verbs:
-        return scored
-    return replace(scored, kinds=min(verbs, key=lambda verb: verb[0])[1])
-
-
 def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors) -> DeadlineChoice:
     limits: list[TimeLimit] = [*dates.dates, *dates.arrival_periods]
     ranking = rank_candidates(
         _apply_letter_evidence(candidate, dates.issue_date, amount_kind, priors)
-        for candidate in map(_weigh_weekday, map(score_as_deadline, limits))
+        for candidate in map(score_as_deadline, limits)
         if candidate.score > 0 and _is_action_needed(candidate, amount_kind, priors)
     )
     threshold = _get_threshold(amount_kind, priors)
@@ -62,8 +45,7 @@ def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors)
     kind = _choose_kind(best, amount_kind, priors)
     if isinstance(best.value, Duration):
         return DeadlineChoice(None, DeadlineKind.NONE, margin, ArrivalPeriod(best.value, kind))
-    candidate = Candidate(best.value, best.cell, best.context, best.score, best.kinds, best.label)
-    return DeadlineChoice(candidate, kind, margin)
+    return DeadlineChoice(best.replace_value(best.value), kind, margin)
 
 
 def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candidate[date] | None:
@@ -71,7 +53,7 @@ def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candida
     if amount_kind not in (AmountKind.DIRECT_DEBIT, AmountKind.REFUND):
         return None
     rule_set = load_vocabulary().transfer_date
-    scored: Sequence[Candidate[date]] = [score_candidate(day, rule_set) for day in dates.dates]
+    scored = [score_candidate(day, rule_set) for day in dates.dates]
     ranking = rank_candidates(
         candidate
         for candidate in scored
@@ -80,16 +62,6 @@ def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candida
         and candidate.value >= (dates.issue_date or date.min)
     )
     return next(iter(ranking), None)
-
-
-def _weigh_weekday(candidate: TimeLimit) -> TimeLimit:
-    """A printed weekday marks a day on which something happens, whatever its label."""
-    has_weekday = check_weekday(candidate) is not None
-    if has_weekday and candidate.label is None and candidate.score >= 0:
-        weights = load_weights().deadline
-        in_prose = candidate.cell.is_in_prose
-        return candidate.raise_score_to(weights.weekday_in_prose if in_prose else weights.weekday)
-    return candidate
 
 
 def _is_action_needed(

@@ -8,7 +8,7 @@ from datetime import date
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.deadline import score_as_deadline
+from todoku.extraction.selection.deadline_scoring import score_as_deadline
 from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.installment_cells import list_installment_cells
@@ -64,15 +64,12 @@ def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: G
 
 
 def _list_due_dates(dates: LetterDates) -> list[Candidate[date]]:
-    weights = load_weights().installments
-    due_dates = []
-    for candidate in map(score_as_deadline, dates.dates):
-        is_named = candidate.has_label(load_vocabulary().markers.installment_name)
-        if is_named and not candidate.label and candidate.score >= 0:
-            candidate = candidate.raise_score_to(weights.named_row_score)
-        if candidate.score >= weights.min_date_score and candidate.allows_kind(DeadlineKind.PAY):
-            due_dates.append(candidate)
-    return due_dates
+    min_score = load_weights().installments.min_date_score
+    return [
+        candidate
+        for candidate in map(score_as_deadline, dates.dates)
+        if candidate.score >= min_score and candidate.allows_kind(DeadlineKind.PAY)
+    ]
 
 
 def _pair_with_amount(

@@ -18,7 +18,7 @@ def get_digit_score(line: TextLine, match: ValueMatch | None) -> float:
         for index in range(match.start, match.end)
         if line.text[index].isnumeric()
     )
-    return min(digit_scores, default=0)
+    return min(digit_scores, default=line.get_span_score(match.start, match.end))
 
 
 def check_weekday(candidate: Candidate[object]) -> bool | None:

@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from statistics import median
 
 from todoku.extraction.parsing.amounts import AmountMatch, find_barcode_amounts
-from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.context import describe_value
+from todoku.extraction.selection.candidates import Candidate, list_candidates
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.scoring import score_candidate
 from todoku.extraction.selection.vocabulary import load_vocabulary
@@ -16,16 +15,23 @@ def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
     """Return a scored candidate for each amount cell. A credit has a negative value."""
     if not grid.cells:
         return []
+    weights = load_weights().amount
     barcode_amounts = find_barcode_amounts(letter_text)
     text_height = median(cell.box.height for cell in grid.cells)
+    matches = list_candidates(grid, AmountMatch)
+    marked_values = {match.value.yen for match in matches if match.value.has_currency_mark}
     amounts = []
-    for cell in grid.cells:
-        if isinstance(match := cell.match, AmountMatch):
-            yen = -match.yen if match.is_negative else match.yen
-            candidate = Candidate(yen, cell, describe_value(cell, grid))
-            scored = score_candidate(candidate, load_vocabulary().amount)
-            print_weight = _weigh_print(scored, match, text_height, barcode_amounts)
-            amounts.append(scored.add_score(print_weight))
+    for candidate in matches:
+        match = candidate.value
+        yen = -match.yen if match.is_negative else match.yen
+        amount = score_candidate(candidate.replace_value(yen), load_vocabulary().amount)
+        amounts.append(
+            amount.add_score(
+                _weigh_print(candidate, text_height)
+                + weights.barcode * (yen in barcode_amounts)
+                + weights.only_amount * (marked_values == {yen})
+            )
+        )
     return amounts
 
 
@@ -36,11 +42,9 @@ def list_siblings(
     return [other for other in amounts if other.shares_label(candidate)]
 
 
-def _weigh_print(
-    candidate: Candidate[int], match: AmountMatch, text_height: float, barcode_amounts: list[int]
-) -> float:
+def _weigh_print(candidate: Candidate[AmountMatch], text_height: float) -> float:
     weights = load_weights().amount
-    cell = candidate.cell
+    cell, match = candidate.cell, candidate.value
     is_large = not cell.is_in_prose and cell.box.height >= weights.large_print_ratio * text_height
     is_bare = not match.has_currency_mark and "," not in cell.text
     return (
@@ -48,5 +52,4 @@ def _weigh_print(
         + weights.bare_number * is_bare
         + weights.implausibly_small * (0 < match.yen < weights.min_plausible_yen)
         + weights.large_print * is_large
-        + weights.barcode * (match.yen in barcode_amounts)
     )

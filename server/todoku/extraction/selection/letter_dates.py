@@ -7,7 +7,7 @@ from statistics import mode
 
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.parsing.duration import Duration
-from todoku.extraction.parsing.periods import PeriodMatch
+from todoku.extraction.parsing.periods import PeriodMatch, RelativeDayMatch
 from todoku.extraction.parsing.year_inference import (
     YearContext,
     infer_date_from_weekdays,
@@ -15,13 +15,11 @@ from todoku.extraction.parsing.year_inference import (
 )
 from todoku.extraction.parsing.years import find_fiscal_years, find_months
 from todoku.extraction.result import MAX_DATE, MIN_DATE
-from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.context import describe_value
+from todoku.extraction.selection.candidates import Candidate, list_candidates
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.scoring import score_candidate
+from todoku.extraction.selection.issue_date import select_issue_date
 from todoku.extraction.selection.spelling import list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
-from todoku.extraction.selection.weights import load_weights
 
 # A date further ahead is an expiry, which says little about when the letter was written.
 MAX_PAGE_DATE_LEAD = timedelta(days=120)
@@ -36,14 +34,10 @@ class LetterDates:
 
 
 def collect_dates(grid: Grid, letter_text: str, scan_date: date) -> LetterDates:
-    matches = [
-        Candidate(cell.match, cell, describe_value(cell, grid))
-        for cell in grid.cells
-        if isinstance(cell.match, DateMatch)
-    ]
+    matches = list_candidates(grid, DateMatch)
     with_year = [match for match in matches if match.value.years]
     full_dates = _resolve_dates(with_year, YearContext(scan_date))
-    issue_date = _find_issue_month(letter_text) or _select_issue_date(full_dates)
+    issue_date = select_issue_date(full_dates, letter_text)
     printed_dates = [candidate.value for candidate in full_dates] + find_months(letter_text)
     fiscal_years = find_fiscal_years(letter_text)
     year_context = YearContext(
@@ -55,15 +49,15 @@ def collect_dates(grid: Grid, letter_text: str, scan_date: date) -> LetterDates:
     )
 
     dates = _resolve_dates(matches, year_context)
+    if issue_date:
+        relative_days = list_candidates(grid, RelativeDayMatch)
+        dates += [day.replace_value(day.value.get_date(issue_date)) for day in relative_days]
     arrival_periods = []
-    for cell in grid.cells:
-        if not isinstance(period := cell.match, PeriodMatch):
-            continue
-        context = describe_value(cell, grid)
-        if load_vocabulary().markers.arrival_origin.occurs_in(period.origin_text):
-            arrival_periods.append(Candidate(period.duration, cell, context))
-        elif origin := _find_origin(period, dates, issue_date, year_context):
-            dates.append(Candidate(period.get_last_day(origin), cell, context))
+    for period in list_candidates(grid, PeriodMatch):
+        if load_vocabulary().markers.arrival_origin.occurs_in(period.value.origin_text):
+            arrival_periods.append(period.replace_value(period.value.duration))
+        elif origin := _find_origin(period.value, dates, issue_date, year_context):
+            dates.append(period.replace_value(period.value.get_last_day(origin)))
     valid_dates = [candidate for candidate in dates if MIN_DATE <= candidate.value <= MAX_DATE]
     return LetterDates(issue_date, valid_dates, arrival_periods)
 
@@ -72,7 +66,7 @@ def _resolve_dates(
     matches: Sequence[Candidate[DateMatch]], year_context: YearContext
 ) -> list[Candidate[date]]:
     return [
-        Candidate(value, match.cell, match.context)
+        match.replace_value(value)
         for match in matches
         if (value := resolve_date(match.value, year_context))
     ]
@@ -81,26 +75,6 @@ def _resolve_dates(
 def _find_nearest_date(dates: Sequence[date], scan_date: date) -> date | None:
     plausible_dates = [day for day in dates if MIN_DATE <= day <= scan_date + MAX_PAGE_DATE_LEAD]
     return min(plausible_dates, key=lambda day: abs(day - scan_date), default=None)
-
-
-def _find_issue_month(letter_text: str) -> date | None:
-    datelines = filter(load_vocabulary().markers.issue_month.occurs_in, letter_text.splitlines())
-    return next((month.replace(day=1) for line in datelines for month in find_months(line)), None)
-
-
-def _select_issue_date(dates: Sequence[Candidate[date]]) -> date | None:
-    vocabulary = load_vocabulary()
-    scored = [score_candidate(candidate, vocabulary.issue_date) for candidate in dates]
-    min_score = load_weights().deadline.min_issue_date_score
-    if labeled := [candidate for candidate in scored if candidate.score >= min_score]:
-        return max(labeled, key=lambda candidate: candidate.score).value
-    # A formal letter prints its date on a line of its own, without a label.
-    for candidate in scored:
-        is_dateline = candidate.cell.start == 0 and not candidate.cell.is_in_prose
-        as_deadline = score_candidate(candidate, vocabulary.deadline)
-        if is_dateline and candidate.score >= 0 and not (as_deadline.label or as_deadline.score):
-            return candidate.value
-    return None
 
 
 def _find_origin(

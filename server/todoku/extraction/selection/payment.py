@@ -36,7 +36,10 @@ class _Hypothesis:
 def select_payment(
     amounts: Sequence[Candidate[int]], statement_scores: Mapping[AmountKind, float], priors: Priors
 ) -> PaymentChoice:
-    kind_scores = {kind: statement_scores[kind] + _weigh_prior(kind, priors) for kind in AmountKind}
+    kind_scores = {
+        kind: statement_scores[kind] + _weigh_prior(kind, statement_scores[kind], priors)
+        for kind in AmountKind
+    }
     if max(kind_scores, key=kind_scores.__getitem__) is AmountKind.DIRECT_DEBIT:
         amounts = prefer_first_debit(amounts)
     no_payment_score = load_weights().payment.threshold + kind_scores[AmountKind.NONE]
@@ -75,10 +78,14 @@ def _convert_credit_to_refund(amount: Candidate[int]) -> Candidate[int]:
     return replace(amount, value=-amount.value, kinds=(AmountKind.REFUND,))
 
 
-def _weigh_prior(kind: AmountKind, priors: Priors) -> float:
+def _weigh_prior(kind: AmountKind, statement_score: float, priors: Priors) -> float:
     weights = load_weights().payment
     weight = weights.usual_kind_if_broad if priors.is_broad else weights.usual_kind
-    if {kind, priors.amount_kind} == {AmountKind.DUE, AmountKind.DIRECT_DEBIT}:
+    # Any bill can be paid either way, so a statement in the letter nearly cancels the type's lead.
+    if statement_score > 0 and {kind, priors.amount_kind} == {
+        AmountKind.DUE,
+        AmountKind.DIRECT_DEBIT,
+    }:
         return weight + weights.other_payment_method
     if not priors.is_recognized or kind is not priors.amount_kind:
         return 0

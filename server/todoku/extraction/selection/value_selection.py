@@ -31,6 +31,7 @@ from todoku.extraction.selection.schedule_check import (
 )
 from todoku.extraction.selection.statements import score_statements
 from todoku.extraction.selection.totals import prefer_totals
+from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 
@@ -41,6 +42,7 @@ class ValueSelection:
     payment: PaymentChoice
     deadline: DeadlineChoice
     transfer_date: Candidate[date] | None
+    refers_to_deadline: bool
     installments: tuple[Installment, ...] = ()
     may_hide_installment: bool = False
 
@@ -64,6 +66,7 @@ def select_values(
         payment=payment,
         deadline=select_deadline(dates, payment.kind, priors),
         transfer_date=select_transfer_date(dates, payment.kind),
+        refers_to_deadline=load_vocabulary().markers.deadline_reference.occurs_in(letter_text),
     )
     if payment.candidate is None or payment.kind is not AmountKind.DUE:
         return selection

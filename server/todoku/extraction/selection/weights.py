@@ -21,6 +21,7 @@ class DeadlineWeights(DataModel):
     threshold_if_usual: float
     threshold: float
     threshold_if_information_only: float
+    installment_name: float
     weekday: float
     weekday_in_prose: float
     before_issue_date: float
@@ -42,6 +43,7 @@ class AmountWeights(DataModel):
     large_print: float
     large_print_ratio: float
     barcode: float
+    only_amount: float
     total_over_addend: float
     min_total_score: float
     first_installment: float
@@ -59,7 +61,6 @@ class PaymentWeights(DataModel):
 
 class InstallmentWeights(DataModel):
     min_date_score: float
-    named_row_score: float
     min_slip_amount_score: float
     distance_penalty: float
 

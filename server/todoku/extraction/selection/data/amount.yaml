@@ -4,8 +4,8 @@ labels:
   - meaning: income, deduction, valuation, limit, balance or another basis of a calculation
     example: 課税標準額
     pattern: >-
-      (所得|収入|年収|控除|標準|基準|評価|限度|上限|報酬月|賞与|割|軽減|減免|充当|可能|累計|補償|保険金|被害|予算|決算|借入|融資|元本|申告)
-      (合計|総)?(金額|額|計)?|残高|可能枠|ポイント|点数|単価|総医療費|医療費総額|年金(見込)?額
+      (所得|収入|年収|控除|標準|基準|評価|限度|上限|報酬月|賞与|割|軽減|減免|充当|可能|累計|補償|保険金|被害|予算|決算|借入|借用|見積|課税|融資|元本|申告)
+      (合計|総)?(金額|額|計)?|残高|可能枠|ポイント|点数|単価|価格|総医療費|医療費総額|年金(見込)?額
     weight: -3
     unless:
       meaning: an unpaid balance or an installment
@@ -64,11 +64,11 @@ labels:
     weight: 10
   - meaning: amount billed
     example: ご請求金額
-    pattern: 請求(予定)?(金額|額|料金)|(今回|今月|当月)請求
+    pattern: 請求(予定|確定)?(金額|額|料金)|(今回|今月|当月)請求
     weight: 9
   - meaning: amount to pay in
     example: 納付すべき税額
-    pattern: (納付|納入|払込|納|集金|返済|返納|追徴|追納|弁済)(予定)?(金額|税額|額|保険料額?|金)
+    pattern: (納付|納入|払込|納|集金|返済|返納|追徴|追納|弁済|割賦|分納)(予定)?(金額|税額|額|保険料額?|金)
     weight: 8
     kinds: [due, direct_debit, paid]
   - meaning: amount paid or transferred, by either side
@@ -93,14 +93,20 @@ labels:
     pattern: 収入(印紙|証紙)代?
     weight: 7
     kinds: [due]
-  - meaning: amount, tax or premium, with no further word
+  - meaning: tax, premium or share of a cost, also after a revision
+    example: 保険料額
+    pattern: 税額|保険[料税]額?|(徴収|負担|期別|利用)金?額|変更後|更正後
+    weight: 5.5
+    kinds: [due, direct_debit, paid]
+  - meaning: amount, sum or monthly amount, with no further word
     example: 金額
-    pattern: 金額|税額|保険[料税]額?|(徴収|負担|決定|期別)額|^計|月額|変更後|更正後
+    pattern: ^金額|決定金?額|^計|月額
     weight: 5.5
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
-    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金
+    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|金額
     weight: 4
+    kinds: [due, direct_debit, paid]
 
 phrases:
   - meaning: please pay this amount
@@ -153,9 +159,9 @@ modifiers:
     weight: -6
   - meaning: the new, the net or the first amount
     example: 変更後の月額
-    pattern: (変更|改定|更正|減免)後|決定|差引|今回|初回
+    pattern: (変更|改定|更正|減免|控除)後|^新|決定|差引|今回|初回
     scope: label
-    weight: 1.2
+    weight: 1.5
   - meaning: the share that an insurer, an employer or a landlord pays
     example: 貸主負担
     pattern: (貸主|事業主|保険者|公費|組合|国保)が?負担

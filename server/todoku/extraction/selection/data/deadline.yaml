@@ -3,7 +3,7 @@
 labels:
   - meaning: last day on which a barcode or a store accepts the slip
     example: コンビニ取扱期限
-    pattern: (取扱|読取|(バーコード|コード|コンビニ|スマホ|アプリ).{0,6}(使用|利用|有効))(可能)?(期限|期日|期間)日?
+    pattern: (読取|(コード|コンビニ|スマホ|アプリ).{0,8}(取扱|使用|利用|有効))(可能)?(期限|期日|期間)日?
     weight: 0
   - meaning: original or statutory due date, quoted by a demand letter
     example: 当初の納期限
@@ -30,12 +30,17 @@ labels:
     kinds: [pay]
   - meaning: day of payment or collection, which may be automatic
     example: お支払日
-    pattern: (支払|返済|集金|徴収|納入)(予定)?(日|日時)|集金期間
+    pattern: (支払|返済|集金|徴収|納入)(予定)?(日|日時)|集金期間|納付(予定|約束)(年月)?日|分納日
     weight: 5.5
     kinds: [pay]
   - meaning: last day on which a payment slip can be used
     example: 使用期限
-    pattern: (使用|(納付書|払込票|用紙|本票|本書).{0,2}(有効|利用))期限日?
+    pattern: (使用|(納付書|払込票|用紙|本票|本書|本状).{0,2}(有効|利用|取扱))期限日?
+    weight: 5.5
+    kinds: [pay]
+  - meaning: last day on which something unnamed is accepted
+    example: 取扱期限
+    pattern: 取扱(期限|期日|期間)日?
     weight: 3.5
     kinds: [pay]
   - meaning: time limit for submitting, applying, filing or claiming
@@ -87,7 +92,7 @@ labels:
   - meaning: expiry of a card, a status or a contract
     example: 有効期限
     pattern: (有効|在留)(期限|期間)日?|満了(年月)?日?|満期日?
-    weight: 3.8
+    weight: 4.2
     kinds: [visit, submit, reply]
   - meaning: day on which supply stops or a contract is ended
     example: 供給停止予定日
@@ -142,6 +147,11 @@ phrases:
     example: に担任へ提出してください
     pattern: ^(に|の間に|の期間[内中]?に).{0,45}(提出|持たせ|持参|支払|振込|納め|納入|納付|申請|申込|手続|受診).{0,8}(ください|願い)
     weight: 6.5
+  - meaning: on this date, we will inspect, clean or examine
+    example: に火災報知器の点検を実施します
+    pattern: ^[^、]{0,16}(に|から|より).{0,30}(点検|検査|清掃|交換|健診|診査|面談).{0,4}(実施|行い)
+    weight: 4
+    kinds: [visit]
   - meaning: by this date, with no request
     example: までに窓口へ
     pattern: ^.{0,10}(まで|以内)に
@@ -184,6 +194,11 @@ modifiers:
     pattern: 変更(の?(ご?連絡|受付|お?申込み?|お?申出|お?手続き?))?の?(期限|締切)|辞退|拒否|キャンセル|解約|延納|減免
     scope: label
     weight: -4.5
+  - meaning: the heading "as follows", which introduces the letter's particulars
+    example: 記
+    pattern: ^記$
+    scope: label
+    weight: 3
   - meaning: an option that the reader may take
     example: までのお申込みで変更できます
     pattern: (できます|可能です|いただけます|承ります|プレゼント|進呈|割引)\W*$

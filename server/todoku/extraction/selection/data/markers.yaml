@@ -11,6 +11,10 @@ issue_month:
   meaning: a dateline that gives "an auspicious day" in place of the day
   example: 令和9年4月吉日
   pattern: ^(令和)?[0-9〇一二三四五六七八九十]{1,4}年[0-9一二三四五六七八九十]{1,2}月吉日$
+deadline_reference:
+  meaning: a request to act by a date that is printed elsewhere
+  example: 下記の期限までに提出してください
+  pattern: (期限|期日|締切)日?(まで|内)に[^。]*(ください|願い)
 installment_name:
   meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
   example: 第2期

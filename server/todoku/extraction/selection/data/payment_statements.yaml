@@ -75,13 +75,13 @@ rules:
   # The money is collected automatically.
   - meaning: we will debit your account
     example: ご指定の口座から振り替えます
-    pattern: (振替|引落し?|自動払込み?)(を|に|と|で|にて|により)?(行い|実施し|され|なり|させていただき|いたし|し|納付され|徴収し|集金し)?ます
+    pattern: (振替|引落し?|自動払込み?)(を|に|と|で|にて|により|(での|による)お?(支払い|納付|請求)[とに])?(行い|実施し|され|なり|させていただき|いたし|し|納付され|徴収し|集金し)?ます
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
   - meaning: we will charge your card
     example: ご登録のクレジットカードにて決済いたします
-    pattern: カード.{0,20}(決済|請求)(いたし|され|し|させていただき|となり)ます
+    pattern: カード.{0,20}((決済|請求)(いたし|され|し|させていただき)|(決済|請求|払い)[とに]なり)ます
     weight: 5
     kinds: [direct_debit]
     unless: *conditional

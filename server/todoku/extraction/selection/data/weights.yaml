@@ -13,8 +13,11 @@ deadline:
   threshold_if_usual: 3.5
   threshold: 5
   threshold_if_information_only: 8.2
-  weekday: 2.5 # The least score of a date that prints its weekday and has no known label.
-  weekday_in_prose: 1.5
+  # Added for a date that has no known label.
+  installment_name: 6 # Its row or column is named like "2nd installment".
+  weekday: 2.5 # A printed weekday marks a day on which something happens.
+  weekday_in_prose: 1
+  # Added by what the rest of the letter says.
   before_issue_date: -4 # Such as the original due date on a demand letter.
   far_ahead: -2.5 # More than `far_ahead_days` after the issue date.
   far_ahead_days: 400
@@ -33,6 +36,7 @@ amount:
   large_print: 1.5 # At least `large_print_ratio` times as tall as the median text.
   large_print_ratio: 1.35
   barcode: 4 # The digits under a payment barcode encode this amount.
+  only_amount: 1.5 # The letter prints no other sum of money.
   total_over_addend: 1.5 # How far a verified total outranks its best addend.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
   first_installment: 8 # The least score of the first installment or monthly deduction.
@@ -48,7 +52,6 @@ payment:
 
 installments:
   min_date_score: 4
-  named_row_score: 6 # A date in a row named like "2nd installment", with no other label.
   min_slip_amount_score: 4 # For an amount that is not in the row or column of its date.
   distance_penalty: 0.05 # For each line height between a date and its amount.
 
@@ -57,7 +60,7 @@ confidence:
   sufficient_margin: 1
   sufficient_kind_margin: 1.5
   sufficient_deadline_score: 4.5
-  sufficient_amount_score: 4
+  sufficient_amount_score: 5
   confidence_per_point: 0.1
   sufficient_ocr_score: 0.7
   reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.

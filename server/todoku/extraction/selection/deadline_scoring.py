@@ -1,0 +1,39 @@
+"""Score one date as a deadline, from the words around it alone."""
+
+from dataclasses import replace
+
+from todoku.extraction.selection.candidates import Candidate, Value
+from todoku.extraction.selection.legibility import check_weekday
+from todoku.extraction.selection.rules import Kind
+from todoku.extraction.selection.scoring import score_candidate
+from todoku.extraction.selection.spelling import canonicalize_text
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+
+def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
+    scored = score_candidate(candidate, load_vocabulary().deadline)
+    if scored.label is None and scored.score >= 0:
+        scored = scored.add_score(_weigh_unlabeled_date(scored))
+    return replace(scored, kinds=scored.kinds or _find_verb_kinds(candidate.context.text_after))
+
+
+def _weigh_unlabeled_date(candidate: Candidate[object]) -> float:
+    weights = load_weights().deadline
+    has_weekday = check_weekday(candidate) is not None
+    if candidate.cell.is_in_prose:
+        return weights.weekday_in_prose * has_weekday
+    if candidate.has_label(load_vocabulary().markers.installment_name):
+        return weights.installment_name
+    return weights.weekday * has_weekday
+
+
+def _find_verb_kinds(text_after: str) -> tuple[Kind, ...]:
+    """Return the kinds of the first verb that follows the date."""
+    text = canonicalize_text(text_after)
+    kinds_by_offset = {
+        match.start(): rule.kinds
+        for rule in load_vocabulary().deadline_verbs.rules
+        if (match := rule.search(text))
+    }
+    return kinds_by_offset[min(kinds_by_offset)] if kinds_by_offset else ()
