@@ -131,7 +131,7 @@ export const typography = {
 
 export type TypographyVariant = keyof typeof typography;
 
-/** Largest text scale, at which ¥99,999,999 still fits a row. */
+/** Largest text scale: the 200% that WCAG requires. */
 export const MAX_FONT_SCALE = 2;
 
 /** Largest text scale in bars whose controls must share one line. */

@@ -19,10 +19,11 @@ export function QuotaRow({
   onGetPremium,
 }: QuotaRowProps): ReactElement {
   return (
-    <View style={[styles.row, centered && styles.centered]}>
+    <View style={styles.row}>
       <Typography
         variant="bodySmall"
         color="textSecondary"
+        align={centered ? 'center' : 'left'}
         style={styles.counter}
       >
         Scans left this month:{' '}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -6,10 +7,11 @@ import Toast, {
   type ToastProps,
 } from 'react-native-toast-message';
 
-import { durations } from '../theme';
+import { durations, spacing } from '../theme';
 import type { IconName } from './Icon';
 import { InverseNotice } from './InverseNotice';
-import { FOOTER_CLEARANCE, styles } from './styles/Toast.styles';
+import { styles } from './styles/Toast.styles';
+import { useFooterHeight } from './useFooterHeight';
 
 type ToastTone = 'info' | 'success' | 'error';
 
@@ -42,19 +44,28 @@ export function showToast(message: string, tone: ToastTone = 'info'): void {
   });
 }
 
-/** Renders toasts. Mount it once, after the navigator. */
+/** Renders toasts above the current screen's footer. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
 
   return (
-    <Toast
-      type="notice"
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
-      visibilityTime={durations.toast}
-      animationConfig={NO_SLIDE}
-      swipeable={false}
-    />
+    // `bottomOffset` is fixed when a toast opens, but the screen below it can change.
+    <View
+      style={[
+        styles.host,
+        { bottom: Math.max(footerHeight, insets.bottom) + spacing.sm },
+      ]}
+    >
+      <Toast
+        type="notice"
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        visibilityTime={durations.toast}
+        animationConfig={NO_SLIDE}
+        swipeable={false}
+      />
+    </View>
   );
 }

@@ -6,11 +6,10 @@ export const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  centered: { justifyContent: 'center' },
-  counter: { flexShrink: 1, paddingVertical: spacing.sm },
+  counter: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.sm },
 });

@@ -2,10 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing } from '../../theme';
 
-/** Height of the tallest Footer plus a gap. */
-export const FOOTER_CLEARANCE = 140;
-
 export const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   toast: {
     alignSelf: 'stretch',
     minHeight: sizes.control,

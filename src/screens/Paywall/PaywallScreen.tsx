@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
@@ -13,10 +14,19 @@ import { usePaywallViewModel } from './viewmodel/usePaywallViewModel';
 export function PaywallScreen(): ReactElement {
   const viewModel = usePaywallViewModel();
   const { error, quota, today } = viewModel;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A user who misses the error might buy a second time.
+  useEffect(() => {
+    if (error) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [error]);
 
   return (
     <Screen
       scrollable
+      scrollRef={scrollRef}
       header={<Header title="Premium" onClose={viewModel.closePaywall} />}
       footer={<PaywallFooter viewModel={viewModel} />}
     >

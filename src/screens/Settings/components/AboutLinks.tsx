@@ -40,7 +40,7 @@ export function AboutLinks({
       </View>
       <Typography variant="caption" color="textMuted">
         Word meanings use JMdict, © Electronic Dictionary Research and
-        Development Group, under CC BY-SA.
+        Development Group, under CC BY-SA 4.0.
       </Typography>
     </>
   );

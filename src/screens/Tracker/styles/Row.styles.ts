@@ -20,6 +20,6 @@ export const styles = StyleSheet.create({
   },
   titleLine: { alignItems: 'flex-start' },
   dateLine: { marginTop: spacing.xs },
-  leadingText: { flexGrow: 1, flexBasis: 72, minWidth: 0 },
+  leadingText: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
   trailingButton: { marginRight: -spacing.rowPadding, marginLeft: -spacing.sm },
 });
