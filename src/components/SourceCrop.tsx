@@ -35,7 +35,7 @@ export function SourceCrop({ source, onPress }: SourceCropProps): ReactElement {
     >
       <View
         onLayout={handleLayout}
-        style={[styles.viewport, { minHeight: getCropHeight(region.box) }]}
+        style={[styles.viewport, { minHeight: getCropHeight(region) }]}
       >
         {uri !== null && viewport && (
           <CroppedPage uri={uri} source={source} viewport={viewport} />

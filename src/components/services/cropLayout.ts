@@ -7,18 +7,15 @@ import {
   type Size,
 } from '../../utils/pageTransform';
 
-// All in points.
-const HORIZONTAL_TEXT_CROP_HEIGHT = 48;
-const VERTICAL_TEXT_CROP_HEIGHT = 144;
-const CROP_MARGIN = 8;
-const MIN_GLYPH_SIZE = 13;
-const MAX_GLYPH_SIZE = 22;
+type RegionBoxes = Pick<SourceRegion, 'box' | 'labelBox'>;
 
-export function getCropHeight(box: PixelBox): number {
-  return box.height > 2 * box.width
-    ? VERTICAL_TEXT_CROP_HEIGHT
-    : HORIZONTAL_TEXT_CROP_HEIGHT;
-}
+// All in points.
+const ONE_LINE_CROP_HEIGHT = 48;
+const TWO_LINE_CROP_HEIGHT = 64;
+const VERTICAL_TEXT_CROP_HEIGHT = 176;
+const CROP_MARGIN = 8;
+const MIN_GLYPH_SIZE = 18;
+const MAX_GLYPH_SIZE = 26;
 
 function getBoundingBox(first: PixelBox, second: PixelBox): PixelBox {
   const x = Math.min(first.x, second.x);
@@ -31,9 +28,24 @@ function getBoundingBox(first: PixelBox, second: PixelBox): PixelBox {
   };
 }
 
+/** The crop grows for vertical text, and for a label directly above its value. */
+export function getCropHeight({ box, labelBox }: RegionBoxes): number {
+  if (box.height > 2 * box.width) {
+    return VERTICAL_TEXT_CROP_HEIGHT;
+  }
+  const minScale = MIN_GLYPH_SIZE / getGlyphSize(box);
+  const labeledHeight =
+    getBoundingBox(box, labelBox ?? box).height * minScale + 2 * CROP_MARGIN;
+  return (
+    [ONE_LINE_CROP_HEIGHT, TWO_LINE_CROP_HEIGHT].find(
+      height => height >= labeledHeight,
+    ) ?? ONE_LINE_CROP_HEIGHT
+  );
+}
+
 /** Frames the value with its label if both stay legible, and otherwise the value alone. */
 export function getCropTransform(
-  { box, labelBox }: Pick<SourceRegion, 'box' | 'labelBox'>,
+  { box, labelBox }: RegionBoxes,
   page: Size,
   viewport: Size,
 ): PageTransform {

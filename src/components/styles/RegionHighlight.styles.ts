@@ -5,7 +5,7 @@ import { createThemedStyles, radius, spacing } from '../../theme';
 import { getGlyphSize } from '../../utils/pageTransform';
 
 // Padding, border and radius apply to text of this size, and scale with the text.
-const REFERENCE_GLYPH_SIZE = 20;
+const REFERENCE_GLYPH_SIZE = 24;
 const BORDER_WIDTH = 1.5;
 
 export function getHighlightFrame(box: PixelBox): ViewStyle {

@@ -80,7 +80,7 @@ function EditFields({ document }: { document: Document }): ReactElement {
       <ConfirmDialog
         visible={discardGuard.isDialogVisible}
         title="Discard your changes?"
-        message="What you changed here has not been saved."
+        message="They have not been saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         onClose={discardGuard.closeDialog}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DueBadge } from '../../../components/DueBadge';
 import { Typography } from '../../../components/Typography';
 import type { Headline } from '../services/headlineParts';
+import { AMOUNT_MAX_FONT_SCALE } from '../styles/DocumentDetailScreen.styles';
 import { styles } from '../styles/DocumentOverview.styles';
 
 // "Pay ¥32,500" and "by Mon 1 Feb" take a line each; a single word stays with its neighbor.
@@ -36,11 +37,16 @@ export function ActionHeadline({
         </View>
       )}
       <View aria-live="polite" style={styles.headline}>
-        <Typography role="heading" variant="display">
+        <Typography
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+        >
           {timing === undefined ? action : joinPhrases(action, timing)}
           {incomingAmount !== undefined && (
             <Typography
               variant="display"
+              maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
               color="success"
             >{` ${incomingAmount}`}</Typography>
           )}

@@ -25,7 +25,7 @@ export function DetailDialogs({
         visible={completion.isScopeDialogVisible}
         onClose={completion.closeScopeDialog}
         title="What have you paid?"
-        message="More than one instalment is unpaid. If you paid only this one, we will track the next."
+        message={completion.scopeMessage}
         actions={[
           {
             label: 'This instalment',
@@ -46,7 +46,7 @@ export function DetailDialogs({
       <ConfirmDialog
         visible={scamFlag.isDialogVisible}
         title="Remove the scam warning?"
-        message="First check with the sender, on a number from their official website and not from this letter. Any date and amount will then go in your Tracker."
+        message="Only do this after checking with the sender. Use a phone number from their official website, not from this letter."
         confirmLabel="Remove"
         onClose={scamFlag.closeDialog}
         onConfirm={scamFlag.clearFlag}

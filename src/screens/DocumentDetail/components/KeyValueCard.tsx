@@ -11,6 +11,7 @@ import type { DueState } from '../../../rules/dueState';
 import type { ValueSource } from '../../../rules/valueSources';
 import type { ColorToken } from '../../../theme';
 import type { KeyValue } from '../services/keyValues';
+import { AMOUNT_MAX_FONT_SCALE } from '../styles/DocumentDetailScreen.styles';
 import { styles } from '../styles/KeyValueCard.styles';
 
 const COUNTDOWN_COLORS: Partial<Record<DueState, ColorToken>> = {
@@ -66,7 +67,11 @@ function KeyValueRow({
         </View>
       ) : (
         <View accessible style={styles.valueLine}>
-          <Typography variant="title" tabular={field === 'amountYen'}>
+          <Typography
+            variant="title"
+            maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+            tabular={field === 'amountYen'}
+          >
             {value}
           </Typography>
           <Typography

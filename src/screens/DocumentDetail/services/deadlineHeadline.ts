@@ -3,11 +3,8 @@ import { getPayableYen } from '../../../rules/documentStatus';
 import { DEADLINE_VERBS } from '../../../rules/reminders';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatYen } from '../../../utils/formatNumber';
-import {
-  describeAmount,
-  formatHeadlineDate,
-  type Headline,
-} from './headlineParts';
+import { describeAmount, type Headline } from './headlineParts';
+import { formatNonBreakingDate } from './nonBreakingDate';
 
 function getPaymentAction(document: Document, today: CalendarDate): Headline {
   if (document.amountYen === null) {
@@ -50,7 +47,7 @@ export function getDeadlineHeadline(
 ): Headline {
   const isOverdue = deadline < today;
   const headline = getAction(document, isOverdue, today);
-  const date = formatHeadlineDate(deadline, today);
+  const date = formatNonBreakingDate(deadline, today);
 
   if (!isOverdue) {
     return { ...headline, timing: deadline === today ? 'today' : `by ${date}` };

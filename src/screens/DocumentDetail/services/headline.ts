@@ -4,8 +4,9 @@ import { type CalendarDate, getJapanDate } from '../../../utils/calendarDate';
 import { formatFullDate } from '../../../utils/formatDate';
 import { formatYen } from '../../../utils/formatNumber';
 import { getDeadlineHeadline } from './deadlineHeadline';
-import { formatHeadlineDate, type Headline } from './headlineParts';
+import type { Headline } from './headlineParts';
 import { getPastDueInstallments, sumInstallments } from './installmentPayments';
+import { formatNonBreakingDate } from './nonBreakingDate';
 import { getUndatedHeadline } from './undatedHeadline';
 
 const DONE_ACTIONS: Record<DeadlineKind, string> = {
@@ -39,7 +40,7 @@ function getAlreadyPaidHeadline(
     action: 'Already paid?',
     detail:
       laterInstallments.length === 0
-        ? `${formatYen(installment.amountYen)} was due on ${formatHeadlineDate(installment.dueDate, today)}`
+        ? `${formatYen(installment.amountYen)} was due on ${formatNonBreakingDate(installment.dueDate, today)}`
         : `${laterInstallments.length + 1} instalments were due before you scanned this letter`,
   };
 }

@@ -1,7 +1,7 @@
 import type { Document } from '../../../api/types';
 import type { CalendarDate } from '../../../utils/calendarDate';
-import { formatShortDate } from '../../../utils/formatDate';
 import { formatYen } from '../../../utils/formatNumber';
+import { formatNonBreakingDate } from './nonBreakingDate';
 
 export interface Headline {
   /** "Pay ¥32,500" */
@@ -25,14 +25,6 @@ export function formatHeadlineTitle({
   return [action, timing, incomingAmount].filter(Boolean).join(' ');
 }
 
-/** A short date whose weekday, day and month stay on one line. */
-export function formatHeadlineDate(
-  date: CalendarDate,
-  today: CalendarDate,
-): string {
-  return formatShortDate(date, today).replace(/ (?!\d{4})/g, '\u00a0');
-}
-
 // A direct debit can come from an account, a card or a salary, so the text names none.
 function describeDirectDebit(
   amount: string,
@@ -43,7 +35,7 @@ function describeDirectDebit(
     return `${amount} is taken automatically`;
   }
   const verb = transferDate < today ? 'was to be taken' : 'is taken';
-  return `${amount} ${verb} automatically on ${formatHeadlineDate(transferDate, today)}`;
+  return `${amount} ${verb} automatically on ${formatNonBreakingDate(transferDate, today)}`;
 }
 
 /** Describes an amount that the headline's action does not name. */

@@ -5,8 +5,8 @@ import {
   type CalendarDate,
   getJapanDate,
 } from '../../../utils/calendarDate';
-import { formatShortDate } from '../../../utils/formatDate';
 import { formatCount } from '../../../utils/formatNumber';
+import { formatNonBreakingDate } from './nonBreakingDate';
 
 const LEAD_DAY_CHOICES: readonly ReminderLeadDays[] = [1, 3, 7];
 
@@ -24,7 +24,7 @@ export function listReminderDates(
   now: Date,
 ): string[] {
   return getReminderTimes(deadline, leadDays, now).map(fireAt =>
-    formatShortDate(getJapanDate(fireAt), getJapanDate(now)),
+    formatNonBreakingDate(getJapanDate(fireAt), getJapanDate(now)),
   );
 }
 
@@ -33,7 +33,7 @@ export function listLeadTimeOptions(
   now: Date,
 ): LeadTimeOption[] {
   return LEAD_DAY_CHOICES.map(leadDays => {
-    const date = formatShortDate(
+    const date = formatNonBreakingDate(
       addCalendarDays(deadline, -leadDays),
       getJapanDate(now),
     );

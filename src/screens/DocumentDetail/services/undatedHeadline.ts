@@ -5,11 +5,8 @@ import {
 } from '../../../rules/documentStatus';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatYen } from '../../../utils/formatNumber';
-import {
-  describeAmount,
-  formatHeadlineDate,
-  type Headline,
-} from './headlineParts';
+import { describeAmount, type Headline } from './headlineParts';
+import { formatNonBreakingDate } from './nonBreakingDate';
 import { isUnknownType } from './verification';
 
 function describeMissingDeadline({ editedFields }: Document): string {
@@ -31,7 +28,7 @@ function getRefundHeadline(
       incomingAmount,
     };
   }
-  const date = formatHeadlineDate(transferDate, today);
+  const date = formatNonBreakingDate(transferDate, today);
   return transferDate < today
     ? {
         action: 'Check you received',

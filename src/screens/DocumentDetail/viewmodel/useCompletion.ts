@@ -3,6 +3,8 @@ import { useState } from 'react';
 import type { Document } from '../../../api/types';
 import { showToast } from '../../../components/Toast';
 import { getCurrentInstallmentIndex } from '../../../rules/installments';
+import { formatFullDate } from '../../../utils/formatDate';
+import { formatYen } from '../../../utils/formatNumber';
 import {
   createInstallmentEdit,
   createPastDueEdit,
@@ -13,6 +15,7 @@ import { useDocumentEdit } from './useDocumentEdit';
 export interface Completion {
   /** True while "Mark done" asks whether it means one installment or all. */
   isScopeDialogVisible: boolean;
+  scopeMessage: string | undefined;
   markDone: () => void;
   markCurrentInstallmentPaid: () => void;
   markAllDone: () => void;
@@ -27,6 +30,9 @@ export interface Completion {
 export function useCompletion(document: Document): Completion {
   const applyEdit = useDocumentEdit(document.id);
   const [isScopeDialogVisible, setIsScopeDialogVisible] = useState(false);
+  // Fixed when the dialog opens, so that a second tap while it fades out cannot pay the next one.
+  const [scopeIndex, setScopeIndex] = useState(0);
+  const scopeInstallment = document.installments.at(scopeIndex);
 
   function setInstallmentPaid(installmentId: string, paid: boolean): void {
     applyEdit(createInstallmentEdit(document, installmentId, paid));
@@ -37,23 +43,29 @@ export function useCompletion(document: Document): Completion {
     applyEdit({ done: true });
   }
 
-  function markCurrentInstallmentPaid(): void {
-    // A second tap while the dialog fades out must not pay the next installment.
-    if (!isScopeDialogVisible) {
-      return;
+  function markDone(): void {
+    if (getUnpaidInstallments(document).length > 1) {
+      setScopeIndex(getCurrentInstallmentIndex(document.installments));
+      setIsScopeDialogVisible(true);
+    } else {
+      markAllDone();
     }
-    const index = getCurrentInstallmentIndex(document.installments);
+  }
+
+  function markCurrentInstallmentPaid(): void {
     setIsScopeDialogVisible(false);
-    setInstallmentPaid(document.installments[index].id, true);
-    showToast(`Instalment ${index + 1} marked paid`, 'success');
+    if (scopeInstallment) {
+      setInstallmentPaid(scopeInstallment.id, true);
+      showToast(`Instalment ${scopeIndex + 1} marked paid`, 'success');
+    }
   }
 
   return {
     isScopeDialogVisible,
-    markDone:
-      getUnpaidInstallments(document).length > 1
-        ? () => setIsScopeDialogVisible(true)
-        : markAllDone,
+    scopeMessage:
+      scopeInstallment &&
+      `This instalment is ${formatYen(scopeInstallment.amountYen)}, due on ${formatFullDate(scopeInstallment.dueDate)}. If you paid only that, we will track the next one.`,
+    markDone,
     markCurrentInstallmentPaid,
     markAllDone,
     closeScopeDialog: () => setIsScopeDialogVisible(false),

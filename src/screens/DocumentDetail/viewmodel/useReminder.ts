@@ -38,6 +38,16 @@ export interface Reminder {
   saveDraft: () => void;
 }
 
+function getDisablingSetting(
+  isDenied: boolean,
+  notificationsOn: boolean,
+): Reminder['disabledBy'] {
+  if (isDenied) {
+    return 'system';
+  }
+  return notificationsOn ? null : 'account';
+}
+
 /** Null for a document without a deadline. */
 export function useReminder({
   id,
@@ -58,7 +68,7 @@ export function useReminder({
   const { notificationsOn, reminderLeadDays } = account;
   const now = new Date();
   const draft = { isOn: remindersOn, leadDays: reminderLeadDays, ...changes };
-  const isDeliverable = notificationsOn && !isDenied;
+  const disabledBy = getDisablingSetting(isDenied, notificationsOn);
   const [nextDate = null] = listReminderDates(deadline, reminderLeadDays, now);
 
   function saveDraft(): void {
@@ -72,9 +82,9 @@ export function useReminder({
   }
 
   return {
-    nextDate: remindersOn && isDeliverable ? nextDate : null,
+    nextDate: remindersOn && disabledBy === null ? nextDate : null,
     isSheetVisible,
-    disabledBy: isDenied ? 'system' : notificationsOn ? null : 'account',
+    disabledBy,
     draft,
     draftDates: listReminderDates(deadline, draft.leadDays, now),
     leadTimeOptions: listLeadTimeOptions(deadline, now),

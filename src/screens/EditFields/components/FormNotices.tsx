@@ -24,7 +24,7 @@ export function FormNotices({
         <Banner
           tone="warning"
           title="Compare with your letter"
-          message="Correct anything that differs, then save to confirm the date and amount."
+          message="Saving confirms the date and amount. On the letter, 年 is year, 月 month, 日 day and 円 yen. The year 令和9 is 2027."
         />
       )}
       {installmentLabel !== null && (

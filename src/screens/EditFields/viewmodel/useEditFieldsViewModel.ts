@@ -2,7 +2,6 @@ import { useReducer, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Document } from '../../../api/types';
-import { showToast } from '../../../components/Toast';
 import { useIsAwaitingValues } from '../../../components/useIsAwaitingValues';
 import { useOpenValueSource } from '../../../components/useOpenValueSource';
 import { getInstallmentLabel } from '../../../rules/documentLabels';
@@ -70,7 +69,6 @@ export function useEditFieldsViewModel(
       ),
     );
     discardGuard.exitWithoutPrompt();
-    showToast('Saved', 'success');
   }
 
   return {

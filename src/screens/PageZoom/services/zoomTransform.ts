@@ -10,7 +10,7 @@ import {
   type Size,
 } from '../../../utils/pageTransform';
 
-// Points a page pixel. Beyond this, a photo shows no more detail.
+// Points per page pixel. Beyond this, a photo shows no more detail.
 const MAX_SCALE = 3;
 // In points.
 const FOCUSED_GLYPH_SIZE = 24;
