@@ -28,8 +28,8 @@ test('an offline deadline edit moves the reminders', async () => {
 
   await waitFor(() =>
     expect(getScheduledIds(platform)).toEqual([
-      'bill:2099-03-17',
-      'bill:2099-03-20',
+      'bill:2099-03-20:2099-03-17',
+      'bill:2099-03-20:2099-03-20',
     ]),
   );
 });

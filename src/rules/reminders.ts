@@ -7,12 +7,7 @@ import {
   getJapanInstant,
 } from '../utils/calendarDate';
 import { formatShortDate } from '../utils/formatDate';
-import { formatYen } from '../utils/formatNumber';
-import {
-  getPayableYen,
-  isOpenDocument,
-  needsVerification,
-} from './documentStatus';
+import { isOpenDocument, needsVerification } from './documentStatus';
 
 const REMINDER_TIME = '09:00';
 
@@ -42,18 +37,26 @@ export function getReminderTimes(
     .filter(fireAt => fireAt > now);
 }
 
+// Later installments are included, because a user may pay one and never tick it.
+function listOpenDeadlines({
+  deadline,
+  installments,
+}: Document): CalendarDate[] {
+  if (installments.length === 0) {
+    return deadline === null ? [] : [deadline];
+  }
+  const unpaidInstallments = installments.filter(({ paid }) => !paid);
+  return [...new Set(unpaidInstallments.map(({ dueDate }) => dueDate))];
+}
+
+// The text shows on a locked phone, so it leaves out the amount.
 function formatReminderBody(
   document: Document,
   deadline: CalendarDate,
   fireAt: Date,
 ): string {
   const fireDate = getJapanDate(fireAt);
-  const payableYen = getPayableYen(document);
-  const verb = DEADLINE_VERBS[document.deadlineKind];
-  const action =
-    document.deadlineKind === 'pay' && payableYen > 0
-      ? `${verb} ${formatYen(payableYen)}`
-      : verb;
+  const action = DEADLINE_VERBS[document.deadlineKind];
   const sentence =
     fireDate === deadline
       ? `${action} today.`
@@ -74,18 +77,20 @@ export function planLocalReminders(
   }
   return documents
     .filter(document => isOpenDocument(document) && document.remindersOn)
-    .flatMap(document => {
-      const { deadline } = document;
-      return deadline === null
-        ? []
-        : getReminderTimes(deadline, account.reminderLeadDays, now).map(
-            fireAt => ({ document, deadline, fireAt }),
-          );
-    })
+    .flatMap(document =>
+      listOpenDeadlines(document).map(deadline => ({ document, deadline })),
+    )
+    .flatMap(({ document, deadline }) =>
+      getReminderTimes(deadline, account.reminderLeadDays, now).map(fireAt => ({
+        document,
+        deadline,
+        fireAt,
+      })),
+    )
     .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
     .slice(0, MAX_LOCAL_REMINDER_COUNT)
     .map(({ document, deadline, fireAt }) => ({
-      id: `${document.id}:${getJapanDate(fireAt)}`,
+      id: `${document.id}:${deadline}:${getJapanDate(fireAt)}`,
       documentId: document.id,
       title: document.titleEn,
       body: formatReminderBody(document, deadline, fireAt),
