@@ -47,7 +47,7 @@ def draw_page(rows: tuple[PrintedRow, ...]) -> RedactedPage:
     draw = ImageDraw.Draw(image)
     font = ImageFont.load_default(size=40)
     for (day, amount_yen), top in zip(rows, ROW_TOPS, strict=False):
-        texts = {}
+        texts: dict[int, str] = {}
         if day is not None:
             parts = map(str, (day.year, day.month, day.day))
             texts.update(zip(DATE_PART_RIGHT_EDGES, parts, strict=True))

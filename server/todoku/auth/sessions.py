@@ -46,7 +46,10 @@ def end_session(session: Session, auth_session: AuthSession) -> None:
 def authenticate_token(session: Session, token: str, secret: str) -> AuthSession:
     try:
         claims = jwt.decode(
-            token, secret, algorithms=[TOKEN_ALGORITHM], options={"require": ["exp", "sid"]}
+            token,
+            load_signing_key(secret),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["exp", "sid"]},
         )
     except jwt.PyJWTError as error:
         raise UnauthorizedError("token is invalid or expired") from error
@@ -56,12 +59,16 @@ def authenticate_token(session: Session, token: str, secret: str) -> AuthSession
     return auth_session
 
 
+def load_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)
+
+
 def build_session_response(
     session: Session, auth_session: AuthSession, secret: str
 ) -> SessionResponse:
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
     return SessionResponse(
-        token=jwt.encode(claims, secret, algorithm=TOKEN_ALGORITHM),
+        token=jwt.encode(claims, load_signing_key(secret), algorithm=TOKEN_ALGORITHM),
         expires_at=auth_session.expires_at,
         account=load_account(session, auth_session.user),
     )

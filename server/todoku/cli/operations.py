@@ -46,11 +46,11 @@ def reprocess_documents(
     for document_id in document_ids:
         try:
             failure = reprocess_document(dependencies, document_id)
-            failure_code = failure.code if failure else None
+            outcome: str = failure.code if failure else "reprocessed"
         except NotFoundError:
-            failure_code = "not_found"
-        typer.echo(f"{document_id}: {failure_code or 'reprocessed'}")
-        failure_count += failure_code is not None
+            outcome = "not_found"
+        typer.echo(f"{document_id}: {outcome}")
+        failure_count += outcome != "reprocessed"
     typer.echo(f"{len(document_ids) - failure_count} reprocessed, {failure_count} left unchanged")
     raise typer.Exit(1 if failure_count else 0)
 

@@ -1,0 +1,24 @@
+from io import StringIO
+
+from alembic import command
+
+from tests.support.api import list_documents, scan_document
+from todoku.migrations.runner import create_alembic_config, migrate_database
+from todoku.settings import BrokerSettings
+
+
+def test_migrated_schema_matches_the_models(database_url):
+    config = create_alembic_config(database_url)
+    config.stdout = StringIO()
+
+    command.check(config)
+
+    assert "No new upgrade operations" in config.stdout.getvalue()
+
+
+def test_migrating_again_keeps_the_data(client, database_url):
+    document = scan_document(client)
+
+    migrate_database(BrokerSettings(database_url=database_url, broker_url=None))
+
+    assert list_documents(client) == [document]
