@@ -257,6 +257,7 @@ property_tax:
   固定資産税: property tax
   都市計画税: city planning tax
 national_tax:
+  予定納税: advance income tax
   所得税: income tax
   国税還付: national tax refund
   国税収納: national tax collection
@@ -462,6 +463,8 @@ bank_account:
   海外送金: overseas transfer
   外国送金: overseas transfer
 school:
+  個人面談: parent-teacher meeting
+  授業参観: open class
   小学校: elementary school
   中学校: junior high school
   高等学校: high school
@@ -506,6 +509,8 @@ medical_care:
   調剤: dispensing
   医療法人: medical corporation
 court:
+  口頭弁論期日: hearing date
+  督促異議: objection to a payment order
   簡易裁判所: summary court
   地方裁判所: district court
   家庭裁判所: family court

@@ -113,7 +113,6 @@
   phrase: ask_breakdown
   terms:
     利用者負担額: The formal name of your childcare fee.
-    保育料: The fee for one month of childcare.
     階層区分: Your household's band, which sets the fee.
 
 - id: nursery_result

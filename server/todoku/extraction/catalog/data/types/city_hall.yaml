@@ -288,9 +288,6 @@
   steps:
     - Note any days or rules that differ from what you do now. 可燃 or 燃やす is burnable, 不燃 is non-burnable and 資源 is recycling.
   phrase: ask_rubbish
-  terms:
-    粗大ごみ: Large items follow separate rules.
-    分別: How the letter wants rubbish separated.
 
 - id: library_overdue_notice
   category: city_hall

@@ -46,6 +46,25 @@
   guides: [paying-bills]
   phrase: pay
 
+- id: payment_plan
+  category: other
+  has_variable_category: true
+  match:
+    title: {分割納付: payment in parts, 分納: payment in parts, 納付計画: payment plan, 納付誓約: promise to pay, 徴収猶予: deferred collection, 分割払い計画: installment plan}
+    not_in_title: [form, {学費: tuition, 授業料: tuition, 学納金: school fees, 取消: cancellation, 不履行: default}]
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  traits: [overdue]
+  title: Payment plan
+  summary:
+    - This is a plan for settling what you owe in parts or later.
+  closing_steps:
+    - If you are going to miss a date, tell the sender beforehand.
+  guides: [missed-payments, paying-bills]
+  phrase: ask_slips
+
 - id: direct_debit_notice
   category: other
   has_variable_category: true

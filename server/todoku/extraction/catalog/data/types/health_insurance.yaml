@@ -25,7 +25,6 @@
     納入通知書: This notice fixes your premium for the year.
     世帯主: The bill goes to this person, whoever in the household is insured.
     均等割額: The flat part of the premium, which is cut by up to 70% on a low income.
-    納期限: Each instalment has its own.
 
 - id: health_insurance_premium_change
   category: health_insurance
@@ -49,7 +48,6 @@
     変更後: The figures in this column are the ones that count now.
     変更前: These are the old figures, shown only for comparison.
     変更理由: Why the premium was worked out again.
-    納期限: Each instalment has its own.
 
 - id: health_insurance_demand
   category: health_insurance

@@ -333,7 +333,6 @@
   guides: [paying-bills]
   phrase: pay_tax
   terms:
-    軽自動車税: The tax on small cars and motorbikes.
     自動車税: It is charged to the registered owner.
     納税通知書: This notice fixes the year's tax on the vehicle.
     納期限: After this day a late charge can be added.
@@ -418,10 +417,13 @@
   category: tax
   match:
     title: {寄附金受領証明: donation receipt, 寄付金受領証明: donation receipt, ふるさと納税: hometown tax donation, ワンストップ特例: one-stop exception, 寄附金税額控除: donation tax credit}
-  is_information_only: true
+  deadline_kind: submit
   title: Donation tax papers
   summary:
     - This is about claiming a tax deduction for a donation, such as a hometown tax (furusato nōzei) gift.
+  steps:
+    - when: to_submit
+      text: To claim without filing a tax return, send back the one-stop (ワンストップ特例) form by the deadline.
   closing_steps:
     - Keep the donation certificate for your tax return.
   guides: [tax-return, resident-tax]

@@ -75,7 +75,6 @@
   guides: [paying-bills]
   phrase: ask_breakdown
   terms:
-    検針票: It is left after your meter is read.
     指示数: The number on your meter. The change since last time is your usage.
     領収証: This part is about an earlier month that is already settled.
 
