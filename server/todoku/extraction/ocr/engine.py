@@ -1,8 +1,9 @@
 """The only module that calls RapidOCR: text detection, and recognition of one strip of text."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from statistics import fmean
+from itertools import chain
 from typing import Any
 
 import cv2
@@ -13,6 +14,11 @@ from todoku.extraction.ocr.images import Image, Quad, scale_image
 
 STRIP_HEIGHT = 48
 """The height in pixels at which the recognition model reads."""
+
+# The model emits one symbol every 8 pixels and needs two for a repeated character, so narrow
+# print can lose one: 33,000 reads as 3,000. Such a strip is read again, stretched.
+MIN_CHARACTER_PITCH = 15
+CROWDED_STRETCH = 1.6
 
 DETECTION_STRIDE = 32
 RAPIDOCR_PARAMETERS = {
@@ -28,6 +34,10 @@ RAPIDOCR_PARAMETERS = {
     # Callers choose the detection size, so the library must not resize.
     "Det.limit_type": "min",
     "Det.limit_side_len": DETECTION_STRIDE,
+    # The defaults drop curved lines and lines that touch furigana. Scores filter out noise later.
+    "Det.thresh": 0.2,
+    "Det.box_thresh": 0.3,
+    "Det.unclip_ratio": 1.4,
     # The default pads every strip to a width of 320, several times the width of a table cell.
     "Rec.rec_img_shape": [3, STRIP_HEIGHT, STRIP_HEIGHT],
 }
@@ -40,10 +50,7 @@ class StripCharacter:
     text: str
     score: float
     position: float
-
-
-def get_mean_score(characters: Sequence[StripCharacter]) -> float:
-    return fmean(character.score for character in characters) if characters else 0.0
+    follows_space: bool
 
 
 class OcrEngine:
@@ -54,6 +61,11 @@ class OcrEngine:
         # The result type depends on the flags of each call, which the annotations cannot express.
         self._rapidocr: Any = RapidOCR(params=RAPIDOCR_PARAMETERS)
 
+    def load_models(self) -> None:
+        blank_image = np.full((STRIP_HEIGHT, STRIP_HEIGHT, 3), 255, np.uint8)
+        self.detect_text(blank_image, scale=1)
+        self.recognize_strip(blank_image)
+
     def detect_text(self, image: Image, scale: float) -> list[Quad]:
         """Search `image` at `scale`, and return each run of text in the pixels of `image`."""
         output = self._rapidocr(scale_image(image, scale), use_det=True, use_rec=False)
@@ -62,12 +74,37 @@ class OcrEngine:
         return [np.asarray(quad / scale, dtype=np.float32) for quad in output.boxes]
 
     def recognize_strip(self, strip: Image) -> list[StripCharacter]:
-        """Read `strip` from left to right. Spaces are omitted; positions show the gaps."""
-        words = self._rapidocr(strip, use_det=False, use_rec=True).word_results[0]
-        if not words.words:
-            return []
+        """Read `strip` from left to right. The result holds no spaces."""
+        characters = self._run_recognition(strip)
+        if _is_crowded(characters, strip.shape[1]):
+            stretched_strip = cv2.resize(
+                strip, None, fx=CROWDED_STRETCH, fy=1, interpolation=cv2.INTER_CUBIC
+            )
+            stretched_characters = self._run_recognition(stretched_strip)
+            return max(stretched_characters, characters, key=_estimate_correct_count)
+        return characters
+
+    def _run_recognition(self, strip: Image) -> list[StripCharacter]:
+        output = self._rapidocr(strip, use_det=False, use_rec=True)
+        words = output.word_results[0]
         return [
-            StripCharacter(text, score, (column + 0.5) / words.line_txt_len)
-            for word in zip(words.words, words.char_confs, words.word_cols, strict=True)
-            for text, score, column in zip(*word, strict=True)
+            StripCharacter(text, score, (column + 0.5) / words.line_txt_len, bool(space))
+            for (space, text), score, column in zip(
+                re.findall(r"(\s*)(\S)", output.txts[0]),
+                chain.from_iterable(words.char_confs),
+                chain.from_iterable(words.word_cols),
+                strict=True,
+            )
         ]
+
+
+def _is_crowded(characters: Sequence[StripCharacter], strip_width: int) -> bool:
+    """Tell whether any three consecutive characters stand closer than MIN_CHARACTER_PITCH."""
+    return any(
+        (third.position - first.position) * strip_width < 2 * MIN_CHARACTER_PITCH
+        for first, third in zip(characters, characters[2:], strict=False)
+    )
+
+
+def _estimate_correct_count(characters: Sequence[StripCharacter]) -> int:
+    return round(sum(character.score for character in characters))

@@ -6,9 +6,11 @@ from collections.abc import Sequence
 import numpy as np
 
 from todoku.extraction.ocr.engine import STRIP_HEIGHT, OcrEngine, StripCharacter
-from todoku.extraction.ocr.images import Image, Quad, get_quad_size, rotate_image
+from todoku.extraction.ocr.images import Image, Quad, align_quad, get_quad_size, rotate_image
 from todoku.extraction.ocr.strips import crop_strip, rotate_glyphs_upright, rotate_quad
 
+# Resampling softens small print, so a scan or a screenshot that is already level is left alone.
+MIN_SKEW_DEGREES = 0.2
 MAX_SAMPLE_COUNT = 12
 SAMPLE_WIDTH = 7 * STRIP_HEIGHT
 CONFIDENT_SCORE = 0.9
@@ -16,8 +18,25 @@ CONFIDENT_SCORE = 0.9
 DECISIVE_VOTE_MARGIN = 20
 
 
-def find_upright_turns(engine: OcrEngine, image: Image, text_quads: Sequence[Quad]) -> int:
-    """Return how many counterclockwise quarter turns make `image` upright."""
+def find_upright_degrees(engine: OcrEngine, image: Image, text_quads: Sequence[Quad]) -> float:
+    """Return the counterclockwise rotation that makes `image` upright."""
+    skew_degrees = _measure_skew(text_quads)
+    aligned_quads = [align_quad(quad, skew_degrees) for quad in text_quads]
+    return skew_degrees + 90 * _find_quarter_turns(engine, image, aligned_quads)
+
+
+def _measure_skew(text_quads: Sequence[Quad]) -> float:
+    """Return the rotation, of at most 45 degrees, that aligns the text with the axes."""
+    # Multiplying angles by 4 makes rows and columns, which are 90 degrees apart, add up.
+    direction = sum(
+        max(get_quad_size(quad)) ** 2 * np.exp(4j * np.angle(complex(*(quad[1] - quad[0]))))
+        for quad in text_quads
+    )
+    degrees = float(np.angle(direction, deg=True)) / 4
+    return 0.0 if abs(degrees) < MIN_SKEW_DEGREES else degrees
+
+
+def _find_quarter_turns(engine: OcrEngine, image: Image, text_quads: Sequence[Quad]) -> int:
     votes = Counter({0: 0, 1: 0})
     for quad in _select_samples(text_quads):
         quarter_turns, vote_count = _vote_on_turns(engine, image, quad)

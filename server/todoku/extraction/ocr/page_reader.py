@@ -5,36 +5,70 @@ from collections.abc import Sequence
 from todoku.extraction.extractor import ExtractionError, FailureCode
 from todoku.extraction.ocr.codec import decode_page
 from todoku.extraction.ocr.engine import OcrEngine
-from todoku.extraction.ocr.images import get_box_corners, get_fit_scale, rotate_image
-from todoku.extraction.ocr.line_reader import read_lines
-from todoku.extraction.ocr.orientation import find_upright_turns
+from todoku.extraction.ocr.images import Image, Quad, get_fit_scale, get_median_text_height
+from todoku.extraction.ocr.orientation import find_upright_degrees
 from todoku.extraction.ocr.page import OcrPage
+from todoku.extraction.ocr.page_lines import read_page_text
+from todoku.extraction.ocr.quality import find_failure, is_too_small
 from todoku.extraction.ocr.rectification import rectify_page
+from todoku.extraction.ocr.rereading import reread_box
+from todoku.extraction.ocr.straightening import straighten_page
 from todoku.extraction.ocr.text_line import Box, TextLine
+
+# Detection time and memory grow with the pixel count. A preview is enough to find the geometry,
+# and the second pass uses the smallest size at which this page's text has the height below.
+PREVIEW_LONG_EDGE = 800
+DETECTION_TEXT_HEIGHT = 22
+MIN_DETECTION_LONG_EDGE = 1100
+MAX_DETECTION_LONG_EDGE = 1700
 
 
 class PageReader:
+    """Reads photographed pages. Keep one for each process: it holds the models."""
+
     def __init__(self) -> None:
         self._engine = OcrEngine()
 
+    def load_models(self) -> None:
+        """Load the models now. Otherwise the first page pays for it."""
+        self._engine.load_models()
+
     def read_pages(self, page_images: Sequence[bytes]) -> list[OcrPage]:
-        pages = [self._read_page(image, index) for index, image in enumerate(page_images)]
+        """Return one page for each of `page_images`. A blank side has no lines.
+
+        Raises:
+            ExtractionError: A page is not an image, too small or blurry, or no page has text.
+        """
+        photos = [decode_page(image, index) for index, image in enumerate(page_images)]
+        for index, photo in enumerate(photos):
+            if is_too_small(photo):
+                raise ExtractionError(FailureCode.PAGE_TOO_SMALL, index)
+        pages = [self._read_page(photo, index) for index, photo in enumerate(photos)]
         if not any(page.lines for page in pages):
-            raise ExtractionError(FailureCode.NO_TEXT, 0)
+            raise ExtractionError(FailureCode.NO_TEXT, page_index=0)
         return pages
 
     def reread_region(self, page: OcrPage, box: Box) -> list[TextLine]:
-        """Read `box` again. Each returned line is one independent reading of all of it."""
-        return read_lines(self._engine, page.image, get_box_corners(box), page.index)
+        """Read `box`, a span of one line, again. Each result is one independent reading of it.
 
-    def _read_page(self, page_image: bytes, page_index: int) -> OcrPage:
-        photo = decode_page(page_image, page_index)
-        image, quads = rectify_page(photo, self._engine.detect_text(photo, get_fit_scale(photo, 800)))
-        image = rotate_image(image, find_upright_turns(self._engine, image, quads))
-        lines = [
-            line
-            for quad in self._engine.detect_text(image, get_fit_scale(image, 1400))
-            for line in read_lines(self._engine, image, quad, page_index)
-        ]
-        lines.sort(key=lambda line: (line.box.center_y // 20, line.box.left))
-        return OcrPage(page_index, image, lines)
+        Only `page.image` is read, so a redacted page can never give a redacted number back.
+        """
+        return reread_box(self._engine, page, box)
+
+    def _read_page(self, photo: Image, page_index: int) -> OcrPage:
+        text_quads = self._engine.detect_text(photo, get_fit_scale(photo, PREVIEW_LONG_EDGE))
+        upright_degrees = find_upright_degrees(self._engine, photo, text_quads)
+        image, text_quads = rectify_page(photo, text_quads, upright_degrees)
+        image = straighten_page(image, text_quads)
+        text = read_page_text(
+            self._engine, image, _get_detection_scale(image, text_quads), page_index
+        )
+        if failure_code := find_failure(photo, image, text):
+            raise ExtractionError(failure_code, page_index)
+        return OcrPage(page_index, image, text.lines)
+
+
+def _get_detection_scale(page: Image, text_quads: Sequence[Quad]) -> float:
+    scale = DETECTION_TEXT_HEIGHT / get_median_text_height(text_quads) if text_quads else 1.0
+    min_scale = get_fit_scale(page, MIN_DETECTION_LONG_EDGE)
+    return min(max(scale, min_scale), get_fit_scale(page, MAX_DETECTION_LONG_EDGE))

@@ -1,38 +1,47 @@
-"""Undoes the camera's tilt and perspective. No detected text is ever cropped away."""
+"""Undoes the camera's rotation and perspective. No detected text is ever cropped away."""
 
 from collections.abc import Sequence
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from todoku.extraction.ocr.codec import MAX_STORED_LONG_EDGE
-from todoku.extraction.ocr.images import Image, Quad, get_box_corners, get_quad_size
+from todoku.extraction.ocr.images import Image, Quad, align_quad, get_box_corners, get_quad_size
 from todoku.extraction.ocr.page_outline import find_page_outline
 from todoku.extraction.ocr.text_line import Box
 
 # The edges of a folded sheet bulge beyond the straight lines between its corners.
 OUTLINE_MARGIN_RATIO = 0.008
-# Resampling softens small print, so a scan or a screenshot that is already level is left alone.
-MIN_SKEW_DEGREES = 0.2
+# In pixels. It keeps print that the preview was too coarse to detect.
+MIN_TEXT_MARGIN = 200
+
+Point = NDArray[np.float32]
 
 
-def rectify_page(photo: Image, text_quads: Sequence[Quad]) -> tuple[Image, list[Quad]]:
-    """Return the page as seen from straight above, and `text_quads` in its pixels."""
+def rectify_page(
+    photo: Image, text_quads: Sequence[Quad], upright_degrees: float
+) -> tuple[Image, list[Quad]]:
+    """Return the upright page as seen from straight above, and `text_quads` in its pixels."""
     outline = find_page_outline(photo, text_quads)
+    transform: MatLike
     if outline is None:
-        height, width = photo.shape[:2]
-        outline = get_box_corners(Box(0, 0, width, height))
-        transform = _get_deskew_transform(text_quads)
+        outline = get_box_corners(Box(0, 0, photo.shape[1], photo.shape[0]))
+        transform = np.vstack([cv2.getRotationMatrix2D((0, 0), upright_degrees, 1), [0, 0, 1]])
         margin = 0.0
     else:
+        outline = align_quad(outline, upright_degrees)
         page_size = get_quad_size(outline)
         transform = cv2.getPerspectiveTransform(outline, get_box_corners(Box(0, 0, *page_size)))
         margin = OUTLINE_MARGIN_RATIO * max(page_size)
 
-    points = np.vstack([_transform_quad(quad, transform) for quad in (outline, *text_quads)])
-    origin = points.min(axis=0) - margin
-    size = points.max(axis=0) + margin - origin
+    outline = _transform_quad(outline, transform)
+    origin, end = outline.min(axis=0) - margin, outline.max(axis=0) + margin
+    if text_quads:
+        text_corners = _transform_quad(np.vstack(text_quads), transform)
+        origin, end = _fit_bounds_to_text(origin, end, text_corners)
+    size = end - origin
     scale = min(1.0, MAX_STORED_LONG_EDGE / size.max())
     fit = np.array([[scale, 0, -origin[0] * scale], [0, scale, -origin[1] * scale], [0, 0, 1]])
     transform = fit @ transform
@@ -46,17 +55,14 @@ def rectify_page(photo: Image, text_quads: Sequence[Quad]) -> tuple[Image, list[
     return page, [_transform_quad(quad, transform) for quad in text_quads]
 
 
-def _get_deskew_transform(text_quads: Sequence[Quad]) -> MatLike:
-    """Return the rotation, of at most 45 degrees, that aligns the text with the axes."""
-    # Multiplying angles by 4 makes rows and columns, which are 90 degrees apart, add up.
-    direction = sum(
-        max(get_quad_size(quad)) ** 2 * np.exp(4j * np.angle(complex(*(quad[1] - quad[0]))))
-        for quad in text_quads
-    )
-    degrees = float(np.angle(direction, deg=True)) / 4
-    if abs(degrees) < MIN_SKEW_DEGREES:
-        return np.eye(3)
-    return np.vstack([cv2.getRotationMatrix2D((0, 0), degrees, 1), [0, 0, 1]])
+def _fit_bounds_to_text(start: Point, end: Point, text_corners: Quad) -> tuple[Point, Point]:
+    """Include all text, and trim the corners that rotation adds, which would cost resolution."""
+    text_start, text_end = text_corners.min(axis=0), text_corners.max(axis=0)
+    start, end = np.minimum(start, text_start), np.maximum(end, text_end)
+    max_size = max(MAX_STORED_LONG_EDGE, (text_end - text_start).max() + 2 * MIN_TEXT_MARGIN)
+    size = np.minimum(end - start, max_size)
+    start = np.clip((text_start + text_end - size) / 2, start, end - size)
+    return start, start + size
 
 
 def _transform_quad(quad: Quad, transform: MatLike) -> Quad:

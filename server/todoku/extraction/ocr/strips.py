@@ -24,7 +24,9 @@ def rotate_quad(quad: Quad, quarter_turns: int) -> Quad:
 def crop_strip(image: Image, quad: Quad) -> Image:
     scale = STRIP_HEIGHT / max(1.0, get_quad_size(quad)[1])
     # A perspective warp does not average pixels, so it must not be the step that reduces.
-    return crop_quad(image, quad, scale) if scale >= 1 else scale_image(crop_quad(image, quad), scale)
+    return (
+        crop_quad(image, quad, scale) if scale >= 1 else scale_image(crop_quad(image, quad), scale)
+    )
 
 
 def rotate_glyphs_upright(strip: Image, characters: Sequence[StripCharacter]) -> Image:

@@ -29,6 +29,19 @@ class Box:
     def center_y(self) -> float:
         return (self.top + self.bottom) / 2
 
+    def add_margin(self, margin_x: float, margin_y: float) -> "Box":
+        return Box(
+            self.left - margin_x, self.top - margin_y, self.right + margin_x, self.bottom + margin_y
+        )
+
+    def transpose(self) -> "Box":
+        return Box(self.top, self.left, self.bottom, self.right)
+
+    def contains_center(self, other: "Box") -> bool:
+        return (
+            self.left <= other.center_x <= self.right and self.top <= other.center_y <= self.bottom
+        )
+
 
 def merge_boxes(boxes: Iterable[Box]) -> Box:
     """Return the smallest box that contains all of `boxes`."""

@@ -1,0 +1,101 @@
+"""Reads all the text of an upright page."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from statistics import fmean
+
+import cv2
+
+from todoku.extraction.ocr.column_numbers import correct_column_numbers
+from todoku.extraction.ocr.digit_boxes import merge_digit_boxes
+from todoku.extraction.ocr.engine import OcrEngine
+from todoku.extraction.ocr.glyphs import translate_line, transpose_line
+from todoku.extraction.ocr.images import Image, Quad, convert_to_gray, get_quad_size
+from todoku.extraction.ocr.lighting import remove_shadows
+from todoku.extraction.ocr.line_reader import get_line_score, read_line
+from todoku.extraction.ocr.normalization import correct_look_alikes
+from todoku.extraction.ocr.reading_order import is_vertical_page, remove_furigana, sort_lines
+from todoku.extraction.ocr.seals import Seal, separate_seals
+from todoku.extraction.ocr.segmentation import join_lines, split_line
+from todoku.extraction.ocr.text_line import TextLine
+
+# Barcodes, logos and pictures are read as text with lower scores than this.
+MIN_LINE_SCORE = 0.6
+MIN_LEGIBLE_SCORE = 0.9
+MIN_SEAL_LINE_SCORE = 0.8
+# A digit or hiragana, or: settled, receipt, payment, deadline, amount, demand, urgent, important.
+STATUS_STAMP_TEXT = re.compile(r"[\dぁ-ゖ]|済|領収|納|期限|額|督促|至急|重要")
+# One Japanese letter, except those that fill a table's column: yen, year, month, day, Mr or Ms.
+LONE_LETTER = re.compile("(?![円年月日様])[ぁ-ヺ一-鿿]")
+
+
+@dataclass(frozen=True)
+class PageText:
+    """`legible_share` is the part of the detected text, by length, that was read with certainty."""
+
+    lines: list[TextLine]
+    legible_share: float
+
+
+def read_page_text(
+    engine: OcrEngine, page: Image, detection_scale: float, page_index: int
+) -> PageText:
+    clean_page, seals = separate_seals(page)
+    clean_page = remove_shadows(clean_page)
+    quads = engine.detect_text(clean_page, detection_scale)
+    readings = [read_line(engine, clean_page, quad, page_index) for quad in quads]
+    lines = [line for line in readings if line and get_line_score(line) >= MIN_LINE_SCORE]
+    lines += [line for seal in seals for line in _read_seal(engine, seal, page_index)]
+    return PageText(_assemble_lines(engine, clean_page, lines), _get_legible_share(quads, readings))
+
+
+def _get_legible_share(quads: Sequence[Quad], readings: Sequence[TextLine | None]) -> float:
+    lengths = [max(size) / max(1, min(size)) for size in map(get_quad_size, quads)]
+    is_legible = [get_line_score(line) >= MIN_LEGIBLE_SCORE for line in readings]
+    return fmean(is_legible, weights=lengths) if quads else 0.0
+
+
+def _assemble_lines(
+    engine: OcrEngine, page: Image, raw_lines: Sequence[TextLine]
+) -> list[TextLine]:
+    """Turn detected runs of text into cells, labels and prose, in reading order."""
+    lines = remove_furigana(raw_lines)
+    gray = convert_to_gray(page)
+    cells = [cell for line in lines if not line.is_vertical for cell in split_line(gray, line)]
+    rows = merge_digit_boxes(engine, gray, cells)
+    columns = [correct_column_numbers(engine, page, line) for line in lines if line.is_vertical]
+    # A lone glyph can belong to a row or to a column. The page's main direction has priority.
+    if is_vertical_page(lines):
+        lines = _join_rows(gray, _join_columns(gray, rows + columns))
+    else:
+        lines = _join_columns(gray, _join_rows(gray, rows + columns))
+    return sort_lines([replace(line, text=correct_look_alikes(line.text)) for line in lines])
+
+
+def _read_seal(engine: OcrEngine, seal: Seal, page_index: int) -> list[TextLine]:
+    """Return the text of a status stamp. A name seal only repeats the sender, out of order."""
+    quads = engine.detect_text(seal.image, scale=1)
+    readings = [read_line(engine, seal.image, quad, page_index) for quad in quads]
+    lines = [
+        translate_line(line, seal.box.left, seal.box.top)
+        for line in readings
+        if line and get_line_score(line) >= MIN_SEAL_LINE_SCORE
+    ]
+    return lines if any(STATUS_STAMP_TEXT.search(line.text) for line in lines) else []
+
+
+def _join_rows(gray: Image, lines: Sequence[TextLine]) -> list[TextLine]:
+    rows = join_lines(gray, [line for line in lines if not line.is_vertical])
+    return rows + [line for line in lines if line.is_vertical]
+
+
+def _join_columns(gray: Image, lines: Sequence[TextLine]) -> list[TextLine]:
+    rows, parts = [], []
+    for line in lines:
+        if line.is_vertical or LONE_LETTER.fullmatch(line.text):
+            parts.append(transpose_line(line))
+        else:
+            rows.append(line)
+    columns = [transpose_line(line) for line in join_lines(cv2.transpose(gray), parts)]
+    return rows + [replace(line, is_vertical=len(line.text) > 1) for line in columns]

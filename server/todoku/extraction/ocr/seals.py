@@ -1,0 +1,75 @@
+"""Separates red seals from the dark text that they are stamped over."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from todoku.extraction.ocr.images import Image, erase_print, get_box_slices, scale_image
+from todoku.extraction.ocr.text_line import Box
+
+SEARCH_SCALE = 0.5
+PAPER_KERNEL_SIZE = 31
+# Levels from 0 to 255, on an image whose paper has been made white.
+MIN_REDNESS = 30
+MAX_DARK_INK_LEVEL = 150
+MIN_SEAL_SIZE, MAX_SEAL_SIZE = 36, 400
+MAX_SEAL_ASPECT = 1.5
+MIN_SEAL_FILL = 0.55
+MIN_DARK_INK_SHARE = 0.004
+
+
+@dataclass(frozen=True)
+class Seal:
+    """`image` is the red ink inside `box` alone. It can hold words such as 領収済 (paid)."""
+
+    box: Box
+    image: Image
+
+
+def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
+    """Return `page` without the seals that cover text, and those seals. Red text is kept."""
+    clean_page = page.copy()
+    seals = []
+    for box in _find_seal_boxes(page):
+        region = page[get_box_slices(box)]
+        paper = erase_print(region, PAPER_KERNEL_SIZE, PAPER_KERNEL_SIZE)
+        _, green, red = cv2.split(cv2.divide(region, paper, scale=255))
+        redness = cv2.subtract(red, green)
+        is_red = redness > MIN_REDNESS
+        if not is_red.any() or np.mean((red < MAX_DARK_INK_LEVEL) & ~is_red) < MIN_DARK_INK_SHARE:
+            continue
+        # Red ink is nearly as bright as paper in the red channel, while black ink stays dark.
+        seal_level = max(MAX_DARK_INK_LEVEL, float(np.percentile(red[is_red], 25)))
+        brightness = np.minimum(red / seal_level, 1) ** 1.5
+        clean_page[get_box_slices(box)] = paper * brightness[..., np.newaxis]
+        red_ink = cv2.bitwise_not(cv2.convertScaleAbs(redness, alpha=2))
+        seals.append(Seal(box, cv2.cvtColor(red_ink, cv2.COLOR_GRAY2BGR)))
+    return clean_page, seals
+
+
+def _find_seal_boxes(page: Image) -> list[Box]:
+    """Return the red shapes that are square or round. A line of red text is neither."""
+    preview = scale_image(page, SEARCH_SCALE)
+    kernel_size = round(PAPER_KERNEL_SIZE * SEARCH_SCALE)
+    _, green, red = cv2.split(
+        cv2.divide(preview, erase_print(preview, kernel_size, kernel_size), scale=255)
+    )
+    _, mask = cv2.threshold(cv2.subtract(red, green), MIN_REDNESS, 255, cv2.THRESH_BINARY)
+    mask = cv2.morphologyEx(mask, cv2.MORPH_CLOSE, np.ones((5, 5), np.uint8))
+    contours, _ = cv2.findContours(mask, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
+    boxes = []
+    for contour in contours:
+        left, top, width, height = (value / SEARCH_SCALE for value in cv2.boundingRect(contour))
+        short_edge, long_edge = sorted([width, height])
+        # The cells of a red table are holes, whose contours have a positive oriented area.
+        is_hole = cv2.contourArea(contour, oriented=True) > 0
+        hull_area = cv2.contourArea(cv2.convexHull(contour)) / SEARCH_SCALE**2
+        if (
+            not is_hole
+            and short_edge >= MIN_SEAL_SIZE
+            and long_edge <= min(MAX_SEAL_SIZE, MAX_SEAL_ASPECT * short_edge)
+            and hull_area >= MIN_SEAL_FILL * width * height
+        ):
+            boxes.append(Box(max(0, left - 4), max(0, top - 4), left + width + 4, top + height + 4))
+    return boxes
