@@ -40,7 +40,7 @@ def prepare_database(
             f"Cannot use PostgreSQL at {make_url(settings.database_url)}. Start it, or set "
             f"DATABASE_URL to a role that may create databases. ({str(error).splitlines()[0]})"
         ) from None
-    migrate_database(settings)
+    migrate_database(settings.database_url)
     with create_session_factory(create_database_engine(settings.database_url))() as session:
         publish_guides(session, GUIDES_DIRECTORY, datetime.now(UTC))
         seed_test_login(session, DirectoryStorage(settings.storage_directory))

@@ -16,7 +16,6 @@ from todoku.database import Base, create_database_engine, create_session_factory
 from todoku.dependencies import ApiDependencies, WorkerDependencies
 from todoku.migrations.runner import migrate_database
 from todoku.rate_limits.policy import PRODUCTION_RATE_LIMITS
-from todoku.settings import BrokerSettings
 
 pytest_plugins = ["tests.support.local_services"]
 
@@ -24,7 +23,7 @@ pytest_plugins = ["tests.support.local_services"]
 @pytest.fixture(scope="session")
 def engine():
     with create_temporary_database() as database_url:
-        migrate_database(BrokerSettings(database_url=database_url, broker_url=None))
+        migrate_database(database_url)
         engine = create_database_engine(database_url)
         yield engine
         engine.dispose()

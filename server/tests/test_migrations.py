@@ -4,7 +4,6 @@ from alembic import command
 
 from tests.support.api import list_documents, scan_document
 from todoku.migrations.runner import create_alembic_config, migrate_database
-from todoku.settings import BrokerSettings
 
 
 def test_migrated_schema_matches_the_models(database_url):
@@ -19,6 +18,6 @@ def test_migrated_schema_matches_the_models(database_url):
 def test_migrating_again_keeps_the_data(client, database_url):
     document = scan_document(client)
 
-    migrate_database(BrokerSettings(database_url=database_url, broker_url=None))
+    migrate_database(database_url)
 
     assert list_documents(client) == [document]

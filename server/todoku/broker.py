@@ -1,6 +1,7 @@
 """The Celery application and its broker: the database itself, or Redis."""
 
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 import kombu.exceptions
@@ -74,11 +75,15 @@ class CeleryScanQueue:
             raise ServiceUnavailableError(f"broker failed: {type(error).__name__}") from error
 
 
-def declare_queues(app: Celery) -> None:
-    """Create the queues and the broker's tables, for which starting processes would race."""
+def create_broker_tables(database_url: str) -> None:
+    """Create the database transport's tables and queues, for which new processes would race."""
+    app = create_celery_app(BrokerSettings(database_url=database_url, broker_url=None))
     with app.connection_for_write() as connection:
-        for queue in app.conf.task_queues:
-            queue.declare(channel=connection.default_channel)
+        channel: Any = connection.default_channel
+        # The channel leaves its session in a transaction, even when it is closed.
+        with channel.session:
+            for queue in app.conf.task_queues:
+                queue.declare(channel=channel)
 
 
 def purge_consumed_messages(session_factory: SessionFactory) -> None:

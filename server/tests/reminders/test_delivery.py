@@ -102,6 +102,14 @@ def test_edit_during_downtime_keeps_a_due_reminder(client, document, clock, run_
     assert len(run_job_at("2030-06-27T11:00+09:00")) == 1
 
 
+def test_later_installment_is_reminded_with_its_own_date(client, extractor, run_job_at):
+    due_dates = ("2030-06-10", "2030-08-20")
+    extractor.fields = {"installments": [{"dueDate": day, "amountYen": 1} for day in due_dates]}
+    scan_document(client)
+
+    assert run_job_at("2030-08-17T09:00+09:00") == ["Pay by 20 August, in 3 days."]
+
+
 def test_done_document_is_not_reminded(client, document, run_job_at):
     edit_document(client, document, done=True)
 

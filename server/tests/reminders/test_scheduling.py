@@ -54,14 +54,21 @@ def test_new_lead_time_reschedules(client, document):
     assert list_reminders(client, document) == build_reminders([3, 10])
 
 
-def test_paid_installment_moves_reminders_to_the_next(client, extractor):
-    extractor.fields = {"installments": [{"dueDate": day, "amountYen": 1} for day in (10, 40)]}
-    document = scan_document(client)
-    first_id = document["installments"][0]["id"]
+class TestInstallments:
+    @pytest.fixture
+    def document(self, client, extractor):
+        extractor.fields = {"installments": [{"dueDate": day, "amountYen": 1} for day in (10, 40)]}
+        return scan_document(client)
 
-    edit_document(client, document, installments=[{"id": first_id, "paid": True}])
+    def test_every_unpaid_installment_has_reminders(self, client, document):
+        assert list_reminders(client, document) == build_reminders([7, 10, 37, 40])
 
-    assert list_reminders(client, document) == build_reminders([37, 40])
+    def test_paid_installment_loses_its_reminders(self, client, document):
+        first_id = document["installments"][0]["id"]
+
+        edit_document(client, document, installments=[{"id": first_id, "paid": True}])
+
+        assert list_reminders(client, document) == build_reminders([37, 40])
 
 
 @pytest.mark.parametrize(("field", "value"), [("done", True), ("remindersOn", False)])

@@ -9,7 +9,7 @@ import typer
 from todoku.database import create_database_engine, create_session_factory
 from todoku.errors import NotFoundError
 from todoku.logs import configure_logging
-from todoku.settings import BrokerSettings, WorkerSettings, load_settings
+from todoku.settings import DatabaseSettings, WorkerSettings, load_settings
 
 app = typer.Typer()
 
@@ -17,11 +17,11 @@ app = typer.Typer()
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL up to date."""
-    settings = load_settings(BrokerSettings)
+    settings = load_settings(DatabaseSettings)
 
     from todoku.migrations.runner import migrate_database
 
-    migrate_database(settings)
+    migrate_database(settings.database_url)
     typer.echo("The database is up to date.")
 
 

@@ -3,8 +3,7 @@
 from alembic import command
 from alembic.config import Config
 
-from todoku.broker import create_celery_app, declare_queues
-from todoku.settings import BrokerSettings
+from todoku.broker import create_broker_tables
 
 
 def create_alembic_config(database_url: str) -> Config:
@@ -13,6 +12,6 @@ def create_alembic_config(database_url: str) -> Config:
     return config
 
 
-def migrate_database(settings: BrokerSettings) -> None:
-    command.upgrade(create_alembic_config(settings.database_url), "head")
-    declare_queues(create_celery_app(settings))
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
+    create_broker_tables(database_url)

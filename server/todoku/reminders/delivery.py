@@ -31,7 +31,7 @@ class DueReminder(NamedTuple):
     fire_at: datetime
     document_id: UUID
     title_en: str
-    deadline: date
+    due_date: date
     deadline_kind: DeadlineKind
     user_id: UUID
     lead_days: int
@@ -60,7 +60,7 @@ def claim_due_reminders(
             Reminder.fire_at,
             Reminder.document_id,
             Document.title_en,
-            Document.deadline,
+            Reminder.due_date,
             Document.deadline_kind,
             Document.user_id,
             User.reminder_lead_days,
@@ -90,7 +90,7 @@ def deliver_reminders(
             id=reminder.id,
             push_token=reminder.push_token,
             title=reminder.title_en,
-            body=describe_deadline(reminder.deadline, reminder.deadline_kind, today),
+            body=describe_deadline(reminder.due_date, reminder.deadline_kind, today),
             document_id=reminder.document_id,
         )
         for reminder in reminders
@@ -108,10 +108,10 @@ def deliver_reminders(
 
 
 def is_obsolete(reminder: DueReminder, now: datetime) -> bool:
-    """After downtime, a document gets only its latest due reminder, and none that is very late."""
+    """After downtime, a due date gets only its latest reminder, and none that is very late."""
     is_superseded = any(
         reminder.fire_at < fire_at <= now
-        for fire_at in list_reminder_times(reminder.deadline, reminder.lead_days)
+        for fire_at in list_reminder_times(reminder.due_date, reminder.lead_days)
     )
     return is_superseded or now - reminder.fire_at > MAX_DELIVERY_DELAY
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
@@ -11,11 +11,13 @@ from todoku.reminders.schemas import ReminderState
 class Reminder(Base):
     __tablename__ = "reminders"
     __table_args__ = (
-        UniqueConstraint("document_id", "fire_at"),
+        UniqueConstraint("document_id", "due_date", "fire_at"),
         Index(None, "state", "fire_at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     document_id: Mapped[UUID] = mapped_column(ForeignKey("documents.id", ondelete="CASCADE"))
+    # The document's deadline, or the due date of one of its installments.
+    due_date: Mapped[date]
     fire_at: Mapped[datetime]
     state: Mapped[ReminderState]

@@ -1,6 +1,6 @@
 """Keeps reminder rows in line with their documents and the account's settings."""
 
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
@@ -16,7 +16,7 @@ def reschedule_account_reminders(session: Session, locked_user: User, now: datet
     documents = session.scalars(
         select(Document)
         .where(Document.user_id == locked_user.id, Document.deadline.is_not(None))
-        .options(selectinload(Document.reminders))
+        .options(selectinload(Document.installments), selectinload(Document.reminders))
     )
     for document in documents:
         reschedule_reminders(document, locked_user, now)
@@ -24,12 +24,27 @@ def reschedule_account_reminders(session: Session, locked_user: User, now: datet
 
 def reschedule_reminders(document: Document, locked_user: User, now: datetime) -> None:
     lead_days = locked_user.reminder_lead_days
-    remove_outdated_reminders(document, lead_days)
-    if document.deadline is None or not are_reminders_enabled(document, locked_user):
+    due_dates = list_due_dates(document)
+    # A past time stays valid, so that an edit does not drop a reminder that is due but unsent.
+    document.reminders = [
+        row
+        for row in document.reminders
+        if row.due_date in due_dates and row.fire_at in list_reminder_times(row.due_date, lead_days)
+    ]
+    if not are_reminders_enabled(document, locked_user):
         cancel_reminders(document)
         return
-    for fire_at in list_upcoming_reminder_times(document.deadline, lead_days, now):
-        schedule_reminder(document, fire_at)
+    for due_date in due_dates:
+        for fire_at in list_upcoming_reminder_times(due_date, lead_days, now):
+            schedule_reminder(document, due_date, fire_at)
+
+
+def list_due_dates(document: Document) -> set[date]:
+    """Include every unpaid installment, because a user may pay one and never tick it."""
+    due_dates = {row.due_date for row in document.installments if not row.paid}
+    if document.deadline is not None:
+        due_dates.add(document.deadline)
+    return due_dates
 
 
 def are_reminders_enabled(document: Document, user: User) -> bool:
@@ -41,23 +56,18 @@ def are_reminders_enabled(document: Document, user: User) -> bool:
     )
 
 
-def remove_outdated_reminders(document: Document, lead_days: int) -> None:
-    """Drop the rows of an earlier deadline or lead time. One that is due but unsent stays."""
-    valid_times = list_reminder_times(document.deadline, lead_days) if document.deadline else []
-    document.reminders = [
-        reminder for reminder in document.reminders if reminder.fire_at in valid_times
-    ]
-
-
 def cancel_reminders(document: Document) -> None:
     for reminder in document.reminders:
         if reminder.state is ReminderState.SCHEDULED:
             reminder.state = ReminderState.CANCELED
 
 
-def schedule_reminder(document: Document, fire_at: datetime) -> None:
-    reminder = next((row for row in document.reminders if row.fire_at == fire_at), None)
-    if reminder is None:
-        document.reminders.append(Reminder(fire_at=fire_at, state=ReminderState.SCHEDULED))
-    elif reminder.state is ReminderState.CANCELED:
-        reminder.state = ReminderState.SCHEDULED
+def schedule_reminder(document: Document, due_date: date, fire_at: datetime) -> None:
+    for reminder in document.reminders:
+        if (reminder.due_date, reminder.fire_at) == (due_date, fire_at):
+            if reminder.state is ReminderState.CANCELED:
+                reminder.state = ReminderState.SCHEDULED
+            return
+    document.reminders.append(
+        Reminder(due_date=due_date, fire_at=fire_at, state=ReminderState.SCHEDULED)
+    )

@@ -324,6 +324,7 @@ def upgrade() -> None:
         "reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("fire_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "state",
@@ -340,7 +341,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
         sa.UniqueConstraint(
-            "document_id", "fire_at", name=op.f("uq_reminders_document_id_fire_at")
+            "document_id",
+            "due_date",
+            "fire_at",
+            name=op.f("uq_reminders_document_id_due_date_fire_at"),
         ),
     )
     op.create_index(
