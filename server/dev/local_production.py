@@ -1,9 +1,7 @@
 """Settings that point the production processes at loopback services, for tests and benchmarks."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 from uuid import uuid4
 
 import boto3
@@ -20,7 +18,7 @@ def run_s3_server() -> Iterator[int]:
     """Run moto's S3 server, and yield its port."""
     port = find_free_port()
     arguments = ["moto.server", f"--host={LOOPBACK_HOST}", f"--port={port}"]
-    with Path(os.devnull).open("wb") as output, run_module(arguments, {}, output):
+    with run_module(arguments, {}):
         wait_until(lambda: is_port_open(port))
         yield port
 

@@ -19,7 +19,9 @@ POLL_INTERVAL_SECONDS = 0.05
 
 @contextmanager
 def run_module(
-    arguments: Sequence[str], environment: Mapping[str, str], output: IO[bytes] | None = None
+    arguments: Sequence[str],
+    environment: Mapping[str, str],
+    output: IO[bytes] | int = subprocess.DEVNULL,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run `python -m <arguments>`, and kill it and its children when the block ends."""
     with subprocess.Popen(

@@ -1,5 +1,6 @@
 """Runs the server's three kinds of process, with the dependencies that an entry point chose."""
 
+import gc
 from collections.abc import Callable, Sequence
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -21,6 +22,8 @@ MODEL_LOADING_TIMEOUT_SECONDS = 120
 
 def run_api(app: FastAPI, host: str, port: int) -> None:
     configure_logging()
+    # A long document list triggers full collections, which would rescan every imported object.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,
