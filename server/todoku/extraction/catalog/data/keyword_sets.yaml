@@ -463,8 +463,6 @@ bank_account:
   海外送金: overseas transfer
   外国送金: overseas transfer
 school:
-  個人面談: parent-teacher meeting
-  授業参観: open class
   小学校: elementary school
   中学校: junior high school
   高等学校: high school
@@ -478,6 +476,8 @@ school:
   保護者の皆: to all parents
   保護者様: to parents
   PTA: parent-teacher association
+  個人面談: parent-teacher meeting
+  授業参観: open class
 university:
   大学: university
   専門学校: vocational college
