@@ -17,7 +17,7 @@ export function GlossarySection({
       <SectionHeader title="Glossary" />
       <RowGroup>
         {terms.map(term => (
-          <View key={term.id} style={styles.item}>
+          <View key={term.id} testID="glossary-term" style={styles.item}>
             <View style={styles.termLine}>
               <Typography
                 selectable
