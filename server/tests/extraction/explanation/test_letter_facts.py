@@ -45,6 +45,12 @@ def test_choice_of_time_slots_gives_no_time():
     assert find_event_time(lines, SelectedFields()) is None
 
 
+def test_schedule_by_floor_gives_no_time():
+    lines = create_lines("日時 | 1~3階 | 9:00~12:00\n| 4~6階 | 13:00~16:00")
+
+    assert find_event_time(lines, SelectedFields()) is None
+
+
 def test_event_over_several_days_gives_no_date():
     assert find_event_date(create_lines("日時 | 2月1日~2月3日"), deadline=None) is None
 

@@ -21,8 +21,8 @@ TITLE_ENDING = re.compile(
 NOT_A_TITLE = re.compile(
     r"(様|殿|各位|御中)$|^〒|株式会社|有限会社|^.{1,6}[市区町村]長.{0,6}$|\d円.{0,5}$|\d日(\(.\))?(まで)?$"
 )
-# A full stop, a long clause after a comma, a list marker or a check box: ください。 / □在留カード
-BODY_TEXT = re.compile(r"。|[ぁ-ん]、.{15}|^[・※□☑✓①-⑳]")
+# A full stop, a long clause after a comma, a greeting (拝啓), a list marker or a check box.
+BODY_TEXT = re.compile(r"。|^[拝謹]啓|[ぁ-ん]、.{15}|^[・※□☑✓①-⑳]")
 # A stamp or a year on a line of its own: 重要 (important), 親展 (confidential), 至急 (urgent),
 # 転送不要 (do not forward), 料金後納郵便 (postage paid), 再発行 (reissued), 令和8年度
 STAMP = re.compile(
@@ -42,7 +42,7 @@ LATER_PAGE_FACTOR = 0.7
 MIN_TITLE_SCORE = 0.2
 MIN_PROMINENCE = 0.6
 # In line heights.
-MAX_WRAP_GAP = 0.8
+MAX_WRAP_GAP = 1.1
 MAX_WRAP_SIZE_RATIO = 1.25
 
 

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.selection.geometry import is_same_row, measure_horizontal_gap
 
-MAX_GAP_BELOW_IN_LINE_HEIGHTS = 2
+MAX_GAP_BELOW_IN_LINE_HEIGHTS = 2.5
 
 
 def iterate_label_values(lines: Sequence[TextLine], label: re.Pattern[str]) -> Iterator[str]:

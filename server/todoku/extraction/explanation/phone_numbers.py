@@ -32,7 +32,9 @@ INQUIRY_LABEL = re.compile(
     r"問い?合|連絡先|相談|照会先|カスタマー|お客(様|さま)[セ係窓]|デスク|窓口"
 )
 # "Phone", "direct line", or a department (section, desk, center, reception): 電話, 納税課
-PHONE_LABEL = re.compile(r"電話|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE)
+PHONE_LABEL = re.compile(
+    r"電話|テレホン|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE
+)
 # A company, an office or a department: 株式会社, 年金事務所
 ORGANIZATION = re.compile(r"会社|\(株\)|法人|事務[所局]|役所|センター|[課係署]")
 # A slip prints the payer's own number under their name: 山田様

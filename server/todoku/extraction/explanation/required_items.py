@@ -8,7 +8,8 @@ from todoku.extraction.explanation.wording import load_patterns
 # A heading such as "what to bring" or "documents needed", or "bring the following": 持ち物
 LIST_START = re.compile(
     r"持ち(物|もの)|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
-    r"|(提出|お持ち)(する|いただく|していただく)(もの|書類|資料)|もの.{0,2}(持って|お持ち|持参)|下記の(資料|書類)"
+    r"|(提出|お持ち)(する|いただく|していただく)(もの|書類|資料)|(もの|書類).{0,2}(持って|お持ち|持参)"
+    r"|下記の(資料|書類)"
 )
 # The next heading (notes, place, hours, deadline, cost, inquiries) or a footnote: ご注意, ※
 LIST_END = re.compile(
@@ -18,7 +19,7 @@ LIST_END = re.compile(
 INLINE_REQUEST = re.compile(r"お持ち(くだ|のうえ|の上|にな)|持参|を持って|添付(して|のうえ)|添えて")
 # "Is not needed": 学生証のコピーは不要です
 NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
-MAX_LIST_LENGTH = 8
+MAX_LIST_LENGTH = 12
 
 
 def find_required_items(sentences: Sequence[str]) -> list[str]:

@@ -38,6 +38,7 @@ PLACE_NAME = re.compile(
     r".{2,24}(役所|役場|センター|館|ホール|学校|室|階|窓口|課|局|署|保管所|公園|病院).{0,16}$"
 )
 WEEKDAYS = "平日"
+CHECK_BOX = "□"
 MAX_RECEPTION_DISTANCE_IN_LINE_HEIGHTS = 4
 
 
@@ -99,8 +100,18 @@ def _find_deadline_line(lines: Sequence[TextLine], fields: SelectedFields) -> Te
 def _read_hours(anchor: TextLine, lines: Sequence[TextLine]) -> str | None:
     """Return the hours in the row of `anchor` or under it, unless there is a choice of several."""
     for row in ([anchor, *list_row_lines(anchor, lines)], list_lines_below(anchor, lines)):
-        text = "\n".join(line.text for line in row)
-        if ranges := find_time_ranges(text):
-            is_choice = len(ranges) > 1 or "□" in text
-            return None if is_choice else ranges[0] + (" on weekdays" if WEEKDAYS in text else "")
+        if timed_lines := [line for line in row if find_time_ranges(line.text)]:
+            return _describe_hours(timed_lines, lines)
     return None
+
+
+def _describe_hours(timed_lines: Sequence[TextLine], lines: Sequence[TextLine]) -> str | None:
+    text = "\n".join(line.text for line in timed_lines)
+    hours, *other_hours = find_time_ranges(text)
+    if other_hours or CHECK_BOX in text:
+        return None
+    if WEEKDAYS in text:
+        return f"{hours} on weekdays"
+    # More hours underneath make a schedule, such as one slot for each floor.
+    lines_below = list_lines_below(timed_lines[0], lines)
+    return None if any(find_time_ranges(line.text) for line in lines_below) else hours

@@ -28,6 +28,10 @@ bill:
   払込取扱票: postal payment slip
   払込受領証: payment slip receipt
   振込依頼書: bank transfer form
+  払込用紙: payment slip
+  振込用紙: transfer slip
+  納付票: payment slip
+  支払通知書兼: payment notice and slip
 payment_request:
   払込のお願い: request to pay
   払込みのお願い: request to pay

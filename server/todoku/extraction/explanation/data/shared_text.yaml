@@ -100,6 +100,8 @@ summary_details:
 summary_filler:
   - when: [due, overdue]
     text: Check it and settle it soon, or talk to the sender.
+  - when: [due, to_visit]
+    text: There is a fee to pay when you go.
   - when: due
     text: You need to make this payment yourself.
   - when: information_only

@@ -106,7 +106,7 @@ bank_refund:
 payment_slip:
   gloss: A payment slip is part of the letter
   example: 同封の納付書
-  pattern: 納付書|納入書|払込(票|用紙|書|取扱票)|済通知書|振込依頼書|領収日付印|バーコード
+  pattern: 納付書|納入(通知)?書|払込(票|用紙|書|取扱票)|済通知書|振込依頼書|領収日付印|バーコード
 whole_year_slip:
   gloss: There is a slip for the whole year
   example: 全期用納付書

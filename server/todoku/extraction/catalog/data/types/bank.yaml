@@ -155,7 +155,7 @@
 - id: loan_statement
   category: bank
   match:
-    title: [bill, debit_notice, {返済: repayment, 返還: repayment, 償還予定: repayment schedule, 金利変更: change of interest rate, 完済: full repayment, お支払予定: payment schedule, お支払いのご案内: payment guide}]
+    title: [bill, debit_notice, {返済: repayment, 返還: repayment, 償還予定: repayment schedule, 金利変更: change of interest rate, 完済: full repayment, お支払明細: payment details, お支払予定: payment schedule, お支払いのご案内: payment guide}]
     subject: [loan, {奨学金: student loan}]
     not_in_title: [demand, failed_debit]
   amount_kind: direct_debit

@@ -29,7 +29,7 @@
   is_broad: true
   match:
     title: [bill, payment_request]
-    labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
+    labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 加入者名: payee, 日附印: space for the date stamp, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
     text: [due_labels, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
     not_in_title: [form, refund, {保険金: insurance payout, 給付金: benefit}]
     not_in_text: arrears_statements
@@ -222,6 +222,19 @@
     先着: Places go to those who sign up first.
     申込: Look here for how to sign up.
 
+- id: personal_invitation
+  category: other
+  match:
+    title: {招待状: invitation, 披露宴: wedding reception, 同窓会: reunion, 忘年会: year-end party, 新年会: New Year party, 歓送迎会: welcome and farewell party}
+    statements: {結婚式を挙げ: we are getting married, 披露宴を: a wedding reception, 小宴を: a small party}
+  deadline_kind: reply
+  title: Invitation
+  summary:
+    - This is an invitation to a wedding, party or other gathering[ on {event_date}].
+  steps:
+    - Answer even if you cannot go. On a reply card, circle 出席 to accept or 欠席 to decline.
+  phrase: explain
+
 - id: recruitment_notice
   category: other
   has_variable_category: true
@@ -246,6 +259,7 @@
   match:
     title: {キャンペーン: promotion, セール: sale, 特価: special price, 割引: discount, クーポン: coupon, 無料査定: free valuation, 買取: we buy, 新規オープン: now open, ご優待: special offer, 無料体験: free trial, おトク: good deal, お得: good deal}
     labels: {キャンペーン: promotion, 今なら: right now, 限定: limited, 特典: bonus, キャッシュバック: cashback, プレゼント: gift, 通常価格: usual price, "OFF": discount, おトク: good deal, お得: good deal, 新規ご: new customers, 入会金: joining fee}
+    statements: {キャッシュバック: cashback, 今なら: right now, いまなら: right now, 今だけ: now only}
     not_in_text: [due_labels, {請求金額: billed amount, 検診: screening}]
   is_information_only: true
   traits: [optional, hidden_phone]

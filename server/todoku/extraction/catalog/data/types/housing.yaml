@@ -255,6 +255,7 @@
   match:
     title: {工事: construction work, 修繕: repairs, 通行止: road closure, 交通規制: traffic restrictions, 塗装: painting, 剪定: tree pruning, エレベーター: elevator}
     not_in_title: [bill, receipt, form, {断水: water outage, 停電: power cut, 見積: estimate, 工事費: installation cost, 積立金: repair fund, 補助: subsidy}]
+    not_in_text: {キャッシュバック: cashback, キャンペーン: promotion}
   is_information_only: true
   traits: [title_gloss]
   title: Planned works

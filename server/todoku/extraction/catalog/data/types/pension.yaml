@@ -179,6 +179,7 @@
   match:
     title: {加入のお知らせ: notice of enrollment, 加入のご案内: enrollment guide, 加入手続: joining procedure, 加入の手続: joining procedure, 加入の届: report of joining, 資格取得: start of cover, 種別変更: change of class, 関係届書: membership report, 届出のご案内: guide to reporting}
     subject: national_pension
+  deadline_kind: submit
   title: Joining the National Pension
   summary:
     - This is about your membership of the National Pension.

@@ -418,6 +418,7 @@
   match:
     title: {寄附金受領証明: donation receipt, 寄付金受領証明: donation receipt, ふるさと納税: hometown tax donation, ワンストップ特例: one-stop exception, 寄附金税額控除: donation tax credit}
   deadline_kind: submit
+  amount_kind: paid
   title: Donation tax papers
   summary:
     - This is about claiming a tax deduction for a donation, such as a hometown tax (furusato nōzei) gift.
