@@ -10,6 +10,7 @@ characters:
   "‐": "-"
   "别": "別" # separate
   "收": "収" # receive
+  "學": "学" # study
   "齡": "齢" # age
   "舖": "舗" # shop
   "讓": "譲" # transfer

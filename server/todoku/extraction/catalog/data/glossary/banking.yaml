@@ -50,3 +50,7 @@ terms:
   - 一括返済/一括請求/早期完済 | いっかつ へんさい/いっかつ せいきゅう/そうき かんさい | 4 | settling the whole debt | Everything that remains is paid at once instead of in instalments.
   - 分割手数料 | ぶんかつ てすうりょう | 3 | instalment fee | The cost of spreading a payment, like interest.
   - 口座解約/口座凍結 | こうざ かいやく/こうざ とうけつ | 4 | closing or freezing an account | Direct debits and salary payments on the account stop working.
+  - 分割払(い)手数料 | ぶんかつ ばらい てすうりょう | 4 | instalment charge | The cost of spreading the price, much like interest.
+  - 所有権 | しょゆうけん | 3 | ownership | With an instalment purchase, the lender may keep this until the end.
+  - 精算額 | せいさん がく | 4 | settlement amount | What is left once everything has been added up.
+  - 返還猶予 | へんかん ゆうよ | 4 | pause in repayments | Ask about this if you cannot keep up.

@@ -41,3 +41,4 @@ terms:
   - 身体計測/身体測定 | しんたい けいそく/しんたい そくてい | 2 | height and weight check | Clothes that are easy to take off make it quicker.
   - フッ素塗布/フッ化物塗布 | フッそ とふ/フッかぶつ とふ | 3 | fluoride treatment | An optional coating that protects teeth.
   - 歯科健診/歯科検診 | しか けんしん | 3 | dental check | A routine look at teeth and gums.
+  - 育成料 | いくせい りょう | 4 | after-school club fee | The charge for your child's place at the club.

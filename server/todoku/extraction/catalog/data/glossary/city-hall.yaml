@@ -62,3 +62,5 @@ terms:
   - 所得基準 | しょとく きじゅん | 3 | income threshold | Compare your household's assessed income with this.
   - 異動日 | いどうび | 3 | date of the change | The day that you moved or your situation changed. Time limits count from it.
   - 投票所 | とうひょうじょ | 2 | polling station | Where a registered voter goes to vote.
+  - 処理券 | しょり けん | 4 | disposal sticker | Buy this and stick it on a large item before collection.
+  - 指定収集袋 | してい しゅうしゅう ぶくろ | 4 | official rubbish bag | The kind of bag that your city collects.

@@ -48,3 +48,7 @@ terms:
   - 祭り/まつり | まつり | 3 | festival | A local event that anyone can usually join.
   - 介護 | かいご | 2 | long-term care | Everyday help for older or disabled people.
   - 耐震/耐震診断 | たいしん/たいしん しんだん | 3 | earthquake resistance | Many cities help with the cost of checking older homes.
+  - 披露宴 | ひろうえん | 4 | wedding reception | The meal and party after the ceremony.
+  - 挙式 | きょしき | 4 | wedding ceremony | It usually starts before the reception.
+  - 祝儀 | しゅうぎ | 3 | gift of money | Guests often bring this in a special envelope.
+  - 募集要項 | ぼしゅう ようこう | 3 | application guidelines | They say who can apply, and how.

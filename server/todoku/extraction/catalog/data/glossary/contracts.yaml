@@ -36,3 +36,4 @@ terms:
   - ポイント失効/失効予定 | ポイント しっこう/しっこう よてい | 2 | due to expire | Points or rights that are not used in time are lost.
   - レンタル料/リース料 | レンタルりょう/リースりょう | 3 | rental charge | The equipment stays the company's and has to be returned.
   - サービス終了/提供終了 | サービス しゅうりょう/ていきょう しゅうりょう | 5 | end of a service | Check whether you need to switch to something else before then.
+  - キャッシュバック | きゃっしゅばっく | 4 | cashback | Check when it comes and what you must do to claim it.

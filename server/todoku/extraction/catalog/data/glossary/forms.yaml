@@ -132,3 +132,4 @@ terms:
   - 遡及 | そきゅう | 3 | backdated | It applies to past months as well.
   - 切(り)替え/切替 | きりかえ | 3 | switching over | A change from one method, card or scheme to another.
   - 兼 | けん | 1 | and also | Joins two names in a title, when one paper serves as both.
+  - 支給申請書 | しきゅう しんせいしょ | 4 | benefit claim form | The form with which you ask for the money.

@@ -41,3 +41,5 @@ terms:
   - 収入申告/収入申告書 | しゅうにゅう しんこく/しゅうにゅう しんこくしょ | 4 | income report | In public housing it sets next year's rent. Without it, the highest rent can apply.
   - 市営住宅/県営住宅/都営住宅/公営住宅 | しえい じゅうたく/けんえい じゅうたく/とえい じゅうたく/こうえい じゅうたく | 3 | public housing | Homes let by a local government at a rent based on income.
   - 近傍同種 | きんぼう どうしゅ | 3 | similar homes nearby | The market rent that is used for comparison.
+  - 求償金/求償権 | きゅうしょう きん/きゅうしょう けん | 4 | guarantor's claim | Money that a guarantor covered for you and can ask you to give back.
+  - 鍵交換 | かぎ こうかん | 3 | changing the locks | Check your lease to see who bears this cost.

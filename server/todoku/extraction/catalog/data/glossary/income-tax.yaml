@@ -66,3 +66,5 @@ terms:
   - 給与所得控除後の金額 | きゅうよ しょとく こうじょご の きんがく | 4 | pay after the salary deduction | Your assessed income from this job. It is not an amount to pay.
   - 勤労学生控除/勤労学生 | きんろう がくせい こうじょ/きんろう がくせい | 2 | working student deduction | Students with a small income from work can claim it.
   - 過不足税額/過不足額 | かふそく ぜいがく/かふそくがく | 4 | amount over or under | The difference between what was paid and what was due.
+  - 手続開始年月日 | てつづき かいし ねんがっぴ | 4 | date the transfer was started | The money can take some days more to arrive.
+  - 年調未済/年末調整未済 | ねんちょう みさい/ねんまつ ちょうせい みさい | 5 | no year-end adjustment made | This employer has not settled the year's tax, so a new employer or a tax return has to.

@@ -53,3 +53,4 @@ terms:
   - 宛名番号 | あてな ばんごう | 1 | addressee number | The city's own reference for you. It is not your My Number.
   - 住宅用地/小規模住宅用地 | じゅうたく ようち/しょうきぼ じゅうたく ようち | 2 | residential land | Land with a home on it is taxed on a reduced value.
   - 縦覧 | じゅうらん | 2 | public inspection | A period in which you may look at official records. It asks nothing of you.
+  - 賦課決定 | ふか けってい | 4 | assessment | The official decision on how much is charged.

@@ -53,3 +53,4 @@ terms:
   - 合算対象期間 | がっさん たいしょう きかん | 3 | periods that only count for qualifying | They help you to qualify for a pension but add nothing to its amount.
   - 標準賞与額 | ひょうじゅん しょうよがく | 2 | standard bonus amount | The rounded bonus used to work out contributions.
   - 年金記録/加入記録 | ねんきん きろく/かにゅう きろく | 3 | membership record | If a job or period is missing, ask for it to be checked.
+  - 関係届書 | かんけい とどけしょ | 4 | membership report form | The form for reporting that you have joined, left or changed class.

@@ -35,3 +35,4 @@ terms:
   - 選考 | せんこう | 3 | selection | Applicants are assessed, so applying does not guarantee success.
   - 面接 | めんせつ | 3 | interview | Ask in advance which language it is held in.
   - 応募資格/申請資格 | おうぼ しかく/しんせい しかく | 4 | who can apply | Check these conditions before you prepare any papers.
+  - 在籍確認 | ざいせき かくにん | 4 | enrolment check | A check that you are still studying or working there.

@@ -32,3 +32,7 @@ terms:
   - 車検満了日 | しゃけん まんりょうび | 4 | day the inspection expires | The vehicle may not be driven after this day without a new inspection.
   - 法定費用 | ほうてい ひよう | 3 | costs set by law | Taxes and compulsory insurance, on top of the company's own charge.
   - 車台番号 | しゃだい ばんごう | 2 | chassis number | Compare it with your vehicle's papers.
+  - 納付命令 | のうふ めいれい | 5 | payment order | An official order, which can be enforced.
+  - 車検拒否 | しゃけん きょひ | 4 | refusal of the vehicle inspection | An unsettled penalty can block your next inspection.
+  - 初回更新者 | しょかい こうしんしゃ | 4 | first-time renewer | The lecture class for a first licence renewal.
+  - 違反運転者 | いはん うんてんしゃ | 4 | driver with offences | The lecture class for drivers with recent offences.

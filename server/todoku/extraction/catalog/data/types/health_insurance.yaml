@@ -20,6 +20,7 @@
   guides: [national-health-insurance, paying-bills]
   phrase: pay_premium
   terms:
+    軽減額: Any low-income reduction. It has already been taken off.
     国民健康保険料: It covers everyone in your household who is on city insurance.
     国民健康保険税: Some cities collect the health insurance premium as a tax. It is the same insurance.
     納入通知書: This notice fixes your premium for the year.
@@ -155,6 +156,7 @@
   guides: [high-medical-costs]
   phrase: claim_medical_costs
   terms:
+    支給申請書: The form to return with your bank details.
     高額療養費: The part of a month's medical costs that your insurer gives back.
     自己負担限度額: Your monthly ceiling, which depends on your income.
     支給予定額: What you can expect to receive.

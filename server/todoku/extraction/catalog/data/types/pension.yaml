@@ -44,6 +44,7 @@
   guides: [pension-exemptions, missed-payments, national-pension]
   phrase: pension_exemption
   terms:
+    免除: You can still apply for this, up to two years and one month back.
     特別催告状: A strong warning that follows earlier reminders.
     未納: The months with this mark count as neither settled nor waived.
     滞納処分: Pension arrears can end in seizure after a formal demand.
@@ -190,6 +191,7 @@
   guides: [national-pension, pension-exemptions]
   phrase: pension_exemption
   terms:
+    免除: Apply for this if your income is low or you have lost your job.
     第1号被保険者: The group that handles its own contributions.
     基礎年金番号: Quote this whenever you contact the pension office.
     学生納付特例: Students can use this to put off contributions.

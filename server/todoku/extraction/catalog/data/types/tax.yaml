@@ -20,6 +20,7 @@
   guides: [resident-tax, paying-bills]
   phrase: pay_resident_tax
   terms:
+    特別徴収: Any figure under this is collected from your salary or pension instead.
     納税通知書: This notice fixes your tax for the year. Keep it with your receipts.
     普通徴収: This part of the tax is not taken from your salary.
     納期限: After this day the city can add a late charge.
@@ -384,12 +385,11 @@
   guides: [tax-return]
   phrase: tax_return
   terms:
+    年調未済: Your tax for the year still has to be settled.
     源泉徴収票: Your proof of one year's income and tax from this payer.
     支払金額: Here this is your total income for the year, before deductions.
     源泉徴収税額: Income tax that has already been taken.
-    給与所得控除後の金額: Your income after the standard deduction for employees.
     社会保険料等の金額: Health and pension premiums taken during the year.
-    所得控除の額の合計額: The deductions that lowered your tax.
 
 - id: year_end_adjustment
   category: tax

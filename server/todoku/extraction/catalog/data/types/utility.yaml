@@ -145,6 +145,7 @@
   guides: [missed-payments, paying-bills]
   phrase: avoid_cutoff
   terms:
+    契約解除: What can follow if the bills stay unpaid after the cut-off.
     供給停止: What happens if the bills stay unpaid.
     給水停止: What happens if the bills stay unpaid.
     最終お支払期限: Your last day to prevent the cut-off.
