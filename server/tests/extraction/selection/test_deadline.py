@@ -117,6 +117,8 @@ def test_appointment_outranks_the_last_day_to_reschedule():
     [
         "発行日 2027年3月10日\nお支払期日 | 発行日から14日以内",
         "検針日 | 2027年3月10日\nお支払期日 | 検針日の翌日から14日目",
+        "発行日 2027年3月10日\nお支払期日 | 請求書発行日の14日後",
+        "検針日 | 2027年2月10日\nお支払期日 | 検針月の翌月24日",
         "2027年3月10日から2週間以内にお支払いください。",
     ],
 )
@@ -189,3 +191,9 @@ def test_weekdays_that_agree_supply_the_year_of_an_old_circular():
 
 def test_page_number_is_not_a_date():
     assert select_from_layout("納期限\n1/2").deadline is None
+
+
+def test_row_label_does_not_also_label_the_date_below_it():
+    fields = select_from_layout("受取期限 | 2027年1月29日\n2026年11月27日", priors=FORM)
+
+    assert (fields.deadline, fields.doubts) == (date(2027, 1, 29), set())

@@ -186,3 +186,16 @@ def test_sum_of_the_charges_is_the_total_even_if_its_label_is_misread():
     fields = select_from_layout("水道料金 | 3,245円\n下水道使用料 | 2,431円\n含言十 | 5,676円")
 
     assert fields.amount_yen == 5676
+
+
+def test_loan_schedule_gives_the_first_debit_and_not_the_loan_total():
+    fields = select_from_layout("""
+        作成日 | 2026.09.14
+        お支払総額 | 616,260円
+        回 | 振替日 | お支払金額
+        1 | 26.10.27 | 27,460
+        2 | 26.11.27 | 25,600
+        3 | 26.12.28 | 25,600
+    """)
+
+    assert (fields.amount_yen, fields.amount_kind) == (27_460, AmountKind.DIRECT_DEBIT)

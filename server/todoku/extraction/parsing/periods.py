@@ -19,19 +19,20 @@ _PERIOD = re.compile(
     r"""
     (?P<origin>[^\s、。:(はに]{1,10}?)                # the origin, back to a particle or a comma
     (?P<next_day>の?翌日)?                            # "the day after"
-    (?:から|より|後)、?\ ?                            # "from" or "after"
+    (?:から|より|後|の(?=.{2,5}後))、?\ ?             # "from" or "after"
     (?P<inclusive>起算して|数えて)?、?\ ?             # "counting from"
     (?P<count>[0-9]{1,3}|[一二三四五六七八九十]{1,3})\ ?
     (?:(?P<unit>[日週年])|[かヶケカヵ箇]月)間?        # days, weeks, years or months
-    (?=以内|まで|目|を経過|です|\)|$)                 # "within", "until", "-th day", "has passed"
+    (?=以内|まで|目|後|を経過|です|\)|$)              # "within", "until", "-th", "later", "passed"
     """,
     re.VERBOSE,
 )
 
-# 今月20日 is "the 20th of this month" and 翌月末日 "the end of next month". After の ("of") the
-# month is relative to some other event, and not to the letter.
+# 今月20日 is "the 20th of this month" and 翌月末日 "the end of next month". The month of the meter
+# reading (検針), bill (請求) or issue (発行) is the letter's own; that of any other event is not.
 _RELATIVE_DAY = re.compile(
-    r"(?<!の)(?:[今当本]|(?P<next_month>[来翌]))月(?:末日?|(?P<day>[0-9]{1,2})日)"
+    r"(?<!の)(?:(?:検針|請求|発行)月の|(?=[今当本来翌]))(?:[今当本]月|(?P<next_month>[来翌]月))?の?"
+    r"(?:末日?|(?P<day>[0-9]{1,2})日)"
 )
 _MAX_DAY = 31
 

@@ -13,7 +13,7 @@ from todoku.extraction.parsing.periods import (
     find_periods,
     find_relative_days,
 )
-from todoku.extraction.selection.geometry import find_vertical_pages, to_reading_frame
+from todoku.extraction.selection.geometry import find_vertical_pages, is_same_row, to_reading_frame
 from todoku.extraction.selection.paragraphs import is_prose
 
 ValueMatch = DateMatch | PeriodMatch | RelativeDayMatch | AmountMatch
@@ -48,6 +48,15 @@ class Cell:
     @property
     def is_whole_line(self) -> bool:
         return self.text == self.line.text
+
+    @property
+    def is_wrapped(self) -> bool:
+        """The span continues on a second line, so its box covers other text as well."""
+        first, last = (
+            to_reading_frame(self.line.character_boxes[index], self.line.is_vertical)
+            for index in (self.start, self.end - 1)
+        )
+        return not is_same_row(first, last)
 
     @property
     def has_words(self) -> bool:

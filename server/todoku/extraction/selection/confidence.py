@@ -40,10 +40,13 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
 
 def _is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
     deadline, amount_kind = selection.deadline, selection.payment.kind
-    if deadline.candidate or deadline.arrival_period:
+    is_bill = priors.deadline_kind is DeadlineKind.PAY
+    if deadline.candidate:
         return False
+    if deadline.arrival_period:
+        return is_bill and deadline.arrival_period.kind is not DeadlineKind.PAY
     if amount_kind in AUTOMATIC_AMOUNT_KINDS:
-        return priors.expects_deadline and priors.deadline_kind is not DeadlineKind.PAY
+        return priors.expects_deadline and not is_bill
     is_requested = selection.refers_to_deadline and not priors.is_information_only
     return priors.expects_deadline or is_requested or amount_kind is AmountKind.DUE
 

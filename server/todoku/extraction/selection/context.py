@@ -1,6 +1,7 @@
 """Collect the words around a value, from which rules decide what the value means."""
 
 from dataclasses import dataclass
+from statistics import median
 
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import measure_horizontal_gap
@@ -10,6 +11,7 @@ from todoku.extraction.selection.labels import Label, Link, find_labels
 # Distances are in heights of the value.
 MAX_HEADING_DISTANCE = 12
 MAX_HEADING_OFFSET = 12
+LARGE_PRINT_RATIO = 1.35
 
 
 @dataclass(frozen=True)
@@ -21,6 +23,7 @@ class ValueContext:
     """From the value to the end of its sentence."""
     headings: tuple[str, ...]
     """The short texts a little above the value, one of which may name its section."""
+    is_large_print: bool
 
     @property
     def is_in_matrix(self) -> bool:
@@ -29,13 +32,15 @@ class ValueContext:
 
 
 def describe_value(value: Cell, grid: Grid) -> ValueContext:
+    page_cells = grid.get_page_cells(value)
+    text_height = median(cell.box.height for cell in page_cells)
     return ValueContext(
         labels=tuple(find_labels(value, grid)),
         text_before=value.line.text[: value.start].rpartition("。")[2],
         text_after=value.line.text[value.end :].partition("。")[0],
-        headings=tuple(
-            cell.text for cell in grid.get_page_cells(value) if _is_heading_of(cell, value)
-        ),
+        headings=tuple(cell.text for cell in page_cells if _is_heading_of(cell, value)),
+        is_large_print=not value.is_in_prose
+        and value.box.height >= LARGE_PRINT_RATIO * text_height,
     )
 
 

@@ -25,7 +25,7 @@ def _weigh_unlabeled_date(candidate: Candidate[object]) -> float:
         return weights.weekday_in_prose * has_weekday
     if candidate.has_label(load_vocabulary().markers.installment_name):
         return weights.installment_name
-    return weights.weekday * has_weekday
+    return weights.weekday * has_weekday + weights.large_print * candidate.context.is_large_print
 
 
 def _find_verb_kinds(text_after: str) -> tuple[Kind, ...]:

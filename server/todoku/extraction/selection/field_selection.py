@@ -30,7 +30,7 @@ def select_fields(
     if corrected_paragraphs != paragraphs:
         selection = select_values(corrected_paragraphs, priors, scan_date)
 
-    return _create_fields(selection, select_issuer(paragraphs), priors)
+    return _create_fields(selection, select_issuer(lines), priors)
 
 
 def _create_fields(selection: ValueSelection, issuer_ja: str, priors: Priors) -> SelectedFields:

@@ -14,10 +14,10 @@ from todoku.extraction.selection.geometry import (
 )
 
 # Distances are in heights of the cell from which a step starts.
-MAX_ROW_GAP = 45
-MAX_COLUMN_GAP = 4.5
+MAX_ROW_GAP = 55
+MAX_COLUMN_GAP = 6
 # A right-aligned number need not overlap the centered header of its column.
-MAX_COLUMN_OFFSET = 10
+MAX_COLUMN_OFFSET = 12
 RIGHT_ALIGNED_GAP_FACTOR = 0.05
 
 

@@ -1,6 +1,6 @@
 """Find the cells that belong to one installment: its table row, table column or clause."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
 from itertools import takewhile
 
@@ -26,15 +26,27 @@ def list_installment_cells(
         is_column = name_link is Link.COLUMN
     else:
         return None
+    if is_column:
+        return [*_take_until_text(grid.walk_up(cell)), *_take_until_text(grid.walk_down(cell))]
+    return _list_row_cells(cell, {other.cell for other in others}, grid)
 
-    # A long table is printed in two halves, so a row or column can hold a second installment.
-    other_date_cells = {other.cell for other in others}
+
+def _take_until_text(column: Iterable[Cell]) -> Iterator[Cell]:
+    """A column of figures ends at text: its header, a paid mark, or whatever follows the table."""
+    for cell in column:
+        yield cell
+        if cell.has_words:
+            return
+
+
+def _list_row_cells(cell: Cell, other_date_cells: set[Cell], grid: Grid) -> list[Cell]:
+    """A long table is printed in two halves, so a row can hold a second installment."""
 
     def is_same_installment(other: Cell) -> bool:
         return not (other.is_in_prose or other in other_date_cells or _is_installment_name(other))
 
-    walks = (grid.walk_up, grid.walk_down) if is_column else (grid.walk_left, grid.walk_right)
-    return [other for walk in walks for other in takewhile(is_same_installment, walk(cell))]
+    paths = grid.walk_left(cell), grid.walk_right(cell)
+    return [other for path in paths for other in takewhile(is_same_installment, path)]
 
 
 def _find_name_link(due_date: Candidate[date]) -> Link | None:

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.deadline_scoring import score_as_deadline
+from todoku.extraction.selection.due_dates import list_due_dates
 from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.installment_cells import list_installment_cells
@@ -40,7 +40,7 @@ class Schedule:
 
 
 def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: Grid) -> Schedule:
-    due_dates = _list_due_dates(dates)
+    due_dates = list_due_dates(dates)
     if len({due_date.value for due_date in due_dates}) < MIN_INSTALLMENT_COUNT:
         return Schedule()
 
@@ -61,15 +61,6 @@ def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: G
         installments=tuple(installments),
         unpaired_dates=tuple(day for day in unpaired_dates if day.value not in by_date),
     )
-
-
-def _list_due_dates(dates: LetterDates) -> list[Candidate[date]]:
-    min_score = load_weights().installments.min_date_score
-    return [
-        candidate
-        for candidate in map(score_as_deadline, dates.dates)
-        if candidate.score >= min_score and candidate.allows_kind(DeadlineKind.PAY)
-    ]
 
 
 def _pair_with_amount(

@@ -14,22 +14,24 @@ from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 LETTERHEAD_SHARE = 0.3
+# In line heights.
+MAX_LABEL_GAP = 2
 
 
-def select_issuer(paragraphs: Sequence[TextLine]) -> str:
+def select_issuer(lines: Sequence[TextLine]) -> str:
     """Return the sender's core name as printed, or an empty string if none is found."""
     weights = load_weights().issuer
-    grid = Grid(split_into_cells(paragraphs))
+    grid = Grid(split_into_cells(lines))
     scores: dict[str, float] = defaultdict(float)
     for cell in grid.cells:
         for name, score in _score_names(cell, grid):
             if score > 0:
                 scores[name] = max(scores[name], score)
 
-    def rank_name(name: str) -> float:
-        repetition_count = sum(name in paragraph.text for paragraph in paragraphs) - 1
+    def rank_name(name: str) -> tuple[float, int]:
+        repetition_count = sum(name in line.text for line in lines) - 1
         bonus = weights.repetition_bonus * min(repetition_count, weights.max_repetition_count)
-        return scores[name] + bonus
+        return scores[name] + bonus, len(name)
 
     return max(scores, key=rank_name, default="")
 
@@ -41,17 +43,24 @@ def _score_names(cell: Cell, grid: Grid) -> Iterator[tuple[str, float]]:
         # Unlike `canonicalize_text`, this keeps offsets, so the name is returned as printed.
         if match := rule.search(enlarge_small_kana(text)):
             start, end = match.span("name")
-            label = grid.find_left(cell) or grid.find_above(cell)
             texts_by_scope = {
                 Scope.LABEL: [
                     cell.text.removesuffix(text[match.start() :]),
-                    label.text if label else "",
+                    _find_label_text(cell, grid),
                 ],
                 Scope.AFTER: [text[match.end() :] + cell.line.text[cell.end :]],
                 Scope.SENTENCE: [cell.text],
             }
             modifier_weight = sum_modifiers(rules.modifiers, texts_by_scope)
             yield text[start:end], rule.weight + modifier_weight + _weigh_position(cell, grid)
+
+
+def _find_label_text(cell: Cell, grid: Grid) -> str:
+    if left := grid.find_left(cell):
+        return left.text
+    above = grid.find_above(cell)
+    max_distance = MAX_LABEL_GAP * cell.box.height
+    return above.text if above and measure_distance(above.box, cell.box) <= max_distance else ""
 
 
 def _weigh_position(cell: Cell, grid: Grid) -> float:

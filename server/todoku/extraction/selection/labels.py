@@ -68,6 +68,8 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
         if cell.has_words:
             if any(skipped.line is cell.line for skipped in skipped_values):
                 return None
+            if link is Link.COLUMN and _has_row_value(cell, value, grid):
+                return None
             parts = _find_stacked_lines(cell, [value, *skipped_values][-1], link, grid)
             return Label(
                 text="".join(part.text for part in parts),
@@ -76,6 +78,12 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
                 skipped_values=tuple(skipped_values),
             )
     return None
+
+
+def _has_row_value(label: Cell, value: Cell, grid: Grid) -> bool:
+    """`label` already names a value of the same type on its right."""
+    neighbor = next(grid.walk_right(label), None)
+    return neighbor is not None and type(neighbor.match) is type(value.match)
 
 
 def _find_stacked_lines(label: Cell, value: Cell, link: Link, grid: Grid) -> Sequence[Cell]:

@@ -1,7 +1,6 @@
 """Score every amount of a letter by its wording, its print and the arithmetic around it."""
 
 from collections.abc import Sequence
-from statistics import median
 
 from todoku.extraction.parsing.amounts import AmountMatch, find_barcode_amounts
 from todoku.extraction.selection.candidates import Candidate, list_candidates
@@ -13,11 +12,8 @@ from todoku.extraction.selection.weights import load_weights
 
 def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
     """Return a scored candidate for each amount cell. A credit has a negative value."""
-    if not grid.cells:
-        return []
     weights = load_weights().amount
     barcode_amounts = find_barcode_amounts(letter_text)
-    text_height = median(cell.box.height for cell in grid.cells)
     matches = list_candidates(grid, AmountMatch)
     marked_values = {match.value.yen for match in matches if match.value.has_currency_mark}
     amounts = []
@@ -27,7 +23,7 @@ def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
         amount = score_candidate(candidate.replace_value(yen), load_vocabulary().amount)
         amounts.append(
             amount.add_score(
-                _weigh_print(candidate, text_height)
+                _weigh_print(candidate)
                 + weights.barcode * (yen in barcode_amounts)
                 + weights.only_amount * (marked_values == {yen})
             )
@@ -42,14 +38,13 @@ def list_siblings(
     return [other for other in amounts if other.shares_label(candidate)]
 
 
-def _weigh_print(candidate: Candidate[AmountMatch], text_height: float) -> float:
+def _weigh_print(candidate: Candidate[AmountMatch]) -> float:
     weights = load_weights().amount
     cell, match = candidate.cell, candidate.value
-    is_large = not cell.is_in_prose and cell.box.height >= weights.large_print_ratio * text_height
     is_bare = not match.has_currency_mark and "," not in cell.text
     return (
         weights.currency_mark * match.has_currency_mark
         + weights.bare_number * is_bare
         + weights.implausibly_small * (0 < match.yen < weights.min_plausible_yen)
-        + weights.large_print * is_large
+        + weights.large_print * candidate.context.is_large_print
     )

@@ -13,9 +13,9 @@ from todoku.extraction.selection.geometry import (
 
 MIN_PROSE_LENGTH = 11
 # Distances are in line heights.
-MAX_LINE_GAP = 1.5
+MAX_LINE_GAP = 1.8
 MAX_FRAGMENT_GAP = 3
-MAX_INDENT = 2.5
+MAX_INDENT = 3
 MAX_HEIGHT_RATIO = 1.7
 
 # Punctuation, the particles を, は, が and までに ("by"), or a polite ending (ます, です,
@@ -31,6 +31,8 @@ _LIST_MARKER = re.compile(
 _VALUE_THEN_PARTICLE = re.compile(r"[0-9日円)]\n(まで|[をにが]|です)")
 # The text before it ends in a particle or a comma, and it starts with a digit, 令和 (the era) or ¥.
 _PARTICLE_THEN_VALUE = re.compile(r"[をはに、]\n([0-9]{1,4}[年月,./]|令和|¥|金[0-9])")
+# A closing parenthesis, then a line with no hiragana: two rows of a table.
+_PARENTHESIS_THEN_DATA = re.compile(r"\)\n[^ぁ-ん。]*$")
 
 _SuccessorFinder = Callable[[Sequence[TextLine], Sequence[TextLine]], TextLine | None]
 
@@ -86,7 +88,8 @@ def _find_wrapped_line(
     if _VALUE_THEN_PARTICLE.search(f"{line.text}\n{below.text}"):
         return below
     is_full_line = is_prose(parts[0].text) and len(line.text) >= MIN_PROSE_LENGTH
-    return below if is_full_line and _is_aligned(line, below) else None
+    is_new_row = _PARENTHESIS_THEN_DATA.search(f"{line.text}\n{below.text}")
+    return below if is_full_line and not is_new_row and _is_aligned(line, below) else None
 
 
 def _find_line_below(line: TextLine, candidates: Sequence[TextLine]) -> TextLine | None:

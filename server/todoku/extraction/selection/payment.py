@@ -34,14 +34,20 @@ class _Hypothesis:
 
 
 def select_payment(
-    amounts: Sequence[Candidate[int]], statement_scores: Mapping[AmountKind, float], priors: Priors
+    amounts: Sequence[Candidate[int]],
+    scheduled_amounts: Sequence[Candidate[int]],
+    statement_scores: Mapping[AmountKind, float],
+    priors: Priors,
 ) -> PaymentChoice:
     kind_scores = {
         kind: statement_scores[kind] + _weigh_prior(kind, statement_scores[kind], priors)
         for kind in AmountKind
     }
     if max(kind_scores, key=kind_scores.__getitem__) is AmountKind.DIRECT_DEBIT:
-        amounts = prefer_first_debit(amounts)
+        amounts = prefer_first_debit(amounts, scheduled_amounts)
+    elif scheduled_amounts:
+        first_amount = scheduled_amounts[0].raise_score_to(load_weights().amount.first_installment)
+        amounts = [first_amount, *amounts]
     no_payment_score = load_weights().payment.threshold + kind_scores[AmountKind.NONE]
     hypotheses = [_Hypothesis(None, AmountKind.NONE, no_payment_score)] + [
         _Hypothesis(candidate, kind, candidate.score + kind_scores[kind])

@@ -9,24 +9,41 @@ from todoku.extraction.selection.weights import load_weights
 MIN_RUN_LENGTH = 3
 
 
-def prefer_first_debit(amounts: Sequence[Candidate[int]]) -> Sequence[Candidate[int]]:
-    """Replace a run of amounts named by month or installment, and its sum, with its first one."""
-    markers = load_vocabulary().markers
-    periodic = [
-        amount
-        for amount in amounts
-        if amount.value >= load_weights().amount.min_plausible_yen
-        and amount.score >= 0
-        and (amount.has_label(markers.billing_month) or amount.has_label(markers.installment_name))
-    ]
-    if len(periodic) < MIN_RUN_LENGTH:
+def prefer_first_debit(
+    amounts: Sequence[Candidate[int]], scheduled_amounts: Sequence[Candidate[int]]
+) -> Sequence[Candidate[int]]:
+    """Replace a run of debits, and every total that could include it, with the first debit."""
+    periodic = [amount for amount in amounts if _is_named_by_period(amount)]
+    run = scheduled_amounts or _select_run(periodic)
+    if not run:
         return amounts
 
-    # A table may have several amounts for each period; the best label marks the debited ones.
+    run_cells = {amount.cell for amount in [*run, *periodic]}
+    run_total = sum(amount.value for amount in run)
+    current_bill_label = load_vocabulary().markers.current_bill_label
+    others = [
+        amount
+        for amount in amounts
+        if amount.cell not in run_cells
+        and amount.value != run_total
+        and (amount.value < run_total or amount.has_label(current_bill_label))
+    ]
+    return [run[0].raise_score_to(load_weights().amount.first_installment), *others]
+
+
+def _is_named_by_period(amount: Candidate[int]) -> bool:
+    markers = load_vocabulary().markers
+    return (
+        amount.value >= load_weights().amount.min_plausible_yen
+        and amount.score >= 0
+        and (amount.has_label(markers.billing_month) or amount.has_label(markers.installment_name))
+    )
+
+
+def _select_run(periodic: Sequence[Candidate[int]]) -> list[Candidate[int]]:
+    """A table may have several amounts for each period; the best label marks the debited ones."""
+    if not periodic:
+        return []
     best = max(periodic, key=lambda amount: amount.score)
     run = [amount for amount in periodic if amount.label_stem == best.label_stem]
-    if len(run) < MIN_RUN_LENGTH:
-        return amounts
-    run_total = sum(amount.value for amount in run)
-    others = [amount for amount in amounts if amount not in periodic and amount.value != run_total]
-    return [run[0].raise_score_to(load_weights().amount.first_installment), *others]
+    return run if len(run) >= MIN_RUN_LENGTH else []

@@ -19,7 +19,11 @@ def reread_doubtful_values(
     read_region: RegionReader,
 ) -> list[TextLine]:
     corrected_lines = {line: line for line in paragraphs}
-    doubtful_cells = [candidate.cell for candidate in candidates if _is_doubtful(candidate)]
+    doubtful_cells = [
+        candidate.cell
+        for candidate in candidates
+        if _is_doubtful(candidate) and not candidate.cell.is_wrapped
+    ]
     # Replacing from right to left keeps the offsets of a line's other cells valid.
     for cell in sorted(doubtful_cells, key=lambda cell: cell.start, reverse=True):
         readings = read_region(cell.line.page_index, cell.page_box)

@@ -77,6 +77,7 @@ def _weigh_labels(
     label_rules: Mapping[Label, LabelRule | None], is_in_prose: bool
 ) -> list[_Evidence]:
     weights = load_weights().scoring
+    has_own_label = any(label.link is Link.INLINE for label in label_rules)
     evidence = []
     for label, rule in label_rules.items():
         if rule is None:
@@ -84,8 +85,10 @@ def _weigh_labels(
         weight = rule.weight
         if label.skipped_values:
             weight *= weights.distant_label_factor
-        if is_in_prose and label.link is Link.INLINE:
+        if is_in_prose:
             weight *= weights.prose_label_factor
+        if has_own_label and label.link is Link.COLUMN:
+            weight *= weights.outer_label_factor
         evidence.append(_Evidence(weight, rule.kinds, label))
     # The most direct label decides that a value is something else, whatever the others say.
     return evidence[:1] if evidence and evidence[0].weight <= 0 else evidence

@@ -32,7 +32,6 @@ from todoku.extraction.selection.schedule_check import (
 from todoku.extraction.selection.statements import score_statements
 from todoku.extraction.selection.totals import prefer_totals
 from todoku.extraction.selection.vocabulary import load_vocabulary
-from todoku.extraction.selection.weights import load_weights
 
 
 @dataclass(frozen=True)
@@ -55,11 +54,12 @@ def select_values(
     dates = collect_dates(grid, letter_text, scan_date)
     amounts = collect_amounts(grid, letter_text)
     schedule = find_schedule(dates, amounts, grid)
-    payable_amounts = prefer_totals(amounts, grid) + [
-        installment.amount.raise_score_to(load_weights().amount.first_installment)
-        for installment in schedule.unpaid_installments[:1]
-    ]
-    payment = select_payment(payable_amounts, score_statements(paragraphs, grid), priors)
+    payment = select_payment(
+        amounts=prefer_totals(amounts, grid),
+        scheduled_amounts=[installment.amount for installment in schedule.unpaid_installments],
+        statement_scores=score_statements(paragraphs, grid),
+        priors=priors,
+    )
     selection = ValueSelection(
         dates=dates,
         amounts=amounts,

@@ -29,6 +29,7 @@ class Markers(DataModel):
     paid_mark: Wording
     paid_amount_label: Wording
     schedule_total_label: Wording
+    current_bill_label: Wording
     contact_details: Wording
 
 

@@ -11,6 +11,7 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 class ScoringWeights(DataModel):
     prose_label_factor: float
     distant_label_factor: float
+    outer_label_factor: float
     second_evidence_factor: float
     repetition_bonus: float
     max_repetition_count: int
@@ -22,6 +23,7 @@ class DeadlineWeights(DataModel):
     threshold: float
     threshold_if_information_only: float
     installment_name: float
+    large_print: float
     weekday: float
     weekday_in_prose: float
     before_issue_date: float
@@ -41,7 +43,6 @@ class AmountWeights(DataModel):
     list_item: float
     min_list_length: int
     large_print: float
-    large_print_ratio: float
     barcode: float
     only_amount: float
     total_over_addend: float
@@ -61,6 +62,7 @@ class PaymentWeights(DataModel):
 
 class InstallmentWeights(DataModel):
     min_date_score: float
+    series_score: float
     min_slip_amount_score: float
     distance_penalty: float
 

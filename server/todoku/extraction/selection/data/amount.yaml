@@ -98,9 +98,13 @@ labels:
     pattern: 税額|保険[料税]額?|(徴収|負担|期別|利用)金?額|変更後|更正後
     weight: 5.5
     kinds: [due, direct_debit, paid]
-  - meaning: amount, sum or monthly amount, with no further word
+  - meaning: amount, with no further word, as on a payment slip
     example: 金額
-    pattern: ^金額|決定金?額|^計|月額
+    pattern: ^金額
+    weight: 6.8
+  - meaning: decided amount, sum or monthly amount
+    example: 月額
+    pattern: 決定金?額|^計|月額
     weight: 5.5
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
@@ -198,20 +202,35 @@ modifiers:
     scope: before
     weight: -6
   - meaning: an amount that applies only in some case
-    example: 紛失による再交付の場合は1,000円がかかります
-    pattern: 場合|ときは|ことがあります|過ぎ(る|ます)と|希望(する|され|の)|任意
-    scope: sentence
+    example: 紛失による再交付の場合は
+    pattern: 場合|ときは|過ぎ(る|ます)と|希望(する|され|の)|任意
+    scope: before
+    weight: -3
+  - meaning: an amount that may be charged, or that is optional
+    example: がかかることがあります
+    pattern: (こと|場合)があります|任意
+    scope: after
     weight: -3
   - meaning: a ticked box
     example: ☑
     pattern: '[☑✓✔√☒図][^□]{0,8}$'
     scope: before
     weight: 5
+  - meaning: an option in a list of boxes, whose own tick OCR may have dropped
+    example: □10,000円
+    pattern: ^□
+    scope: after
+    weight: 5
   - meaning: a box that is not ticked
     example: □
-    pattern: □$
+    pattern: □[^□☑]{0,8}$
     scope: before
-    weight: -2
+    weight: -7
+  - meaning: a term of a formula
+    example: 年会費12,000円+保険料1,850円
+    pattern: 円[+×][^=]*$
+    scope: sentence
+    weight: -3
   - meaning: a fraud warning, or a quotation such as a fraudster's words
     example: 「還付金が23,000円あります」という電話は詐欺です
     pattern: 詐欺|だまし|騙し|「[^」]*円[^」]*」

@@ -30,7 +30,7 @@ labels:
     kinds: [pay]
   - meaning: day of payment or collection, which may be automatic
     example: お支払日
-    pattern: (支払|返済|集金|徴収|納入)(予定)?(日|日時)|集金期間|納付(予定|約束)(年月)?日|分納日
+    pattern: (支払|返済|集金|徴収|納入)(予定)?(年?月)?(日|日時)|集金期間|納付(予定|約束)(年月)?日|分納日
     weight: 5.5
     kinds: [pay]
   - meaning: last day on which a payment slip can be used
@@ -103,7 +103,7 @@ labels:
     pattern: >-
       (発行|作成|発送|発付|通知|交付|検針|請求|決定|基準|生|申請|申込|受付|受理|契約|利用|注文|購入|領収|収納|納付|入金|開始|取得|喪失|
       異動|加入|配達|投函|証明|計上|確定|振替|引落|振込|支給|還付|入居|退去|解約|退職|取引|診療|失効|変更|改定|登録|記入|届出|提出)
-      (予定)?(年月)?(日|日時)|(賦課|発効)期日|始期|締日|日付
+      (予定)?(年月)?(日|日時)|(賦課|発効)期日|始期|締日|日付|注文|発送|購入
     weight: 0
   - meaning: period of use, billing or cover
     example: ご使用期間
@@ -116,7 +116,7 @@ labels:
   - meaning: date of an event or of building work
     example: 日時
     pattern: 日時|日程|期日|^(とき|いつ|ひにち|日)|(実施|開催|作業|工事|清掃|交換)(予定)?(日|期間)
-    weight: 4.5
+    weight: 3.9
     kinds: [visit, pay]
 
 phrases:
@@ -185,7 +185,7 @@ modifiers:
   - meaning: only for a reader who wants to reschedule, cancel, decline or correct something
     example: 日時の変更をご希望の方のみ、
     pattern: >-
-      (都合|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|間に合わない|困難|難しい|欠席|届かない)
+      (都合|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|間に合わない|困難|難しい|欠席|届かない|返品)
       .{0,14}(場合|方|とき|際|は)
     scope: before
     weight: -5
@@ -214,6 +214,15 @@ modifiers:
     pattern: ^\)?(現在|時点|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))
     scope: after
     weight: -7
+  - meaning: days on which an office is closed
+    example: までは閉庁します
+    pattern: ^[^、]{0,20}(閉庁|休業|休館|休診|休止|休み|休ませ|を除)
+    scope: after
+    weight: -7
+    unless:
+      meaning: a note in parentheses about closed days
+      example: (土日祝日を除く)
+      pattern: \(
   - meaning: a sample of a filled-in form
     example: 記入例
     pattern: ^\W*(記入|記載)(例|見本)\W*$

@@ -18,7 +18,7 @@ deadline_reference:
 installment_name:
   meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
   example: 第2期
-  pattern: 第[0-9一二三四五六七八九十]{1,2}[期回]|[0-9]{1,2}(期(?![限日間])|回目|月期|学期)|[前後]期(?!高齢|支援)|[春秋]学?期|随時|初回
+  pattern: 第[0-9一二三四五六七八九十]{1,2}[期回]|[0-9]{1,2}(期(?![限日間])|回目|月期|学期)|[前後]期(?!高齢|支援)|[春秋]学?期|随時|初回|最終回
 billing_month:
   meaning: the month that a charge is for
   example: 6月分
@@ -35,6 +35,10 @@ schedule_total_label:
   meaning: the total of all installments
   example: 年税額
   pattern: 年税額|年額|年間.{0,4}(保険[料税]|額)|(納付|納入|支払|分納|保険料|請求)額?(合計|総額)|^合計(金?額)?$
+current_bill_label:
+  meaning: the amount of this bill or this debit, as opposed to a total over several
+  example: 今回お支払金額
+  pattern: 今回|今月|当月|請求|振替|引落
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

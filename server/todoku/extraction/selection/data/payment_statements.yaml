@@ -152,7 +152,7 @@ rules:
   # The money has been paid.
   - meaning: received with thanks
     example: 上記正に領収いたしました
-    pattern: (領収|受領)(いた)?しました|(入金|支払い?|決済|納付)(を確認|が完了)(いた)?しました
+    pattern: (領収|受領)((いた)?しました|したことを証)|(入金|支払い?|決済|納付)(を確認|が完了)(いた)?しました
     weight: 3
     kinds: [paid]
     unless:
@@ -161,7 +161,7 @@ rules:
       pattern: 前回|前月|先月
   - meaning: the title of a receipt
     example: 領収証
-    pattern: ^\W*(領収[書証]|レシート|受領証明書)\W*$
+    pattern: ^\W*(領収[書証]|レシート|.{0,4}受領証明書)\W*$
     weight: 1.5
     kinds: [paid]
   - meaning: cash tendered or change

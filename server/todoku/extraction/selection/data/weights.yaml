@@ -3,6 +3,7 @@
 scoring:
   prose_label_factor: 0.85 # A label inside a sentence, not in a table.
   distant_label_factor: 0.9 # Other values lie between the label and this value.
+  outer_label_factor: 0.6 # A label above a value that has other words directly before it.
   second_evidence_factor: 0.15 # The share of a second label or phrase that is added to the best.
   repetition_bonus: 0.6 # For each further labeled copy of a value, as on a payment slip.
   max_repetition_count: 2
@@ -15,6 +16,7 @@ deadline:
   threshold_if_information_only: 8.2
   # Added for a date that has no known label.
   installment_name: 6 # Its row or column is named like "2nd installment".
+  large_print: 1.3
   weekday: 2.5 # A printed weekday marks a day on which something happens.
   weekday_in_prose: 1
   # Added by what the rest of the letter says.
@@ -33,8 +35,7 @@ amount:
   implausibly_small: -5
   list_item: -2.5 # One of `min_list_length` or more different amounts under one label.
   min_list_length: 3
-  large_print: 1.5 # At least `large_print_ratio` times as tall as the median text.
-  large_print_ratio: 1.35
+  large_print: 1.5
   barcode: 4 # The digits under a payment barcode encode this amount.
   only_amount: 1.5 # The letter prints no other sum of money.
   total_over_addend: 1.5 # How far a verified total outranks its best addend.
@@ -52,6 +53,7 @@ payment:
 
 installments:
   min_date_score: 4
+  series_score: 5 # One of several future dates under a header that is not a known due date label.
   min_slip_amount_score: 4 # For an amount that is not in the row or column of its date.
   distance_penalty: 0.05 # For each line height between a date and its amount.
 
