@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, SecretStr, ValidationError
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SESSION_SECRET_LENGTH = 32
@@ -40,7 +40,12 @@ class SmtpSettings(EnvironmentSettings):
 
 
 class ExtractorSettings(EnvironmentSettings):
-    pass
+    """A vision model reads every letter if `vision_model_url` is set, and none otherwise."""
+
+    vision_model_url: HttpUrl | None = None
+    vision_model_name: str = "default"
+    vision_model_api_key: SecretStr | None = None
+    vision_model_timeout_seconds: float = Field(default=40, gt=0, le=60)
 
 
 class WorkerSettings(BrokerSettings, StorageSettings, ExtractorSettings):

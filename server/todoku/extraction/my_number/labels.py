@@ -18,9 +18,9 @@ MAX_ROW_LABEL_OFFSET = 3.5
 MY_NUMBER_LABEL = (
     r"個人.号|個.番号|[個固]人番|マイナン[バパハ]ー?|(?i:my ?number|individual ?number)"
 )
-# The last label in a text names the number after it. The name of the card (カード), the scheme
-# (制度) or the insurance card (保険証) is no label. Other labels end in 番号 (number), コード (code),
-# ID or No, or mean telephone; 法人番号 (corporate number) often shares My Number's field.
+# The name of the card (カード), the scheme (制度) or the insurance card (保険証) is no label.
+# Other numbers' labels end in 番号 (number), コード (code), ID or No, or mean telephone. The
+# exception is 法人番号 (corporate number), which often shares My Number's field.
 NUMBER_LABEL = re.compile(
     rf"(?P<my_number>(?>{MY_NUMBER_LABEL})"
     r"(?:カード\S{0,6}?の番号|(?!\)?(?:カード|制度|保険証))))"
