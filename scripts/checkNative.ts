@@ -149,6 +149,7 @@ function main(): void {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'todoku-native-'));
   // Metro caches inlined build settings under TMPDIR; a real release must not reuse these.
   process.env.TMPDIR = outputDirectory;
+  process.loadEnvFile(path.join(ROOT_DIRECTORY, '.env.example'));
   try {
     for (const platform of PLATFORMS) {
       for (const runCheck of [

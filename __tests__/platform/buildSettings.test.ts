@@ -1,21 +1,40 @@
+import { spawnSync } from 'node:child_process';
+
 import { readAppConfig } from '../../src/platform/native/buildSettings';
 
-beforeEach(() => {
-  process.env.EXPO_PUBLIC_TERMS_URL = 'https://todoku.test/terms';
-  process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://todoku.test/privacy';
-});
+const VALID_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.todoku.test/',
+  EXPO_PUBLIC_TERMS_URL: 'https://todoku.test/terms',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://todoku.test/privacy',
+};
+
+function loadReleaseBundlerConfig(env) {
+  return spawnSync(process.execPath, [require.resolve('../../metro.config')], {
+    env,
+    encoding: 'utf8',
+  });
+}
 
 test('a trailing slash is dropped from the API address', () => {
-  process.env.EXPO_PUBLIC_API_URL = 'https://api.todoku.test/';
+  Object.assign(process.env, VALID_SETTINGS);
 
   expect(readAppConfig().apiUrl).toBe('https://api.todoku.test');
 });
 
-test.each(['', 'http://api.todoku.test'])(
-  'the API address "%s" is refused by name',
-  apiUrl => {
-    process.env.EXPO_PUBLIC_API_URL = apiUrl;
+test('a release build accepts https addresses', () => {
+  expect(loadReleaseBundlerConfig(VALID_SETTINGS).status).toBe(0);
+});
 
-    expect(readAppConfig).toThrow(`EXPO_PUBLIC_API_URL=${apiUrl} must be`);
-  },
-);
+test.each([
+  ['EXPO_PUBLIC_API_URL', undefined],
+  ['EXPO_PUBLIC_API_URL', 'http://api.todoku.test'],
+  ['EXPO_PUBLIC_TERMS_URL', ''],
+  ['EXPO_PUBLIC_PRIVACY_URL', 'https://'],
+])('a release build fails and names %s when it is %p', (name, value) => {
+  const result = loadReleaseBundlerConfig({ ...VALID_SETTINGS, [name]: value });
+
+  expect(result).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining(`${name}=`),
+  });
+});
