@@ -20,7 +20,8 @@ export function readShippedGuides(): Guide[] {
         id: slug,
         slug,
         sourceDate: null,
-        ...parse(frontMatter),
+        // The failsafe schema keeps a keyword such as 188 a string, as the server does.
+        ...parse(frontMatter, { schema: 'failsafe' }),
         bodyMarkdown,
       };
     })

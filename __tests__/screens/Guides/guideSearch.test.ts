@@ -9,6 +9,7 @@ const searchGuides = createGuideSearch(guides);
 
 test.each([
   ['visa', 'renewing-period-of-stay'],
+  ['vsia', 'renewing-period-of-stay'],
   ['pention', 'national-pension'],
   ['penison', 'national-pension'],
   ['moving', 'moving-in'],
@@ -18,6 +19,9 @@ test.each([
   ['jūminzei', 'resident-tax'],
   // "pension"
   ['年金', 'national-pension'],
+  // "pension" and "resident tax", in hiragana
+  ['ねんきん', 'national-pension'],
+  ['じゅうみんぜい', 'resident-tax'],
   // "My Number", in half-width kana
   ['ﾏｲﾅﾝﾊﾞｰ', 'my-number'],
   // "national pension contribution payment slip"
@@ -38,9 +42,12 @@ test('a blank query lists every guide in order', () => {
   expect(searchGuides('  ')).toEqual(guides);
 });
 
-test('an unrelated word finds nothing', () => {
-  expect(searchGuides('zebra')).toEqual([]);
-});
+test.each(['zebra', 'parking'])(
+  'the unrelated word %p finds nothing',
+  query => {
+    expect(searchGuides(query)).toEqual([]);
+  },
+);
 
 test('no query lists a guide twice', () => {
   fc.assert(

@@ -1,15 +1,7 @@
 import Fuse, { type Expression } from 'fuse.js';
 
 import type { Guide } from '../../../api/types';
-import { splitSearchTerms } from '../../../components/services/searchText';
-import { containsJapanese } from '../../../components/services/textRuns';
-
-/** Function words of a typed question, such as "how do I renew my visa". */
-const STOP_WORDS = new Set(
-  'a an and are at can do does for how i in is my of on or the to what when where with'.split(
-    ' ',
-  ),
-);
+import { createQueryParser } from './guideQuery';
 
 const HEADLINE_KEYS = [
   { name: 'title', weight: 6 },
@@ -25,17 +17,8 @@ const MATCH_OPTIONS = {
   ignoreFieldNorm: true,
 };
 
-/** Forgives one wrong character from four characters on, and two from seven. */
-const TYPO_THRESHOLD = 0.3;
-
-/** Japanese has no spaces, so a compound from a letter is split at the keywords that it contains. */
-function splitCompound(
-  term: string,
-  japaneseKeywords: readonly string[],
-): string[] {
-  const parts = japaneseKeywords.filter(keyword => term.includes(keyword));
-  return parts.length === 0 || parts.includes(term) ? [term] : parts;
-}
+/** Forgives one wrong character from four characters on, and two from eight. */
+const TYPO_THRESHOLD = 0.25;
 
 /** Returns, for each of `terms`, the condition that one of `keys` matches it. */
 function buildConditions(
@@ -62,14 +45,10 @@ export function createGuideSearch(
     keys: BODY_KEYS,
     threshold: 0,
   });
-  const japaneseKeywords = [
-    ...new Set(guides.flatMap(guide => guide.keywords)),
-  ].filter(containsJapanese);
+  const parseQuery = createQueryParser(guides);
 
   return query => {
-    const terms = splitSearchTerms(query.replace(/[?!,.]/g, ' '))
-      .filter(term => !STOP_WORDS.has(term))
-      .flatMap(term => splitCompound(term, japaneseKeywords));
+    const terms = parseQuery(query);
     if (terms.length === 0) {
       return guides;
     }
