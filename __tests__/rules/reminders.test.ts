@@ -43,6 +43,17 @@ test('a reminder states the action as of the day it fires', () => {
   ]);
 });
 
+test.each(['direct_debit', 'paid'])(
+  'a reminder does not say to pay an amount of kind %s',
+  amountKind => {
+    const document = createDocument({ amountKind });
+
+    const [reminder] = planLocalReminders([document], account, NOW);
+
+    expect(reminder.body).toBe('Check by Mon 1 Feb.');
+  },
+);
+
 test('an overdue installment does not hide the reminders of the next', () => {
   const document = createDocument({
     deadline: '2026-12-25',

@@ -1,5 +1,25 @@
-import type { Document, Installment } from '../api/types';
+import type { DeadlineKind, Document, Installment } from '../api/types';
 import { getCurrentInstallmentIndex } from './installments';
+
+const DEADLINE_VERBS: Record<DeadlineKind, string> = {
+  pay: 'Pay',
+  reply: 'Reply',
+  submit: 'Submit',
+  visit: 'Visit',
+  none: 'Act',
+};
+
+/** Returns the verb that starts a sentence about the deadline: "Pay by Mon 1 Feb". */
+export function getDeadlineVerb({
+  deadlineKind,
+  amountKind,
+}: Document): string {
+  const mayBePayable = amountKind === 'due' || amountKind === 'none';
+  // "Pay" beside a debited or paid amount would invite a second payment.
+  return deadlineKind === 'pay' && !mayBePayable
+    ? 'Check'
+    : DEADLINE_VERBS[deadlineKind];
+}
 
 /** A scam usually borrows the name of a real organization, so that name is not shown as fact. */
 export function getSenderLabel(document: Document): string {

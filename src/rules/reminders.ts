@@ -1,4 +1,4 @@
-import type { Account, DeadlineKind, Document } from '../api/types';
+import type { Account, Document } from '../api/types';
 import type { ScheduledNotification } from '../platform';
 import {
   addCalendarDays,
@@ -7,21 +7,13 @@ import {
   getJapanInstant,
 } from '../utils/calendarDate';
 import { formatShortDate } from '../utils/formatDate';
+import { getDeadlineVerb } from './documentLabels';
 import { isOpenDocument, needsVerification } from './documentStatus';
 
 const REMINDER_TIME = '09:00';
 
 // Phones cap an app's scheduled notifications at 26 to 64.
 const MAX_LOCAL_REMINDER_COUNT = 20;
-
-/** The verb that starts a sentence about a deadline: "Pay by Mon 1 Feb". */
-export const DEADLINE_VERBS: Record<DeadlineKind, string> = {
-  pay: 'Pay',
-  reply: 'Reply',
-  submit: 'Submit',
-  visit: 'Visit',
-  none: 'Act',
-};
 
 /**
  * Returns the reminder times after `now`. The server applies the same rule, and
@@ -37,8 +29,8 @@ export function getReminderTimes(
     .filter(fireAt => fireAt > now);
 }
 
-// Later installments are included, because a user may pay one and never tick it.
-function listOpenDeadlines({
+/** Later installments are included, because a user may pay one and never tick it. */
+export function listOpenDeadlines({
   deadline,
   installments,
 }: Document): CalendarDate[] {
@@ -56,7 +48,7 @@ function formatReminderBody(
   fireAt: Date,
 ): string {
   const fireDate = getJapanDate(fireAt);
-  const action = DEADLINE_VERBS[document.deadlineKind];
+  const action = getDeadlineVerb(document);
   const sentence =
     fireDate === deadline
       ? `${action} today.`

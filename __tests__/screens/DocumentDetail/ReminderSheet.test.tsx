@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPlatform } from '../../support/createTestPlatform';
+import { createInstallments } from '../../support/fixtures';
 import { openDocument } from '../../support/openDocument';
 import { pressControl } from '../../support/renderApp';
 
@@ -69,4 +70,15 @@ test('a denied permission links to the system settings', async () => {
 
   expect(screen.getByText('Off in system settings')).toBeOnTheScreen();
   expect(platform.systemLinks.openAppSettings).toHaveBeenCalled();
+});
+
+test('an overdue installment shows the reminder of the next one', async () => {
+  await openDocument({
+    deadline: '2020-01-31',
+    installments: createInstallments(['2020-01-31', BILL.deadline]),
+  });
+
+  expect(
+    await screen.findByLabelText('Reminder set for Sat 7 Feb 2099'),
+  ).toBeOnTheScreen();
 });

@@ -132,6 +132,32 @@ test('says to pay a past installment once the user has answered', () => {
   ).toBe('Pay ¥9,000 now / It was due on Fri 25 Dec 2026');
 });
 
+test.each([
+  [
+    'due soon',
+    ['2026-12-25', '2027-01-12'],
+    'Also unpaid: ¥9,000 due on Tue 12 Jan',
+  ],
+  [
+    'overdue',
+    ['2026-10-25', '2026-11-25', '2026-12-25'],
+    '2 more instalments are also due',
+  ],
+  [
+    'due before a postponed one',
+    ['2027-04-01', '2027-03-01'],
+    'Also unpaid: ¥9,000 due on Mon 1 Mar',
+  ],
+])('names later installments that are %s', (_state, dueDates, expectedText) => {
+  const fields = {
+    deadline: dueDates[0],
+    installments: createInstallments(dueDates),
+    isPastDueConfirmed: true,
+  };
+
+  expect(getHeadlineText(fields)).toContain(expectedText);
+});
+
 describe('for any open document', () => {
   const documentArbitrary = fc
     .tuple(

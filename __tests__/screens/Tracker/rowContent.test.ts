@@ -6,6 +6,7 @@ const describeDocument = fields =>
 
 test.each([
   ['Pay by Mon 1 Feb', {}],
+  ['Check by Mon 1 Feb', { amountKind: 'direct_debit' }],
   ['Visit by Mon 1 Feb', { deadlineKind: 'visit' }],
   ['Was due Mon 28 Dec 2026', { deadline: '2026-12-28', done: true }],
   [
@@ -39,6 +40,17 @@ test.each([
   [
     'Instalment 1 of 2',
     { installments: createInstallments(['2027-02-01', '2027-03-01']) },
+  ],
+  [
+    '2 instalments due',
+    {
+      isPastDueConfirmed: true,
+      installments: createInstallments([
+        '2026-11-02',
+        '2027-01-12',
+        '2027-03-01',
+      ]),
+    },
   ],
   ['Direct debit', { amountKind: 'direct_debit' }],
   ['To receive', { amountKind: 'refund' }],

@@ -1,19 +1,36 @@
 import type { Document } from '../../../api/types';
+import { getDeadlineVerb } from '../../../rules/documentLabels';
 import { getPayableYen } from '../../../rules/documentStatus';
-import { DEADLINE_VERBS } from '../../../rules/reminders';
+import { listOtherDueInstallments } from '../../../rules/installments';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatYen } from '../../../utils/formatNumber';
 import { describeAmount, type Headline } from './headlineParts';
 import { formatNonBreakingDate } from './nonBreakingDate';
+
+function describeOtherInstallments(
+  { installments }: Document,
+  today: CalendarDate,
+): string | undefined {
+  const others = listOtherDueInstallments(installments, today);
+  if (others.length === 0) {
+    return undefined;
+  }
+  const [{ amountYen, dueDate }] = others;
+  return others.length === 1
+    ? `Also unpaid: ${formatYen(amountYen)} due on ${formatNonBreakingDate(dueDate, today)}`
+    : `${others.length} more instalments are also due`;
+}
 
 function getPaymentAction(document: Document, today: CalendarDate): Headline {
   if (document.amountYen === null) {
     return { action: 'Pay', detail: 'Check the letter for the amount' };
   }
   const payableYen = getPayableYen(document);
-  // "Pay" above a debited or paid amount would invite a second payment.
   return payableYen > 0
-    ? { action: `Pay ${formatYen(payableYen)}` }
+    ? {
+        action: `Pay ${formatYen(payableYen)}`,
+        detail: describeOtherInstallments(document, today),
+      }
     : { action: 'Check the payment', detail: describeAmount(document, today) };
 }
 
@@ -26,7 +43,7 @@ function getAction(
   if (deadlineKind === 'pay') {
     return getPaymentAction(document, today);
   }
-  const action = DEADLINE_VERBS[deadlineKind];
+  const action = getDeadlineVerb(document);
   if (amountKind === 'refund' && amountYen !== null) {
     const amount = formatYen(amountYen);
     return {

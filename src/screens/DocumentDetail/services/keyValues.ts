@@ -1,11 +1,11 @@
 import type { AmountKind, Document, SourceField } from '../../../api/types';
 import {
+  getDeadlineVerb,
   getInstallmentLabel,
   getTransferDateLabel,
 } from '../../../rules/documentLabels';
 import { needsVerification } from '../../../rules/documentStatus';
 import { type DueState, getDueState } from '../../../rules/dueState';
-import { DEADLINE_VERBS } from '../../../rules/reminders';
 import {
   describeValueEdit,
   findValueSource,
@@ -40,7 +40,7 @@ function describeDeadline(
   document: Document,
   today: CalendarDate,
 ): KeyValueText | null {
-  const { deadline, deadlineKind, amountKind, done } = document;
+  const { deadline, amountKind, done } = document;
   if (deadline === null) {
     const mayNeedAction =
       amountKind === 'due' ||
@@ -51,7 +51,7 @@ function describeDeadline(
   }
   return {
     field: 'deadline',
-    label: `Deadline · ${DEADLINE_VERBS[deadlineKind]}`,
+    label: `Deadline · ${getDeadlineVerb(document)}`,
     value: formatFullDate(deadline),
     annotation: done ? undefined : formatCountdown(deadline, today),
     dueState: getDueState(document, today),

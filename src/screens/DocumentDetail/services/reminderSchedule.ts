@@ -1,5 +1,5 @@
-import type { ReminderLeadDays } from '../../../api/types';
-import { getReminderTimes } from '../../../rules/reminders';
+import type { Document, ReminderLeadDays } from '../../../api/types';
+import { getReminderTimes, listOpenDeadlines } from '../../../rules/reminders';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -15,6 +15,17 @@ export interface LeadTimeOption {
   label: string;
   /** The date that the choice produces, or "Already past". */
   dateLabel: string;
+}
+
+/** Returns the soonest deadline with a reminder after `now`, or else the current deadline. */
+export function getReminderDeadline(
+  document: Document,
+  now: Date,
+): CalendarDate | null {
+  const upcomingDeadline = listOpenDeadlines(document)
+    .sort()
+    .find(deadline => getReminderTimes(deadline, 0, now).length > 0);
+  return upcomingDeadline ?? document.deadline;
 }
 
 /** Returns the dates of the reminders after `now`, such as "Fri 29 Jan", soonest first. */

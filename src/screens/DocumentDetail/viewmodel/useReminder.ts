@@ -10,6 +10,7 @@ import {
   useAppSelector,
 } from '../../../store';
 import {
+  getReminderDeadline,
   type LeadTimeOption,
   listLeadTimeOptions,
   listReminderDates,
@@ -49,24 +50,22 @@ function getDisablingSetting(
 }
 
 /** Null for a document without a deadline. */
-export function useReminder({
-  id,
-  deadline,
-  remindersOn,
-}: Document): Reminder | null {
+export function useReminder(document: Document): Reminder | null {
   const dispatch = useAppDispatch();
-  const applyEdit = useDocumentEdit(id);
+  const applyEdit = useDocumentEdit(document.id);
   const { openAppSettings } = useExternalLinks();
   const account = useAppSelector(selectAccount);
   const isDenied = useAppSelector(selectNotificationPermission) === 'denied';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [changes, setChanges] = useState<Partial<ReminderSettings>>({});
 
+  const now = new Date();
+  const deadline = getReminderDeadline(document, now);
   if (deadline === null || account === null) {
     return null;
   }
   const { notificationsOn, reminderLeadDays } = account;
-  const now = new Date();
+  const { remindersOn } = document;
   const draft = { isOn: remindersOn, leadDays: reminderLeadDays, ...changes };
   const disabledBy = getDisablingSetting(isDenied, notificationsOn);
   const [nextDate = null] = listReminderDates(deadline, reminderLeadDays, now);

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
-import { type ListRenderItem, RefreshControl } from 'react-native';
+import { Keyboard, type ListRenderItem, RefreshControl } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { useListContentStyle } from '../../../components/Screen';
@@ -75,7 +75,7 @@ export function TrackerList({
       itemLayoutAnimation={REORDER_TRANSITION}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
       refreshControl={

@@ -1,5 +1,6 @@
 import type { AmountKind, Document } from '../../../api/types';
 import {
+  getDeadlineVerb,
   getInstallmentLabel,
   getSenderLabel,
 } from '../../../rules/documentLabels';
@@ -8,7 +9,7 @@ import {
   needsVerification,
 } from '../../../rules/documentStatus';
 import { type DueState, getDueState } from '../../../rules/dueState';
-import { DEADLINE_VERBS } from '../../../rules/reminders';
+import { listOtherDueInstallments } from '../../../rules/installments';
 import type { ColorToken } from '../../../theme';
 import { type CalendarDate, getJapanDate } from '../../../utils/calendarDate';
 import { formatCountdown, formatShortDate } from '../../../utils/formatDate';
@@ -43,7 +44,7 @@ function describeDate(document: Document, today: CalendarDate): string {
   if (document.deadline !== null) {
     const prefix = document.done
       ? 'Was due'
-      : `${DEADLINE_VERBS[document.deadlineKind]} by`;
+      : `${getDeadlineVerb(document)} by`;
     return `${prefix} ${formatShortDate(document.deadline, today)}`;
   }
   const transferPrefix = TRANSFER_PREFIXES[document.amountKind];
@@ -75,7 +76,10 @@ function describeAmount({
 }
 
 /** Returns the most serious warning, since a row has room for one. */
-function describeWarning(document: Document): ColoredText | null {
+function describeWarning(
+  document: Document,
+  today: CalendarDate,
+): ColoredText | null {
   if (document.isSuspectedScam) {
     return { text: 'Possible scam', color: 'danger' };
   }
@@ -90,8 +94,15 @@ function describeWarning(document: Document): ColoredText | null {
   if (document.isUrgent) {
     return { text: 'Urgent', color: 'danger' };
   }
-  return needsPastDueConfirmation(document)
-    ? { text: 'Already paid?', color: 'warning' }
+  if (needsPastDueConfirmation(document)) {
+    return { text: 'Already paid?', color: 'warning' };
+  }
+  const otherCount = listOtherDueInstallments(
+    document.installments,
+    today,
+  ).length;
+  return otherCount > 0
+    ? { text: `${otherCount + 1} instalments due`, color: 'warning' }
     : null;
 }
 
@@ -120,6 +131,6 @@ export function describeRow(
         ? formatCountdown(document.deadline, today)
         : null,
     amount: describeAmount(document),
-    annotation: describeWarning(document) ?? describePayment(document),
+    annotation: describeWarning(document, today) ?? describePayment(document),
   };
 }
