@@ -39,15 +39,21 @@ test.each([
   },
 );
 
-test('"Manage subscription" opens the page of the store', async () => {
-  const { platform } = await renderSettings({ account: PREMIUM_ACCOUNT });
+test.each([
+  ['premium', PREMIUM_ACCOUNT],
+  ['free', {}],
+])(
+  '"Manage subscription" opens the page of the store on the %s plan',
+  async (_plan, account) => {
+    const { platform } = await renderSettings({ account });
 
-  await pressControl('Manage subscription');
+    await pressControl('Manage subscription');
 
-  expect(platform.systemLinks.openUrl).toHaveBeenCalledWith(
-    'https://store.test/subscriptions',
-  );
-});
+    expect(platform.systemLinks.openUrl).toHaveBeenCalledWith(
+      'https://store.test/subscriptions',
+    );
+  },
+);
 
 test.each([
   ['7 days', 'radio', { reminderLeadDays: 7 }],
@@ -120,15 +126,16 @@ test.each(['', 'DELET', 'delete'])(
   },
 );
 
-test('deleting a premium account says to cancel the subscription', async () => {
-  await renderSettings({ account: PREMIUM_ACCOUNT });
+test.each([
+  ['premium', 'Cancel your subscription in the store.', PREMIUM_ACCOUNT],
+  ['free', 'If you have a subscription, cancel it in the store.', {}],
+])('deleting a %s account says %p', async (_plan, expectedText, account) => {
+  await renderSettings({ account });
 
   await deleteAccount();
 
   await screen.findByText('Your account has been deleted');
-  expect(
-    screen.getByText('Cancel your subscription in the store.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a failed deletion is explained in the dialog', async () => {

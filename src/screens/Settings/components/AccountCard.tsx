@@ -33,16 +33,13 @@ export function AccountCard({
         value={quota ? 'Free' : describePremiumPlan(account)}
       />
       {renewal && <ListRow {...renewal} />}
-      {quota ? (
-        <QuotaRow quota={quota} onGetPremium={onGetPremium} />
-      ) : (
-        <ListRow
-          tone="primary"
-          title="Manage subscription"
-          trailingIcon="open-in-new"
-          onPress={onManageSubscription}
-        />
-      )}
+      {quota && <QuotaRow quota={quota} onGetPremium={onGetPremium} />}
+      <ListRow
+        tone="primary"
+        title="Manage subscription"
+        trailingIcon="open-in-new"
+        onPress={onManageSubscription}
+      />
     </RowGroup>
   );
 }

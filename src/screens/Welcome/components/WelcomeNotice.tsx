@@ -16,7 +16,11 @@ const NOTICES: Record<WelcomeNoticeKind, BannerProps> = {
     title: 'Your session has expired',
     message: 'Sign in again. Your documents and changes are kept.',
   },
-  accountDeleted: ACCOUNT_DELETED,
+  // A subscription whose renewal is being retried is not premium, but can still be charged.
+  accountDeleted: {
+    ...ACCOUNT_DELETED,
+    message: 'If you have a subscription, cancel it in the store.',
+  },
   premiumAccountDeleted: {
     ...ACCOUNT_DELETED,
     message: 'Cancel your subscription in the store.',
