@@ -16,7 +16,8 @@ interface CodeInputProps {
 
 /**
  * Six boxes under one invisible input, so that paste and autofill work. The input has no
- * `maxLength`, which would cut the last digit from a pasted "482 719".
+ * `maxLength`, which would cut the last digit from a pasted "482 719", and no `caretHidden`,
+ * which would disable Android's paste menu.
  */
 export function CodeInput({
   code,
@@ -57,7 +58,6 @@ export function CodeInput({
         value={code}
         selection={{ start: code.length, end: code.length }}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={onChangeText}
