@@ -70,3 +70,17 @@ test('permission is requested at the first deadline', async () => {
     expect(platform.push.requestPermission).toHaveBeenCalledTimes(1),
   );
 });
+
+test('the first reminders are scheduled only after permission is granted', async () => {
+  const platform = createUnpromptedPlatform();
+  let idsAtPrompt;
+  platform.push.requestPermission.mockImplementation(async () => {
+    idsAtPrompt = getScheduledIds(platform);
+    return 'granted';
+  });
+
+  await startSignedInStore([bill], platform);
+
+  await waitFor(() => expect(getScheduledIds(platform)).toHaveLength(2));
+  expect(idsAtPrompt).toEqual([]);
+});

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Buffer } from 'node:buffer';
 
-import { deleteDocument, selectDocuments, syncAll } from '../../src/store';
+import {
+  deleteDocument,
+  selectDocuments,
+  signOut,
+  syncAll,
+} from '../../src/store';
 import { createDocument } from '../support/fixtures';
 import { startSignedInStore } from '../support/startTestStore';
 
@@ -61,4 +66,18 @@ test('a refresh restores a document missing from storage', async () => {
   await store.dispatch(syncAll());
 
   expect(selectDocuments(store.getState())).toEqual([bill]);
+});
+
+test('sign-out removes stored documents that could not be read', async () => {
+  const bill = createDocument();
+  const { restartStore } = await startSignedInStore([bill]);
+  const offline = await restartStore({ isOnline: false });
+  await offline.stopStore();
+  await AsyncStorage.setItem('persist:documents:truncated', '{"id":');
+  const { store, stopStore } = await offline.restartStore({ isOnline: false });
+
+  await store.dispatch(signOut());
+  await stopStore();
+
+  expect((await readStoredValues()).join()).not.toContain(bill.issuerEn);
 });

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 
 import {
   deleteAccount,
@@ -128,4 +129,17 @@ test('a failed account deletion keeps the session', async () => {
   await expect(store.dispatch(deleteAccount())).rejects.toThrow('unreachable');
 
   expect(selectSessionStatus(store.getState())).toBe('signedIn');
+});
+
+test('a sync during an account deletion does not keep the documents on the phone', async () => {
+  const { store, server } = await startSignedInStore([bill]);
+  server.handlers['DELETE /account'] = async () => {
+    server.handlers['GET /me'] = () => createErrorReply(401, 'unauthorized');
+    await Promise.race([store.dispatch(syncAll()), setTimeout(200)]);
+    return { status: 204 };
+  };
+
+  await store.dispatch(deleteAccount());
+
+  expect(selectDocuments(store.getState())).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import {
   cancelScan,
+  selectAccount,
   selectDocuments,
   selectDraftPages,
   setDraftPages,
@@ -168,4 +169,22 @@ test('canceling mid-upload withdraws the key from the server', async () => {
   const cancelRoute = `DELETE /uploads/${getUploadKeys()[0]}`;
   expect(await outcome).toEqual({ kind: 'aborted' });
   expect(server.getRequests(cancelRoute)).toHaveLength(1);
+});
+
+test('a scan that loses the last free scan to another phone refreshes the quota', async () => {
+  const failureReason = { code: 'quota_exceeded', pageIndex: null };
+  const { store, server, submitDraft } = await prepareScan({
+    ...failed,
+    failureReason,
+  });
+
+  await submitDraft({
+    onUploaded() {
+      server.account.quota.used = 10;
+    },
+  });
+
+  await waitFor(() =>
+    expect(selectAccount(store.getState()).quota.used).toBe(10),
+  );
 });

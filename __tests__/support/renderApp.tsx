@@ -18,6 +18,11 @@ import type { TestServer } from './testServer';
 // Screens wait for real HTTP responses, which can exceed the 1 s default on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Those responses and real timers update the app at any time, so `act` cannot enclose every update.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 interface AppOptions extends Partial<Pick<TestServer, 'guides' | 'handlers'>> {
   account?: Partial<Account>;
   documents?: Document[];
@@ -87,11 +92,15 @@ export async function openCodeEntry() {
   await pressControl('Send code');
 }
 
-/** Renders the whole app and signs in, which opens the Tracker. */
-export async function renderSignedInApp(options: AppOptions = {}) {
-  const context = await renderApp(options);
+export async function signIn() {
   await openCodeEntry();
   await enterText('Six-digit code', '482719');
   await screen.findByText('Tracker');
+}
+
+/** Renders the whole app and signs in, which opens the Tracker. */
+export async function renderSignedInApp(options: AppOptions = {}) {
+  const context = await renderApp(options);
+  await signIn();
   return context;
 }

@@ -63,6 +63,7 @@ export async function startTestStore(
     server,
     showMessage,
     store,
+    stopStore,
     setOnline(value: boolean) {
       store.dispatch(deviceChanged({ isOnline: value }));
     },

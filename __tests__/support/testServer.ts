@@ -8,7 +8,7 @@ import type { Document, Guide } from '../../src/api/types';
 import { applyDocumentEdit } from '../../src/rules/documentEdit';
 import { createAccount } from './fixtures';
 
-export interface TestRequest {
+interface TestRequest {
   /** Method and path, such as `GET /me`. */
   route: string;
   headers: Record<string, unknown>;

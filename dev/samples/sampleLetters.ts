@@ -8,7 +8,7 @@ import residentTax2 from './resident-tax-2.jpg';
 import scamPostcard1 from './scam-postcard-1.jpg';
 import waterBill1 from './water-bill-1.jpg';
 
-export interface SampleLetter {
+interface SampleLetter {
   title: string;
   pageUrls: string[];
 }

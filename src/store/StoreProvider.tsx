@@ -22,7 +22,10 @@ export function StoreProvider({
   const [isCacheLoaded, setIsCacheLoaded] = useState(false);
 
   useEffect(() => {
-    persistStore(store, null, () => setIsCacheLoaded(true));
+    const persistor = persistStore(store, null, () => setIsCacheLoaded(true));
+    // Android remounts the app when it recreates the activity. A late response to
+    // this store must not overwrite the cache of the next one.
+    return () => persistor.pause();
   }, [store]);
 
   useEffect(

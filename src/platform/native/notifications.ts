@@ -12,6 +12,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { artworkColors } from '../../theme';
+import { createSerialRunner } from '../../utils/serialRunner';
 import type {
   LocalNotifications,
   ScheduledNotification,
@@ -99,13 +100,8 @@ async function replaceSchedule(
 }
 
 export function createLocalNotifications(): LocalNotifications {
-  let lastOperation = Promise.resolve();
-
   // An interleaved older schedule would restore reminders that a newer one canceled.
-  function runSerially(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const runSerially = createSerialRunner();
 
   return {
     getPermissionStatus,

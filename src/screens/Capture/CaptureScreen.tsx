@@ -28,7 +28,7 @@ export function CaptureScreen(props: RootScreenProps<'Capture'>): ReactElement {
   const header = (
     <Header
       title="Scan"
-      onClose={viewModel.closeScreen}
+      onClose={viewModel.discardGuard.requestExit}
       trailing={
         camera.hasTorch && (
           <IconButton
@@ -107,10 +107,7 @@ export function CaptureScreen(props: RootScreenProps<'Capture'>): ReactElement {
           onCancelRetake={viewModel.clearSelection}
         />
       )}
-      <DiscardDialog
-        pageCount={pages.length}
-        confirmation={viewModel.discardConfirmation}
-      />
+      <DiscardDialog pageCount={pages.length} guard={viewModel.discardGuard} />
     </Screen>
   );
 }

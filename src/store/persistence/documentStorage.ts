@@ -44,9 +44,12 @@ export function createDocumentStorage(): Storage {
     { byId, ...state }: DocumentsState,
   ): Promise<void> {
     const documents = Object.values(byId);
-    const removedKeys = Object.keys(storedById)
-      .filter(id => !(id in byId))
-      .map(id => `${indexKey}:${id}`);
+    const retainedKeys = new Set(
+      documents.map(({ id }) => `${indexKey}:${id}`),
+    );
+    // Listed from storage, because `storedById` is empty after a failed read.
+    const storedKeys = await listDocumentKeys(indexKey);
+    const removedKeys = storedKeys.filter(key => !retainedKeys.has(key));
     const changedRows = documents
       .filter(document => document !== storedById[document.id])
       .map<[string, string]>(document => [

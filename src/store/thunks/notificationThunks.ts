@@ -37,19 +37,30 @@ export function requestNotificationPermission(): AppThunk<
   };
 }
 
-/** Makes the phone's schedule match the documents, asking permission at the first deadline. */
+/**
+ * Makes the phone's schedule match the documents, asking permission at the first
+ * deadline. iOS accepts no notification without permission, so the schedule is
+ * set by the run that follows the grant.
+ */
 export function scheduleLocalReminders(): AppThunk {
   return async (dispatch, getState, { platform }) => {
     const state = getState();
     const account = selectAccount(state);
     const { notificationPermission, pushToken } = state.device;
+    if (notificationPermission === null) {
+      return;
+    }
+
     const reminders = account
       ? planLocalReminders(selectDocuments(state), account, new Date())
       : [];
     const isServerSending = pushToken !== null && account?.hasPushToken;
+    const shouldSchedule =
+      notificationPermission === 'granted' && !isServerSending;
     await platform.localNotifications.replaceSchedule(
-      isServerSending ? [] : reminders,
+      shouldSchedule ? reminders : [],
     );
+
     if (
       reminders.length > 0 &&
       notificationPermission === 'undetermined' &&

@@ -1,5 +1,5 @@
 import type { LocalImage } from '../../platform';
-import { selectDraftPages } from '../selectors';
+import { selectDraftPages, selectIsSignedIn } from '../selectors';
 import {
   draftPagesChanged,
   pendingUploadChanged,
@@ -46,4 +46,13 @@ export function setDraftPages(pages: LocalImage[]): AppThunk {
 /** Deletes the draft's files. A scan that is still processing goes on. */
 export function discardDraft(): AppThunk {
   return replaceDraftPages([]);
+}
+
+/** Discards the draft, unless an expired session closed it: its user finds the pages after signing in. */
+export function closeDraft(): AppThunk<void> {
+  return (dispatch, getState) => {
+    if (selectIsSignedIn(getState())) {
+      dispatch(discardDraft());
+    }
+  };
 }

@@ -99,13 +99,16 @@ export function signOut(): AppThunk {
 
 /** Rejects with `ApiError`, leaving the account and the phone unchanged. */
 export function deleteAccount(): AppThunk {
-  return async (dispatch, getState, { repositories }) => {
+  return async (dispatch, getState, { repositories, runSerially }) => {
     const isPremium = getState().account.confirmed?.plan === 'premium';
     const notice = isPremium ? 'premiumAccountDeleted' : 'accountDeleted';
-    await repositories.account.deleteAccount();
-    await Promise.all([
-      dispatch(endSession(notice)),
-      dispatch(clearUserData()),
-    ]);
+    // A concurrent sync would get a 401 and end the session as expired, which keeps the cache.
+    await runSerially(async () => {
+      await repositories.account.deleteAccount();
+      await Promise.all([
+        dispatch(endSession(notice)),
+        dispatch(clearUserData()),
+      ]);
+    });
   };
 }

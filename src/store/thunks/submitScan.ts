@@ -34,7 +34,7 @@ export type ScanOutcome =
   | { kind: 'interrupted' }
   | { kind: 'aborted' };
 
-export interface ScanOptions {
+interface ScanOptions {
   /** Stops the wait. `cancelScan` also withdraws the scan from the server. */
   signal: AbortSignal;
   onUploaded(): void;
@@ -95,6 +95,8 @@ function finishScan(document: Document): AppThunk<ScanOutcome> {
     if (document.failureReason !== null) {
       // The user sees this failure now, so it needs no Tracker row.
       dispatch(cancelScan());
+      // Another phone may have used the last free scan.
+      dispatch(syncAll());
       return { kind: 'failed', ...document.failureReason };
     }
     dispatch(documentReceived(document));

@@ -1,33 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import type { DiscardGuard } from '../../../navigation/useDiscardGuard';
 import { formatCount } from '../../../utils/formatNumber';
-import type { DiscardConfirmation } from '../viewmodel/useDiscardConfirmation';
 
 interface DiscardDialogProps {
   pageCount: number;
-  confirmation: DiscardConfirmation;
+  guard: DiscardGuard;
 }
 
 export function DiscardDialog({
   pageCount,
-  confirmation,
+  guard,
 }: DiscardDialogProps): ReactElement {
   return (
-    <Dialog
-      visible={confirmation.isVisible}
+    <ConfirmDialog
+      visible={guard.isDialogVisible}
       title="Discard this scan?"
       message={`You will lose ${formatCount(pageCount, 'page')}. Your photo library does not change.`}
-      onClose={confirmation.keepPages}
-      onHidden={confirmation.handleDialogHidden}
-      actions={[
-        { label: 'Keep', variant: 'neutral', onPress: confirmation.keepPages },
-        {
-          label: 'Discard',
-          variant: 'destructive',
-          onPress: confirmation.discardPages,
-        },
-      ]}
+      cancelLabel="Keep"
+      confirmLabel="Discard"
+      onClose={guard.closeDialog}
+      onConfirm={guard.discardChanges}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import type { RootScreenProps } from '../../../navigation/types';
+import type { DiscardGuard } from '../../../navigation/useDiscardGuard';
 import type { LocalImage } from '../../../platform';
 import {
   MAX_PAGE_COUNT,
@@ -14,15 +15,12 @@ import {
 } from '../../../store';
 import { getViewfinderHint } from '../services/captureText';
 import { type CameraControls, useCameraControls } from './useCameraControls';
-import {
-  type DiscardConfirmation,
-  useDiscardConfirmation,
-} from './useDiscardConfirmation';
+import { useDraftGuard } from './useDraftGuard';
 import { usePageImport } from './usePageImport';
 
 interface CaptureViewModel {
   camera: CameraControls;
-  discardConfirmation: DiscardConfirmation;
+  discardGuard: DiscardGuard;
   pages: LocalImage[];
   /** The page that is shown in place of the viewfinder. */
   selectedIndex: number | null;
@@ -41,7 +39,6 @@ interface CaptureViewModel {
   deleteSelectedPage(): void;
   movePage(fromIndex: number, toIndex: number): void;
   submitPages(): void;
-  closeScreen(): void;
 }
 
 export function useCaptureViewModel({
@@ -54,9 +51,7 @@ export function useCaptureViewModel({
   const isFocused = useIsFocused();
   const camera = useCameraControls(isFocused);
   // Processing removes this screen without a question once the server has the pages.
-  const discardConfirmation = useDiscardConfirmation(
-    isFocused && pages.length > 0,
-  );
+  const discardGuard = useDraftGuard(isFocused && pages.length > 0);
   const {
     isImporting,
     importWarning,
@@ -86,7 +81,7 @@ export function useCaptureViewModel({
 
   return {
     camera,
-    discardConfirmation,
+    discardGuard,
     pages,
     selectedIndex,
     retakeIndex,
@@ -125,6 +120,5 @@ export function useCaptureViewModel({
         navigation.navigate('Processing');
       }
     },
-    closeScreen: () => navigation.goBack(),
   };
 }

@@ -4,6 +4,10 @@ import { shallowEqual } from 'react-redux';
 import type { Document } from '../../../api/types';
 import { useIsAwaitingValues } from '../../../components/useIsAwaitingValues';
 import { useOpenValueSource } from '../../../components/useOpenValueSource';
+import {
+  type DiscardGuard,
+  useDiscardGuard,
+} from '../../../navigation/useDiscardGuard';
 import { getInstallmentLabel } from '../../../rules/documentLabels';
 import { needsVerification } from '../../../rules/documentStatus';
 import { findValueSource, type ValueSource } from '../../../rules/valueSources';
@@ -21,7 +25,6 @@ import {
   createFormValues,
   type FormValues,
 } from '../services/formValues';
-import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
 
 export interface EditFieldsViewModel {
   values: FormValues;

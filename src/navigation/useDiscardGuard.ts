@@ -6,7 +6,7 @@ import {
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { RootNavigation } from '../../../navigation/types';
+import type { RootNavigation } from './types';
 
 export interface DiscardGuard {
   isDialogVisible: boolean;
@@ -17,7 +17,7 @@ export interface DiscardGuard {
   exitWithoutPrompt: () => void;
 }
 
-/** Intercepts every way of leaving a changed form: Cancel, Android's back button and the iOS swipe. */
+/** Intercepts every way of leaving a screen with unsaved changes: its own button, Android's back button and the iOS swipe. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation<RootNavigation>();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
