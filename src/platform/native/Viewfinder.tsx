@@ -1,4 +1,9 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   Camera,
   getDefaultCameraDevice,
@@ -16,6 +21,7 @@ export function Viewfinder({
   style,
 }: ViewfinderProps): ReactElement {
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const hasStartedRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [hasTorch, setHasTorch] = useState(false);
   const torchMode = isTorchOn ? 'on' : 'off';
@@ -28,6 +34,7 @@ export function Viewfinder({
   }));
 
   async function handleStarted(): Promise<void> {
+    hasStartedRef.current = true;
     setIsRunning(true);
     const device = await getDefaultCameraDevice('back');
     const capabilities = { hasTorch: device?.hasTorch ?? false };
@@ -39,6 +46,13 @@ export function Viewfinder({
     // A running session also reports harmless failures, such as a superseded torch request.
     if (isActive && !isRunning) {
       onUnavailable();
+    }
+  }
+
+  // CameraX reports a camera that another app holds as an interruption, not an error.
+  function handleInterruption(): void {
+    if (!hasStartedRef.current) {
+      handleError();
     }
   }
 
@@ -55,6 +69,7 @@ export function Viewfinder({
       onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
       onError={handleError}
+      onInterruptionStarted={handleInterruption}
       style={style}
     />
   );
