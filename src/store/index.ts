@@ -4,7 +4,12 @@ export { MAX_PAGE_COUNT } from './slices/scanDraftSlice';
 export type { SessionNotice } from './slices/sessionSlice';
 export { StoreProvider } from './StoreProvider';
 export { submitReceipt } from './thunks/billingThunks';
-export { deleteDocument, editAccount, editDocument } from './thunks/editThunks';
+export {
+  deleteDocument,
+  editAccount,
+  editDocument,
+  removeScan,
+} from './thunks/editThunks';
 export { requestNotificationPermission } from './thunks/notificationThunks';
 export * from './thunks/scanDraftThunks';
 export {

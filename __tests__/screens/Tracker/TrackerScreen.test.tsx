@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import * as rowContent from '../../../src/screens/Tracker/services/rowContent';
 import { createDocument } from '../../support/fixtures';
@@ -76,6 +77,17 @@ test('search ignores the selected chip', async () => {
   expect(await findRowLabels()).toEqual([expect.stringMatching(/^Tax notice/)]);
 });
 
+test('dragging the search results dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderSignedInApp({ documents: DOCUMENTS });
+  await pressControl('Search');
+  dismissKeyboard.mockClear();
+
+  fireEvent(screen.getByTestId('tracker-list'), 'scrollBeginDrag');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test('a premium account has no scan counter', async () => {
   await renderSignedInApp({ account: PREMIUM_ACCOUNT, documents: DOCUMENTS });
 
@@ -141,6 +153,19 @@ test.each([
   await pressControl(label);
 
   await waitFor(() => expect(server.documents).toEqual([]));
+});
+
+test('an offline phone does not cancel a scan that may have finished', async () => {
+  const { setOnline } = await renderSignedInApp({
+    documents: [createDocument({ status: 'processing' })],
+  });
+  await screen.findByText('Reading your letter');
+  await setOnline(false);
+
+  await pressControl('Cancel scan');
+
+  expect(screen.getByText(/^This scan may have finished/)).toBeOnTheScreen();
+  expect(screen.getByText('Reading your letter')).toBeOnTheScreen();
 });
 
 describe('with 1,000 documents', () => {

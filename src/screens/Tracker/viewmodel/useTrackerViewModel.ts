@@ -5,7 +5,7 @@ import { showToast } from '../../../components/Toast';
 import type { RootNavigation } from '../../../navigation/types';
 import type { ScanQuota } from '../../../rules/quota';
 import {
-  deleteDocument,
+  removeScan,
   selectDocuments,
   selectDocumentsLoadState,
   selectIsOffline,
@@ -83,8 +83,8 @@ export function useTrackerViewModel(): TrackerViewModel {
       navigation.navigate('DocumentDetail', { documentId }),
     [navigation],
   );
-  const removeScan = useCallback(
-    (documentId: string) => dispatch(deleteDocument(documentId)),
+  const requestScanRemoval = useCallback(
+    (documentId: string) => dispatch(removeScan(documentId)),
     [dispatch],
   );
 
@@ -111,7 +111,7 @@ export function useTrackerViewModel(): TrackerViewModel {
     changeFilter: setFilter,
     refreshDocuments,
     openDocument,
-    removeScan,
+    removeScan: requestScanRemoval,
     startScan: () =>
       navigation.navigate(quota?.remainingCount === 0 ? 'Paywall' : 'Capture'),
     openGuides: () => navigation.navigate('GuideList'),
