@@ -199,3 +199,17 @@ def test_loan_schedule_gives_the_first_debit_and_not_the_loan_total():
     """)
 
     assert (fields.amount_yen, fields.amount_kind) == (27_460, AmountKind.DIRECT_DEBIT)
+
+
+def test_items_of_a_subtotal_do_not_rival_the_total():
+    fields = select_from_layout("""
+        お支払期限 | 2027年1月29日
+        品目 | 金額
+        部品 | 7,000
+        作業 | 3,000
+        小計 | 10,000
+        消費税 | 1,000
+        合計 | 11,000
+    """)
+
+    assert (fields.amount_yen, fields.doubts) == (11_000, set())

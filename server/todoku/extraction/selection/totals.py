@@ -1,10 +1,10 @@
 """Tell a total from its parts by arithmetic."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
+from itertools import accumulate
 
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.letter_amounts import list_siblings
 from todoku.extraction.selection.weights import load_weights
@@ -21,7 +21,8 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
         if total.score < weights.min_total_score and not is_unlabeled:
             continue
         for path in (grid.walk_up(total.cell), grid.walk_left(total.cell)):
-            if addends := _find_addends(total, path, by_cell):
+            preceding = [by_cell[cell] for cell in path if cell in by_cell and by_cell[cell].value]
+            if addends := _find_addends(total, preceding):
                 addend_score = max(addend.score for addend in addends) + weights.total_over_addend
                 score = max(total.score, by_cell[total.cell].score, addend_score)
                 by_cell[total.cell] = replace(total, score=score)
@@ -38,13 +39,10 @@ def _discount_list_item(
 
 
 def _find_addends(
-    total: Candidate[int], path: Iterable[Cell], amounts_by_cell: dict[Cell, Candidate[int]]
+    total: Candidate[int], preceding: Sequence[Candidate[int]]
 ) -> list[Candidate[int]]:
-    """Return the first amounts on `path` if they add up to `total`."""
-    addends = []
-    for cell in path:
-        if (amount := amounts_by_cell.get(cell)) and amount.value:
-            addends.append(amount)
-            if sum(addend.value for addend in addends) == total.value:
-                return addends if len(addends) >= MIN_ADDEND_COUNT else []
+    """Return the nearest amounts if they add up to `total`, with the addends of a subtotal."""
+    for count, running_sum in enumerate(accumulate(amount.value for amount in preceding), start=1):
+        if running_sum == total.value and count >= MIN_ADDEND_COUNT:
+            return [*preceding[:count], *_find_addends(preceding[count - 1], preceding[count:])]
     return []

@@ -4,7 +4,7 @@ prefix:
   example: お問い合わせ先
   pattern: >-
     ^\W*(お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
-    (管理|引受保険)会社|名称|貸主|支払者|加入者名|受取人|施工|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可)(法人)?)
+    (管理|引受保険)会社|名称|貸主|支払者|加入者名|受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可)(法人)?)\W*
 names:
   - meaning: a mayor, who signs for the municipality
     example: 若葉市長
@@ -54,6 +54,11 @@ names:
     example: 一般社団法人若葉柔道倶楽部
     pattern: (社団|財団|学校|医療|福祉|行政|弁護士|司法書士|活動|NPO|認可)法人(社団|財団)?(?P<name>[\w・]{2,20})
     weight: 6
+  - meaning: an association or a public works office, alone on its line or before its head's title
+    example: 若葉市交通安全協力会会長
+    pattern: >-
+      ^(.{0,8}法人)?(?P<name>[^\W\d]{2,16}?((の|協力|協議|自治|町内|後援|同窓|保護者|振興|連合|協|実行委員)会|PTA|土木事務所))(会?長|事務局|会計|$)
+    weight: 7.5
   - meaning: a bank, a cooperative, an association or a law office
     example: いずみ野信用金庫
     pattern: (?P<name>[^\W\d]\w{0,16}?(銀行|信用金庫|信用組合|労働金庫|協同組合|管理組合|自治会|町内会|町会|協議会|法律事務所|年金事務所|水道局|PTA))
@@ -64,30 +69,30 @@ names:
     weight: 4
   - meaning: any other name that ends like an organization's
     example: 民事訴訟通達管理センター
-    pattern: ^(?P<name>[^\W\d]{2,20}?(センター|機構|協会|組合|事務局|事務所|委員会|郵便局|電力|ガス|不動産|運輸|急便|クラブ|[省庁局]))(長|$)
+    pattern: ^(?P<name>[^\W\d]{2,20}?(センター|機構|協会|組合|事務局|事務所|委員会|郵便局|電力|ガス|不動産|運輸|急便|クラブ|[省庁局店]))(長|$)
     weight: 3
 
 modifiers:
   - meaning: a list item or a clause, which mentions a name but does not sign with it
     example: ①木更津警察署員による講話
-    pattern: ^[①-⑳]|による|に関する|について|.[をへ].
+    pattern: ^[①-⑳]|による|に関する|について|及び|.[をへ].
     scope: sentence
-    weight: -3
+    weight: -6
   - meaning: a bank account, an employer, a contractor or another third party
     example: 振込先
     pattern: (振込先|金融機関名?|銀行名?|口座|勤務先|事業所名?|義務者|受託者|施工|業者|委託先|取扱(代理)?店|取りまとめ店|購入店|加盟店|医療機関等?名?|施設名?|会場|場所|行き?先|債権者|原告)\W*$
     scope: label
     weight: -5
-  - meaning: the payee or the sender
+  - meaning: the payee, the sender, the organizer or the inquiry desk
     example: 加入者名
-    pattern: (加入者名|受取人|発行者|発行元|差出人|問合せ先?)\W*$
+    pattern: (加入者名|受取人|発行者|発行元|差出人|主催|問合せ先?)\W*$
     scope: label
-    weight: 1
+    weight: 1.5
   - meaning: the addressee
     example: 御中
     pattern: (様|御中|殿)$
     scope: after
-    weight: -4
+    weight: -10
   - meaning: the branch of a bank account
     example: 中央支店普通
     pattern: ^.{0,8}[本支]店|普通|当座

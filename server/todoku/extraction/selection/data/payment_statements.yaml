@@ -75,7 +75,7 @@ rules:
   # The money is collected automatically.
   - meaning: we will debit your account
     example: ご指定の口座から振り替えます
-    pattern: (振替|引落し?|自動払込み?)(を|に|と|で|にて|により|(での|による)お?(支払い|納付|請求)[とに])?(行い|実施し|され|なり|させていただき|いたし|し|納付され|徴収し|集金し)?ます
+    pattern: (振替|引落し?|自動払込み?)(を|に|と|で|にて|により|(での|による)お?(支払い|納付|請求)[とに])?(行い|実施し|され|なり|させていただき|いたし|し|納付され|徴収し|集金し)?ます|(振替|引落し?)(予定)?日?です
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
@@ -98,7 +98,7 @@ rules:
     kinds: [direct_debit]
   - meaning: a notice for readers who pay by direct debit
     example: 口座振替用
-    pattern: 口座振替(用|分|者用|納付用?)\)?$|(口座振替|引落し?)(開始|予定|額)?の?(お知らせ|通知書?)$
+    pattern: 口座振替(用|分|者用|納付用?)\)?$|(口座振替|引落し?)(開始|予定|額)?の?(お知らせ|ご?通知書?|ご連絡)$
     weight: 2
     kinds: [direct_debit]
   - meaning: a debit date or amount as a label with its value
@@ -118,7 +118,7 @@ rules:
     unless: *conditional
   - meaning: keep enough money in your account
     example: 前日までに預金残高をお確かめください
-    pattern: 残高[をのに].{0,3}(確認|確かめ|注意)|(前日|前営業日).{0,16}までに.{0,14}(入金|準備|用意)|口座へのご入金
+    pattern: (残高|預金額)[をのに].{0,3}(確認|確かめ|注意)|(前日|前営業日).{0,16}までに.{0,14}(入金|準備|用意)|口座へのご入金
     weight: 2
     kinds: [direct_debit]
     unless: *conditional

@@ -28,7 +28,7 @@ labels:
 phrases:
   - meaning: will be debited on this date
     example: にご指定の口座から引き落とします
-    pattern: ^\)?に.{0,30}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?(ます|予定)
+    pattern: ^\)?に.{0,30}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?(ます|予定)|^[はが].{0,12}(振替|引落し?)日です
     weight: 8
     kinds: [direct_debit]
   - meaning: will be paid out on this date
