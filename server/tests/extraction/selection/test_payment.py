@@ -178,6 +178,12 @@ def test_finds_no_amount(layout):
     assert select_from_layout(layout, priors=UNKNOWN_TYPE).amount_yen is None
 
 
+def test_bill_that_comes_to_zero_has_no_amount():
+    fields = select_from_layout("保険料 | 3,000円\n充当額 | 3,000円\n差引納付額 | 0円")
+
+    assert fields.amount_yen is None
+
+
 def test_ticked_fee_is_the_amount():
     assert select_from_layout("収入印紙\n□4,000円 ☑6,000円 □10,000円").amount_yen == 6000
 

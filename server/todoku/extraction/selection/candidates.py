@@ -10,6 +10,7 @@ from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label
 from todoku.extraction.selection.rules import Kind, Wording
 from todoku.extraction.selection.spelling import list_label_stems
+from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 Value_co = TypeVar("Value_co", covariant=True)
@@ -45,6 +46,12 @@ class Candidate(Generic[Value_co]):
 
     def has_label(self, wording: Wording) -> bool:
         return any(wording.occurs_in(label.text) for label in self.context.labels)
+
+    @property
+    def is_named_by_period(self) -> bool:
+        """The value's row or column is named after a month or an installment."""
+        markers = load_vocabulary().markers
+        return self.has_label(markers.installment_name) or self.has_label(markers.billing_month)
 
     def replace_value(self, value: Value) -> "Candidate[Value]":
         return Candidate(value, self.cell, self.context, self.score, self.kinds, self.label)

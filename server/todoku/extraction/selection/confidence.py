@@ -1,5 +1,6 @@
 """Rate each way in which the selection could be wrong. Confidence is the lowest rating."""
 
+import math
 from collections.abc import Sequence
 
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD, AmountKind, DeadlineKind
@@ -104,10 +105,8 @@ def _may_include_yen_sign(amount: Candidate[int], amounts: Sequence[Candidate[in
 
 def _rate_legibility(value: Candidate[object], all_values: Sequence[Candidate[object]]) -> float:
     """Rate the OCR score of `value`. Two copies are unlikely to be misread in the same way."""
-    error_probability = 1.0
-    for copy in all_values:
-        if copy.value == value.value:
-            error_probability *= 1 - get_digit_score(copy.cell.line, copy.cell.match)
+    cells = {value.cell} | {copy.cell for copy in all_values if copy.value == value.value}
+    error_probability = math.prod(1 - get_digit_score(cell.line, cell.match) for cell in cells)
     tolerated_probability = 1 - load_weights().confidence.sufficient_ocr_score
     return 1 - (1 - LOW_CONFIDENCE_THRESHOLD) * error_probability / tolerated_probability
 

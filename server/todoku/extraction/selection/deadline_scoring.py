@@ -23,7 +23,7 @@ def _weigh_unlabeled_date(candidate: Candidate[object]) -> float:
     has_weekday = check_weekday(candidate) is not None
     if candidate.cell.is_in_prose:
         return weights.weekday_in_prose * has_weekday
-    if candidate.has_label(load_vocabulary().markers.installment_name):
+    if candidate.is_named_by_period:
         return weights.installment_name
     return weights.weekday * has_weekday + weights.large_print * candidate.context.is_large_print
 

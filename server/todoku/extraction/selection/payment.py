@@ -1,10 +1,12 @@
 """Select the amount together with its kind, because each is evidence for the other."""
 
+import math
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 
 from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.candidates import Candidate, rank_candidates
+from todoku.extraction.selection.letter_amounts import list_siblings
 from todoku.extraction.selection.periodic_debits import prefer_first_debit
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.weights import load_weights
@@ -48,7 +50,10 @@ def select_payment(
     elif scheduled_amounts:
         first_amount = scheduled_amounts[0].raise_score_to(load_weights().amount.first_installment)
         amounts = [first_amount, *amounts]
-    no_payment_score = load_weights().payment.threshold + kind_scores[AmountKind.NONE]
+    no_payment_score = max(
+        load_weights().payment.threshold + kind_scores[AmountKind.NONE],
+        _score_zero_bill(amounts) + kind_scores[AmountKind.DUE],
+    )
     hypotheses = [_Hypothesis(None, AmountKind.NONE, no_payment_score)] + [
         _Hypothesis(candidate, kind, candidate.score + kind_scores[kind])
         for kind in _MONEY_KINDS
@@ -63,6 +68,16 @@ def select_payment(
         amount_margin=best.score - max(other_amount_scores, default=0),
         kind_margin=best.score - max(other_kind_scores, default=0),
     )
+
+
+def _score_zero_bill(amounts: Sequence[Candidate[int]]) -> float:
+    """A bill that comes to zero asks for nothing, whatever its items are."""
+    zero_scores = (
+        amount.score
+        for amount in amounts
+        if amount.value == 0 and not any(other.value for other in list_siblings(amount, amounts))
+    )
+    return max(zero_scores, default=-math.inf)
 
 
 def _list_candidates(amounts: Sequence[Candidate[int]], kind: AmountKind) -> list[Candidate[int]]:

@@ -13,7 +13,12 @@ def prefer_first_debit(
     amounts: Sequence[Candidate[int]], scheduled_amounts: Sequence[Candidate[int]]
 ) -> Sequence[Candidate[int]]:
     """Replace a run of debits, and every total that could include it, with the first debit."""
-    periodic = [amount for amount in amounts if _is_named_by_period(amount)]
+    min_yen = load_weights().amount.min_plausible_yen
+    periodic = [
+        amount
+        for amount in amounts
+        if amount.is_named_by_period and amount.value >= min_yen and amount.score >= 0
+    ]
     run = scheduled_amounts or _select_run(periodic)
     if not run:
         return amounts
@@ -29,15 +34,6 @@ def prefer_first_debit(
         and (amount.value < run_total or amount.has_label(current_bill_label))
     ]
     return [run[0].raise_score_to(load_weights().amount.first_installment), *others]
-
-
-def _is_named_by_period(amount: Candidate[int]) -> bool:
-    markers = load_vocabulary().markers
-    return (
-        amount.value >= load_weights().amount.min_plausible_yen
-        and amount.score >= 0
-        and (amount.has_label(markers.billing_month) or amount.has_label(markers.installment_name))
-    )
 
 
 def _select_run(periodic: Sequence[Candidate[int]]) -> list[Candidate[int]]:

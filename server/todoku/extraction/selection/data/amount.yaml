@@ -148,7 +148,7 @@ phrases:
 modifiers:
   - meaning: an earlier, a later or a superseded amount, or one given for reference
     example: 前月ご請求金額
-    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|減免)前|現行|従前|これまで|累計|増減|[0-9]回目以降
+    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|減免)前|現行|現在の|従前|これまで|累計|増減|[0-9]回目以降
     scope: label
     weight: -7
   - meaning: the next bill
@@ -163,7 +163,7 @@ modifiers:
     weight: -6
   - meaning: the new, the net or the first amount
     example: 変更後の月額
-    pattern: (変更|改定|更正|減免|控除)後|^新|決定|差引|今回|初回
+    pattern: (変更|改定|更正|減免|控除|継続)後|^新|決定|差引|今回|初回
     scope: label
     weight: 1.5
   - meaning: the share that an insurer, an employer or a landlord pays
@@ -186,6 +186,11 @@ modifiers:
     pattern: (計算|記入|記載|支払い?|算定|試算|負担|モデル)の?例|^\W*例[0-9\W]|モデルケース|早見表|料金表|料率表|一覧表|見本
     scope: heading
     weight: -6
+  - meaning: a table of past bills, or of bills after this one
+    example: 翌月以降のお支払予定
+    pattern: (翌月|次回)以降|推移|履歴|過去
+    scope: heading
+    weight: -3
   - meaning: the receipt for the previous bill
     example: 口座振替済のお知らせ(前回分)
     pattern: 振替済の|(前回|前月|先月).{0,8}(領収|振替)|領収.{0,8}(前回|前月|口座振替)

@@ -134,13 +134,18 @@ phrases:
     example: 【当日消印有効】
     pattern: ^[^、]{0,12}(必着|消印|厳守)|^.{0,8}(締切|期限です|期限とな)
     weight: 7.5
+  - meaning: we will keep the item until this date
+    example: まで保管いたします
+    pattern: ^.{0,8}まで.{0,10}(保管|お預か?り)
+    weight: 8
+    kinds: [reply, visit]
   - meaning: if nothing is done by this date
     example: までにお支払いがない場合
     pattern: ^.{0,10}(まで|以内)に.{0,30}(ない(場合|とき|と)|なき場合|なければ|ません(と|場合))
     weight: 6
   - meaning: on this date, please come or be at home
     example: に窓口へお越しください
-    pattern: ^[^、]{0,20}(に|から|より|、).{0,30}((お越し|おいで|来庁|来所|出頭|在宅|出席|集合|立会).{0,8}(ください|願い)|伺い|訪問(いた)?します)
+    pattern: ^[^、]{0,20}(に|から|より|、).{0,30}((お越し|おいで|来庁|来所|出頭|在宅|出席|集合|立会).{0,8}(ください|願い)|伺い(いたし|し)?ます|訪問(いた)?します)
     weight: 6.5
     kinds: [visit]
   - meaning: on this date, please pay or hand in
@@ -209,6 +214,10 @@ modifiers:
     pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考
     scope: label
     weight: -5
+    unless:
+      meaning: the reader's next appointment
+      example: 次回予約日時
+      pattern: 次回の?(ご?予約|認定|受診|来所|来院|面談|期日|出頭|訪問)
   - meaning: as of, dated, born, issued, or starting on this date
     example: 現在
     pattern: ^\)?(現在|時点|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))

@@ -38,7 +38,7 @@ schedule_total_label:
 current_bill_label:
   meaning: the amount of this bill or this debit, as opposed to a total over several
   example: 今回お支払金額
-  pattern: 今回|今月|当月|請求|振替|引落
+  pattern: 今回|今月|当月|請求|振替|引落|支払い?金額
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

@@ -118,8 +118,8 @@ rules:
     unless: *conditional
   - meaning: keep enough money in your account
     example: 前日までに預金残高をお確かめください
-    pattern: (残高|預金額)[をのに].{0,3}(確認|確かめ|注意)|(前日|前営業日).{0,16}までに.{0,14}(入金|準備|用意)|口座へのご入金
-    weight: 2
+    pattern: (残高|預金額)[をのに].{0,3}(確認|確かめ|注意)|(前日|前営業日).{0,16}までに.{0,14}(入金|準備|用意)|口座へのご入金|口座[にへ]の?ご?(準備|用意)
+    weight: 2.5
     kinds: [direct_debit]
     unless: *conditional
   - meaning: you cannot or need not pay with this notice
@@ -159,6 +159,11 @@ rules:
       meaning: the previous bill
       example: 前回分は10月22日に領収いたしました
       pattern: 前回|前月|先月
+  - meaning: we have debited your account
+    example: ご指定の口座から振り替えました
+    pattern: (振替|引落し?)(いたし|し|させていただき)?ました
+    weight: 3
+    kinds: [paid]
   - meaning: the title of a receipt
     example: 領収証
     pattern: ^\W*(領収[書証]|レシート|.{0,4}受領証明書)\W*$
