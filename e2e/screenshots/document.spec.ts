@@ -106,3 +106,13 @@ captureState(
   [...BILL, 'Edit', fillField('Title', 'Water'), 'Cancel'],
   'Keep editing',
 );
+captureState(
+  'edit-date-missing',
+  [...BILL, 'Edit', 'Clear date', ({ app }) => app.selectOption('Reply')],
+  /^Choose a date/,
+);
+captureState(
+  'edit-saved',
+  [...BILL, 'Edit', fillField('Amount', '12000'), 'Save'],
+  '¥12,000',
+);

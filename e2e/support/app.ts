@@ -103,12 +103,10 @@ export class App {
     await this.tapButton('Save');
   }
 
-  async editDeadline(date: string) {
-    await this.tapButton('Edit');
+  async pickDeadline(date: string) {
     await this.tapButton(/^Deadline date/);
     await this.page.getByTestId('date-picker').fill(date);
     await this.tapDialogButton('Set date');
-    await this.tapButton('Save');
   }
 
   async deleteDocument() {

@@ -20,6 +20,8 @@ export const SERVER_ENVIRONMENT = {
   DATABASE_URL: getDatabaseUrl(),
   // On a shared broker, the dev worker would take this run's scans.
   BROKER_URL: '',
+  // The expected values are those of the built-in extractor.
+  VISION_MODEL_URL: '',
 };
 
 export function findChromium(): string {

@@ -12,7 +12,7 @@ type ScanOverride =
 
 /** One test's account on the server: arranges its data and reads the results. */
 export class TestAccount {
-  readonly email = `user-${randomUUID().slice(0, 8)}@example.com`;
+  readonly email = `user${randomUUID().slice(0, 8)}@example.com`;
 
   constructor(private readonly request: APIRequestContext) {}
 

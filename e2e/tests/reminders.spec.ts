@@ -29,7 +29,9 @@ test(
     await app.tapButton('Back');
     await app.openDocument();
 
-    await app.editDeadline(deadline);
+    await app.tapButton('Edit');
+    await app.pickDeadline(deadline);
+    await app.tapButton('Save');
     await expect
       .poll(() => fetchReminderTimes(account, 'scheduled'))
       .toEqual(expectedTimes);
