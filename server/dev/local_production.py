@@ -43,6 +43,7 @@ def build_production_environment(
     return {
         "DATABASE_URL": database_url,
         "BROKER_URL": "",
+        "VISION_MODEL_URL": "",
         "SESSION_SECRET": uuid4().hex,
         "APPLE_BUNDLE_ID": "com.example.todoku",
         "APPLE_KEYS_URL": f"http://{LOOPBACK_HOST}:{find_free_port()}/keys",

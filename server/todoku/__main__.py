@@ -1,4 +1,5 @@
 import typer
+from sqlalchemy.exc import OperationalError
 
 from todoku.cli import extract, operations, processes
 from todoku.guides import cli as guides
@@ -11,4 +12,7 @@ app.add_typer(extract.app)
 app.add_typer(guides.app, name="guides")
 
 if __name__ == "__main__":
-    app()
+    try:
+        app()
+    except OperationalError as error:
+        raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None

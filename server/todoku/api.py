@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from todoku import __version__, health
@@ -20,6 +20,7 @@ from todoku.documents.status_router import router as status_router
 from todoku.error_handlers import add_error_handlers
 from todoku.errors import ErrorResponse
 from todoku.guides.router import router as guides_router
+from todoku.http_caching import forbid_caching
 
 # Higher levels cost more time on a long document list than their smaller output saves.
 GZIP_LEVEL = 3
@@ -45,16 +46,11 @@ def declare_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "An error."}},
         generate_unique_id_function=lambda route: route.name,
     )
-    for router in (
-        auth_router,
-        accounts_router,
-        billing_router,
-        documents_router,
-        status_router,
-        guides_router,
-        health.router,
-    ):
-        app.include_router(router)
+    for router in (auth_router, accounts_router, billing_router, documents_router):
+        app.include_router(router, dependencies=[Depends(forbid_caching)])
+    app.include_router(status_router)
+    app.include_router(guides_router)
+    app.include_router(health.router, dependencies=[Depends(forbid_caching)])
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     add_error_handlers(app)

@@ -1,14 +1,12 @@
 """The Celery application and its broker: the database itself, or Redis."""
 
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
 import kombu.exceptions
 import sqlalchemy.exc
 from celery import Celery
 from kombu import Queue
-from kombu.transport.sqlalchemy import Transport as DatabaseTransport
 from sqlalchemy import column, delete, inspect, table
 
 from todoku.database import CONNECT_TIMEOUT_SECONDS, SessionFactory
@@ -16,7 +14,7 @@ from todoku.errors import ServiceUnavailableError
 from todoku.settings import BrokerSettings
 
 PROCESS_DOCUMENT_TASK = "process_document"
-POLLING_INTERVAL_SECONDS = 0.05
+DATABASE_TRANSPORT = "todoku.database_transport:DatabaseTransport"
 BROKER_TABLE_PREFIX = "kombu_"
 MESSAGE_TABLE = table(f"{BROKER_TABLE_PREFIX}message", column("visible"))
 
@@ -42,10 +40,10 @@ def create_celery_app(settings: BrokerSettings) -> Celery:
         timezone="UTC",
     )
     if settings.broker_url is None:
-        # The default is one second, and this transport rejects the option that would change it.
-        DatabaseTransport.polling_interval = POLLING_INTERVAL_SECONDS
         app.conf.update(
-            broker_url=f"sqla+{settings.database_url}",
+            # Kombu would read the part of a scheme before a plus sign as a transport's name.
+            broker_url=settings.database_url.replace("postgresql+psycopg:", "postgresql:"),
+            broker_transport=DATABASE_TRANSPORT,
             broker_transport_options={
                 "pool_pre_ping": True,
                 "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
@@ -79,11 +77,8 @@ def create_broker_tables(database_url: str) -> None:
     """Create the database transport's tables and queues, for which new processes would race."""
     app = create_celery_app(BrokerSettings(database_url=database_url, broker_url=None))
     with app.connection_for_write() as connection:
-        channel: Any = connection.default_channel
-        # The channel leaves its session in a transaction, even when it is closed.
-        with channel.session:
-            for queue in app.conf.task_queues:
-                queue.declare(channel=channel)
+        for queue in app.conf.task_queues:
+            queue.declare(channel=connection.default_channel)
 
 
 def purge_consumed_messages(session_factory: SessionFactory) -> None:

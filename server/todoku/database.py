@@ -1,13 +1,14 @@
 """The declarative base, the engine and the per-request session."""
 
 from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy import Connection, DateTime, Engine, Enum, MetaData, Text, create_engine
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
@@ -53,6 +54,17 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )
+
+
+@contextmanager
+def open_transaction(database_url: str) -> Iterator[Connection]:
+    """Run one transaction on a connection that is closed afterwards."""
+    engine = create_database_engine(database_url)
+    try:
+        with engine.begin() as connection:
+            yield connection
+    finally:
+        engine.dispose()
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

@@ -1,11 +1,10 @@
 from typing import Literal
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from todoku.camel_model import CamelModel
 from todoku.database import DatabaseSession
-from todoku.http_caching import NO_STORE_HEADERS
 
 router = APIRouter(tags=["health"])
 
@@ -16,8 +15,7 @@ class HealthResponse(CamelModel):
 
 @router.head("/health", include_in_schema=False)
 @router.get("/health")
-def check_health(session: DatabaseSession, response: Response) -> HealthResponse:
+def check_health(session: DatabaseSession) -> HealthResponse:
     """Answers 200 while the database is reachable, and 503 otherwise."""
     session.execute(select(1))
-    response.headers.update(NO_STORE_HEADERS)
     return HealthResponse()

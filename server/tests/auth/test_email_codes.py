@@ -76,6 +76,10 @@ def test_code_is_stored_as_a_hash(client, session):
     assert CODE not in session.get(EmailCode, EMAIL).code_hash
 
 
+def test_token_stays_out_of_http_caches(client):
+    assert verify_code(client, CODE).headers["Cache-Control"] == "no-store"
+
+
 def test_code_works_once(client):
     verify_code(client, CODE)
 

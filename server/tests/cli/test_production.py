@@ -24,11 +24,10 @@ def storage(s3_settings):
 
 
 @pytest.fixture
-def production_client(production_environment):
-    values = {name.lower(): value or None for name, value in production_environment.items()}
-    return create_signed_in_client(
-        create_api(create_api_dependencies(ApiSettings(**values))), EMAIL
-    )
+def production_client(production_environment, monkeypatch):
+    for name, value in production_environment.items():
+        monkeypatch.setenv(name, value)
+    return create_signed_in_client(create_api(create_api_dependencies(ApiSettings())), EMAIL)
 
 
 @pytest.mark.parametrize(

@@ -6,14 +6,14 @@ import socket
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import delete, func, select, update
 
 from dev.subprocesses import LOOPBACK_HOST, wait_until
 from tests.support.api import get_error, get_used_scan_count, scan_document
 from tests.support.deployment import wait_until_ready
 from tests.support.state import assert_storage_matches_database, list_stored_paths
 from tests.support.tcp_proxy import TcpProxy
-from todoku.broker import CeleryScanQueue, create_celery_app
+from todoku.broker import MESSAGE_TABLE, CeleryScanQueue, create_celery_app
 from todoku.documents.models import Document
 from todoku.documents.recovery import recover_stalled_scans
 from todoku.integrations.object_storage import S3Storage
@@ -112,6 +112,29 @@ def test_api_and_worker_survive_a_database_outage_during_a_scan(
 
     assert_scan_recovers(client, document)
     wait_until_ready(client, scan_document(client))
+
+
+def test_beat_and_the_periodic_worker_survive_a_database_outage(
+    deployment, database_proxy, session
+):
+    scan_document(deployment.start_api())
+    session.execute(update(Document).values(requeue_at=None))
+    session.commit()
+    deployment.start_process("todoku", "worker", "periodic", "--concurrency=1")
+    deployment.start_process("tests.support.frequent_beat")
+    message_count = select(func.count()).select_from(MESSAGE_TABLE)
+    consumed_count = message_count.where(MESSAGE_TABLE.c.visible.is_(False))
+    wait_until(lambda: session.scalar(consumed_count))
+
+    with database_proxy.simulate_outage():
+        wait_until(lambda: "Message Error" in deployment.read_log())
+        # Only a message that beat sends after the outage can now requeue the scan.
+        session.execute(delete(MESSAGE_TABLE))
+        session.execute(update(Document).values(requeue_at=datetime.now(UTC)))
+        session.commit()
+
+    wait_until(lambda: session.scalar(select(Document.requeue_count)))
+    assert session.scalar(select(Document.requeue_count)) == 1
 
 
 def test_deletion_survives_an_s3_outage(deployment, s3_proxy, session_factory, storage):

@@ -110,6 +110,12 @@ def test_later_installment_is_reminded_with_its_own_date(client, extractor, run_
     assert run_job_at("2030-08-17T09:00+09:00") == ["Pay by 20 August, in 3 days."]
 
 
+def test_debited_amount_is_not_asked_to_be_paid(client, document, run_job_at):
+    edit_document(client, document, amountKind="direct_debit")
+
+    assert run_job_at(LEAD_TIME) == ["Check by 30 June, in 3 days."]
+
+
 def test_done_document_is_not_reminded(client, document, run_job_at):
     edit_document(client, document, done=True)
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends, Response
+from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from todoku.accounts.models import User
@@ -11,7 +11,6 @@ from todoku.auth.sessions import authenticate_token
 from todoku.database import DatabaseSession
 from todoku.dependencies import Dependencies
 from todoku.errors import UnauthorizedError
-from todoku.http_caching import NO_STORE_HEADERS
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -19,14 +18,10 @@ BearerCredentials = Annotated[
 
 
 def get_auth_session(
-    credentials: BearerCredentials,
-    session: DatabaseSession,
-    dependencies: Dependencies,
-    response: Response,
+    credentials: BearerCredentials, session: DatabaseSession, dependencies: Dependencies
 ) -> AuthSession:
     if credentials is None:
         raise UnauthorizedError("Authorization header has no bearer token")
-    response.headers.update(NO_STORE_HEADERS)
     return authenticate_token(session, credentials.credentials, dependencies.session_secret)
 
 

@@ -28,10 +28,9 @@ def upload_document(
     dependencies: Dependencies,
 ) -> DocumentResponse:
     """Starts a scan of 1 to 5 pages. A repeated key returns its document, in whatever status."""
-    user_id = user.id
     files = [page.file for page in pages]
     document_id = uploads.accept_upload(session, dependencies, user, idempotency_key, files)
-    return queries.load_document(session, user_id, document_id)
+    return queries.load_document(session, user.id, document_id)
 
 
 @router.delete("/uploads/{idempotencyKey}", status_code=status.HTTP_204_NO_CONTENT)

@@ -3,10 +3,9 @@
 from importlib import import_module
 
 from alembic import context
-from sqlalchemy import func, select
 
 from todoku.broker import BROKER_TABLE_PREFIX
-from todoku.database import Base, create_database_engine
+from todoku.database import Base, open_transaction
 from todoku.settings import DatabaseSettings, load_settings
 
 MODEL_PACKAGES = (
@@ -19,7 +18,6 @@ MODEL_PACKAGES = (
     "reminders",
     "storage",
 )
-MIGRATION_LOCK_ID = 1
 
 
 def is_managed_name(name: str | None, object_type: str, parent_names: object) -> bool:
@@ -29,17 +27,9 @@ def is_managed_name(name: str | None, object_type: str, parent_names: object) ->
 def run_migrations(database_url: str) -> None:
     for package in MODEL_PACKAGES:
         import_module(f"todoku.{package}.models")
-    engine = create_database_engine(database_url)
-    try:
-        with engine.begin() as connection:
-            # Machines that deploy at the same moment take turns.
-            connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_ID)))
-            context.configure(
-                connection, target_metadata=Base.metadata, include_name=is_managed_name
-            )
-            context.run_migrations()
-    finally:
-        engine.dispose()
+    with open_transaction(database_url) as connection:
+        context.configure(connection, target_metadata=Base.metadata, include_name=is_managed_name)
+        context.run_migrations()
 
 
 run_migrations(

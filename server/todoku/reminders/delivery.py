@@ -12,13 +12,13 @@ from sqlalchemy.orm import Session
 from todoku.accounts.models import User
 from todoku.database import SessionFactory
 from todoku.documents.models import Document
-from todoku.extraction.result import DeadlineKind
+from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.integrations.push import PushNotification, PushSender
 from todoku.japan_time import get_japan_date
 from todoku.reminders.models import Reminder
 from todoku.reminders.schemas import ReminderState
 from todoku.reminders.times import list_reminder_times
-from todoku.reminders.wording import describe_deadline
+from todoku.reminders.wording import choose_action, describe_deadline
 
 BATCH_SIZE = 500
 MAX_DELIVERY_DELAY = timedelta(days=7)
@@ -33,6 +33,7 @@ class DueReminder(NamedTuple):
     title_en: str
     due_date: date
     deadline_kind: DeadlineKind
+    amount_kind: AmountKind
     user_id: UUID
     lead_days: int
     push_token: str | None
@@ -62,6 +63,7 @@ def claim_due_reminders(
             Document.title_en,
             Reminder.due_date,
             Document.deadline_kind,
+            Document.amount_kind,
             Document.user_id,
             User.reminder_lead_days,
             User.push_token,
@@ -90,7 +92,11 @@ def deliver_reminders(
             id=reminder.id,
             push_token=reminder.push_token,
             title=reminder.title_en,
-            body=describe_deadline(reminder.due_date, reminder.deadline_kind, today),
+            body=describe_deadline(
+                choose_action(reminder.deadline_kind, reminder.amount_kind),
+                reminder.due_date,
+                today,
+            ),
             document_id=reminder.document_id,
         )
         for reminder in reminders

@@ -2,19 +2,25 @@
 
 from datetime import date
 
-from todoku.extraction.result import DeadlineKind
+from todoku.extraction.result import AmountKind, DeadlineKind
 
 ACTION_BY_DEADLINE_KIND = {
     DeadlineKind.PAY: "Pay",
     DeadlineKind.REPLY: "Reply",
     DeadlineKind.SUBMIT: "Submit",
     DeadlineKind.VISIT: "Visit",
-    DeadlineKind.NONE: "Due",
+    DeadlineKind.NONE: "Act",
 }
 
 
-def describe_deadline(deadline: date, deadline_kind: DeadlineKind, today: date) -> str:
-    action = ACTION_BY_DEADLINE_KIND[deadline_kind]
+def choose_action(deadline_kind: DeadlineKind, amount_kind: AmountKind) -> str:
+    # "Pay" beside a debited, paid or refunded amount would invite a second payment.
+    if deadline_kind is DeadlineKind.PAY and amount_kind not in (AmountKind.DUE, AmountKind.NONE):
+        return "Check"
+    return ACTION_BY_DEADLINE_KIND[deadline_kind]
+
+
+def describe_deadline(action: str, deadline: date, today: date) -> str:
     day_and_month = f"{deadline.day} {deadline:%B}"
     days_left = (deadline - today).days
     if days_left < 0:
