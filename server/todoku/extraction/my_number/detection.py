@@ -9,6 +9,7 @@ from todoku.extraction.my_number.printed_numbers import PrintedNumber, find_prin
 from todoku.extraction.ocr.text_line import TextLine
 
 DIGIT_COUNT = 12
+CORPORATE_NUMBER_GROUP_LENGTHS = [1, 4, 4, 4]
 # Shorter numbers are row numbers or parts of a label, as in 12桁 (12 digits).
 MIN_VALUE_DIGIT_COUNT = 4
 # Mobile, IP and freephone numbers have 11 digits: 090-1234-5678.
@@ -37,6 +38,11 @@ def find_my_numbers(lines: Sequence[TextLine]) -> list[PrintedNumber]:
 
 def _find_candidates(number: PrintedNumber) -> list[PrintedNumber]:
     """Return the parts of `number` with My Number's length. Adjacent cells can lengthen it."""
+    if (
+        number.group_lengths == CORPORATE_NUMBER_GROUP_LENGTHS
+        and len({group.line for group in number.groups}) == 1
+    ):
+        return [number]
     parts = [
         PrintedNumber(number.groups[start:end])
         for start, end in combinations(range(len(number.groups) + 1), 2)

@@ -10,6 +10,8 @@ from todoku.extraction.ocr.glyphs import is_same_row
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 
 MAX_HEADING_LENGTH = 24
+# A full stop, a polite verb ending, or "about" or "notice" in a title.
+SENTENCE = re.compile("。|です|ま[すせし]|ください|ついて|お知らせ")
 # In text heights.
 MAX_SENTENCE_DISTANCE = 5.0
 MAX_ROW_LABEL_OFFSET = 3.5
@@ -36,7 +38,7 @@ class Label:
 
     @property
     def is_heading(self) -> bool:
-        return len(self.line.text) <= MAX_HEADING_LENGTH and "。" not in self.line.text
+        return len(self.line.text) <= MAX_HEADING_LENGTH and not SENTENCE.search(self.line.text)
 
 
 def find_labels(lines: Sequence[TextLine]) -> list[Label]:

@@ -9,9 +9,10 @@ from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 
 # In text heights.
 MAX_GROUP_GAP = 4.0
-# Kanji digits serve vertical writing. A part of an amount or a date (12,000 or 8.6.30) is no group.
+# O and l are misread digits, and kanji digits serve vertical writing.
+# A part of an amount or a date (12,000 or 8.6.30) is no group.
 DIGIT_GROUP = re.compile(
-    r"(?<!\d)(?<!\d[,./])\d+(?![,./]?\d|[年月日円])|[〇一二三四五六七八九]{4,}"
+    r"(?<!\d)(?<!\d[,./])\d+(?:[OoIl]\d*)*+(?![,./]?\d|[年月日円])|[〇一二三四五六七八九]{4,}"
 )
 GROUP_SEPARATOR = re.compile(r"[ \-・|]*")
 

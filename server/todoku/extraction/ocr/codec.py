@@ -33,11 +33,14 @@ def decode_page(page_image: bytes, page_index: int) -> Image:
             if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
                 raise ExtractionError(FailureCode.NOT_AN_IMAGE, page_index)
             source.thumbnail((MAX_DECODED_LONG_EDGE, MAX_DECODED_LONG_EDGE))
-            photo = PIL.ImageOps.exif_transpose(source).convert("RGBA")
+            photo = PIL.ImageOps.exif_transpose(source)
     except (OSError, SyntaxError, ValueError, PIL.Image.DecompressionBombError) as error:
         raise ExtractionError(FailureCode.NOT_AN_IMAGE, page_index) from error
-    opaque_photo = PIL.Image.alpha_composite(PIL.Image.new("RGBA", photo.size, "white"), photo)
-    return cv2.cvtColor(np.asarray(opaque_photo), cv2.COLOR_RGBA2BGR)
+    if photo.has_transparency_data:
+        photo = PIL.Image.alpha_composite(
+            PIL.Image.new("RGBA", photo.size, "white"), photo.convert("RGBA")
+        )
+    return cv2.cvtColor(np.asarray(photo.convert("RGB")), cv2.COLOR_RGB2BGR)
 
 
 def encode_page(image: Image) -> RedactedPage:

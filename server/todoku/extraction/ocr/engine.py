@@ -20,6 +20,7 @@ STRIP_HEIGHT = 48
 MIN_CHARACTER_PITCH = 15
 CROWDED_STRETCH = 1.6
 
+MAX_TEXT_AREA_SHARE = 0.5
 DETECTION_STRIDE = 32
 RAPIDOCR_PARAMETERS = {
     "Global.log_level": "error",
@@ -73,7 +74,10 @@ class OcrEngine:
         output = self._detector(scale_image(image, scale), use_det=True, use_rec=False)
         if output.boxes is None:
             return []
-        return [np.asarray(quad / scale, dtype=np.float32) for quad in output.boxes]
+        quads = [np.asarray(quad / scale, dtype=np.float32) for quad in output.boxes]
+        # On an image without text, the model can return the whole frame.
+        max_area = MAX_TEXT_AREA_SHARE * image.shape[0] * image.shape[1]
+        return [quad for quad in quads if cv2.contourArea(quad) < max_area]
 
     def recognize_strip(self, strip: Image) -> list[StripCharacter]:
         """Read `strip` from left to right. The result holds no spaces."""

@@ -6,6 +6,9 @@ from typing import NamedTuple
 
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 
+CERTAIN_SCORE = 0.9
+"""A character with at least this score is very rarely misread."""
+
 
 class Glyph(NamedTuple):
     text: str

@@ -20,6 +20,8 @@ from todoku.extraction.ocr.wide_digits import rescore_wide_digits
 MIN_COLUMN_ASPECT = 1.3
 MAX_GLYPH_ASPECT = 2.6
 COLUMN_SCORE_BONUS = 0.1
+# A thinner quad is a dotted rule, whose strip would need hundreds of megabytes.
+MAX_LINE_ASPECT = 130
 # Distances between digit centers that mean a space, relative to the adjacent distances.
 SPACE_PITCH_RATIO = 1.7
 RECOGNIZED_SPACE_PITCH_RATIO = 1.25
@@ -34,6 +36,8 @@ def get_line_score(line: TextLine | None) -> float:
 def read_line(engine: OcrEngine, image: Image, quad: Quad, page_index: int) -> TextLine | None:
     """Read `quad` as a row or as a column of vertical writing, whichever it holds."""
     width, height = get_quad_size(quad)
+    if max(width, height) > MAX_LINE_ASPECT * min(width, height):
+        return None
     if height < MIN_COLUMN_ASPECT * width:
         return read_quad(engine, image, quad, page_index, is_vertical=False)
     column = read_quad(engine, image, quad, page_index, is_vertical=True)

@@ -40,6 +40,9 @@ characters:
   "雜": "雑" # miscellaneous
   "璟": "環" # as in environment
   "閔": "関" # institution
+  "晝": "書" # document
+  "圾": "扱" # handle
+  "遲": "遅" # late
   "澀": "渋" # as in Shibuya
 
 # Characters that are replaced where `pattern` matches them. `{katakana}` and `{kanji}` stand for
@@ -65,6 +68,10 @@ contexts:
   - pattern: "(?<![ぁ-ヺA-Za-z\\d])ー(?={kanji})"
     misread: ー
     printed: 一
+  # A long-vowel mark at the end of a katakana word or of a wrapped line: カ一 -> カー.
+  - pattern: "(?<=[ァ-ヺ])一(?=$|[のはをにでが、。)])"
+    misread: 一
+    printed: ー
   # A hyphen between digits: 03ー1234 -> 03-1234.
   - pattern: "(?<=\\d)[ー一—―](?=\\d)"
     misread: ー一—―

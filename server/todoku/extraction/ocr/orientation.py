@@ -6,16 +6,17 @@ from collections.abc import Sequence
 import numpy as np
 
 from todoku.extraction.ocr.engine import STRIP_HEIGHT, OcrEngine, StripCharacter
+from todoku.extraction.ocr.glyphs import CERTAIN_SCORE
 from todoku.extraction.ocr.images import Image, Quad, align_quad, get_quad_size, rotate_image
 from todoku.extraction.ocr.strips import crop_strip, rotate_glyphs_upright, rotate_quad
 
 # Resampling softens small print, so a scan or a screenshot that is already level is left alone.
-MIN_SKEW_DEGREES = 0.2
+MIN_SKEW_DEGREES = 0.4
 MAX_SAMPLE_COUNT = 12
 SAMPLE_WIDTH = 7 * STRIP_HEIGHT
-CONFIDENT_SCORE = 0.9
 # Votes are counts of confidently read characters.
-DECISIVE_VOTE_MARGIN = 20
+DECISIVE_VOTE_MARGIN = 16
+UPRIGHT_CHARACTER_COUNT = 7
 
 
 def find_upright_degrees(engine: OcrEngine, image: Image, text_quads: Sequence[Quad]) -> float:
@@ -60,19 +61,25 @@ def _vote_on_turns(engine: OcrEngine, image: Image, quad: Quad) -> tuple[int, in
     width, height = get_quad_size(quad)
     quarter_turns = 1 if height > width else 0
     strip = crop_strip(image, rotate_quad(quad, quarter_turns))[:, :SAMPLE_WIDTH]
-    flipped_strip = rotate_image(strip, 2)
     characters = engine.recognize_strip(strip)
-    flipped_characters = engine.recognize_strip(flipped_strip)
-    margin = _count_confident(characters) - _count_confident(flipped_characters)
-    if margin < 0:
-        strip, characters, quarter_turns = flipped_strip, flipped_characters, quarter_turns + 2
+    margin = _count_certain(characters)
+    # Digits such as 0, 8 and 6 also read upside down, but several Japanese characters do not.
+    if (
+        _count_certain([item for item in characters if not item.text.isascii()])
+        < UPRIGHT_CHARACTER_COUNT
+    ):
+        flipped_strip = rotate_image(strip, 2)
+        flipped_characters = engine.recognize_strip(flipped_strip)
+        margin -= _count_certain(flipped_characters)
+        if margin < 0:
+            strip, characters, quarter_turns = flipped_strip, flipped_characters, quarter_turns + 2
     if _is_vertical_writing(engine, strip, characters):
         quarter_turns -= 1
     return quarter_turns % 4, abs(margin)
 
 
-def _count_confident(characters: Sequence[StripCharacter]) -> int:
-    return sum(character.score >= CONFIDENT_SCORE for character in characters)
+def _count_certain(characters: Sequence[StripCharacter]) -> int:
+    return sum(character.score >= CERTAIN_SCORE for character in characters)
 
 
 def _is_vertical_writing(
@@ -84,4 +91,4 @@ def _is_vertical_writing(
     rebuilt_characters = engine.recognize_strip(rotate_glyphs_upright(strip, characters))
     texts = {character.text for character in characters}
     matches = [character for character in rebuilt_characters if character.text in texts]
-    return _count_confident(matches) > len(characters) / 2
+    return _count_certain(matches) > len(characters) / 2

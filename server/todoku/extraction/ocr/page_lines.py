@@ -10,7 +10,7 @@ import cv2
 from todoku.extraction.ocr.column_numbers import correct_column_numbers
 from todoku.extraction.ocr.digit_boxes import merge_digit_boxes
 from todoku.extraction.ocr.engine import OcrEngine
-from todoku.extraction.ocr.glyphs import translate_line, transpose_line
+from todoku.extraction.ocr.glyphs import CERTAIN_SCORE, translate_line, transpose_line
 from todoku.extraction.ocr.images import Image, Quad, convert_to_gray, get_quad_size
 from todoku.extraction.ocr.lighting import remove_shadows
 from todoku.extraction.ocr.line_reader import get_line_score, read_line
@@ -22,7 +22,6 @@ from todoku.extraction.ocr.text_line import TextLine
 
 # Barcodes, logos and pictures are read as text with lower scores than this.
 MIN_LINE_SCORE = 0.6
-MIN_LEGIBLE_SCORE = 0.9
 MIN_SEAL_LINE_SCORE = 0.8
 # A digit or hiragana, or: settled, receipt, payment, deadline, amount, demand, urgent, important.
 STATUS_STAMP_TEXT = re.compile(r"[\dぁ-ゖ]|済|領収|納|期限|額|督促|至急|重要")
@@ -52,7 +51,7 @@ def read_page_text(
 
 def _get_legible_share(quads: Sequence[Quad], readings: Sequence[TextLine | None]) -> float:
     lengths = [max(size) / max(1, min(size)) for size in map(get_quad_size, quads)]
-    is_legible = [get_line_score(line) >= MIN_LEGIBLE_SCORE for line in readings]
+    is_legible = [get_line_score(line) >= CERTAIN_SCORE for line in readings]
     return fmean(is_legible, weights=lengths) if quads else 0.0
 
 

@@ -1,5 +1,6 @@
 """Runs the OCR stages: uploaded bytes in, upright pages with text lines out."""
 
+import math
 from collections.abc import Sequence
 
 from todoku.extraction.extractor import ExtractionError, FailureCode
@@ -19,8 +20,8 @@ from todoku.extraction.ocr.text_line import Box, TextLine
 # and the second pass uses the smallest size at which this page's text has the height below.
 PREVIEW_LONG_EDGE = 800
 DETECTION_TEXT_HEIGHT = 22
-MIN_DETECTION_LONG_EDGE = 1100
-MAX_DETECTION_LONG_EDGE = 1700
+MIN_DETECTION_PIXEL_COUNT = 950_000
+MAX_DETECTION_PIXEL_COUNT = 1_700_000
 
 
 class PageReader:
@@ -70,5 +71,7 @@ class PageReader:
 
 def _get_detection_scale(page: Image, text_quads: Sequence[Quad]) -> float:
     scale = DETECTION_TEXT_HEIGHT / get_median_text_height(text_quads) if text_quads else 1.0
-    min_scale = get_fit_scale(page, MIN_DETECTION_LONG_EDGE)
-    return min(max(scale, min_scale), get_fit_scale(page, MAX_DETECTION_LONG_EDGE))
+    pixel_count = page.shape[0] * page.shape[1]
+    min_scale = math.sqrt(MIN_DETECTION_PIXEL_COUNT / pixel_count)
+    max_scale = math.sqrt(MAX_DETECTION_PIXEL_COUNT / pixel_count)
+    return min(max(scale, min_scale), max_scale, 1.0)

@@ -3,13 +3,12 @@
 import re
 from collections.abc import Sequence
 
-from todoku.extraction.ocr.glyphs import is_same_row
+from todoku.extraction.ocr.glyphs import CERTAIN_SCORE, get_glyphs, is_same_row
 from todoku.extraction.ocr.text_line import Box, TextLine
 
 HIRAGANA = re.compile("[ぁ-ゖ]")
 KANJI = re.compile("[一-鿿]")
 MAX_FURIGANA_SIZE_RATIO = 0.7
-MIN_FURIGANA_HIRAGANA_SHARE = 0.6
 MIN_WRAPPED_LINE_LENGTH = 10
 # In text heights.
 MAX_LINE_GAP = 1.2
@@ -26,8 +25,7 @@ def remove_furigana(lines: Sequence[TextLine]) -> list[TextLine]:
     return [
         line
         for line in lines
-        if len(HIRAGANA.findall(line.text)) < MIN_FURIGANA_HIRAGANA_SHARE * len(line.text)
-        or not any(_is_furigana_of(line, base) for base in lines)
+        if not (_is_kana_reading(line) and any(_is_furigana_of(line, base) for base in lines))
     ]
 
 
@@ -49,6 +47,12 @@ def _get_flow_box(box: Box, is_vertical: bool) -> Box:
     return Box(box.top, -box.right, box.bottom, -box.left) if is_vertical else box
 
 
+def _is_kana_reading(line: TextLine) -> bool:
+    """Furigana is small enough to be misread, so only certain characters must be hiragana."""
+    certain_text = "".join(glyph.text for glyph in get_glyphs(line) if glyph.score >= CERTAIN_SCORE)
+    return bool(HIRAGANA.search(line.text)) and HIRAGANA.sub("", certain_text) == ""
+
+
 def _is_furigana_of(line: TextLine, base: TextLine) -> bool:
     box, base_box = (_get_flow_box(item.box, base.is_vertical) for item in (line, base))
     return (
@@ -57,7 +61,6 @@ def _is_furigana_of(line: TextLine, base: TextLine) -> bool:
         and base_box.left - base_box.height < box.left
         and box.right < base_box.right + base_box.height
         and KANJI.search(base.text) is not None
-        and not re.search(r"[\d。]", line.text)
     )
 
 

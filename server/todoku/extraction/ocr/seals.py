@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from todoku.extraction.ocr.images import Image, erase_print, get_box_slices, scale_image
 from todoku.extraction.ocr.text_line import Box
@@ -16,7 +17,9 @@ MAX_DARK_INK_LEVEL = 150
 MIN_SEAL_SIZE, MAX_SEAL_SIZE = 36, 400
 MAX_SEAL_ASPECT = 1.5
 MIN_SEAL_FILL = 0.55
-MIN_DARK_INK_SHARE = 0.004
+MIN_RED_SHARE, MAX_RED_SHARE = 0.12, 0.56
+MIN_PAPER_NEUTRALITY = 0.45
+MIN_COVERED_INK_SHARE = 0.002
 
 
 @dataclass(frozen=True)
@@ -37,7 +40,7 @@ def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
         _, green, red = cv2.split(cv2.divide(region, paper, scale=255))
         redness = cv2.subtract(red, green)
         is_red = redness > MIN_REDNESS
-        if not is_red.any() or np.mean((red < MAX_DARK_INK_LEVEL) & ~is_red) < MIN_DARK_INK_SHARE:
+        if not _is_seal_over_text(paper, is_red, is_dark=(red < MAX_DARK_INK_LEVEL) & ~is_red):
             continue
         # Red ink is nearly as bright as paper in the red channel, while black ink stays dark.
         seal_level = max(MAX_DARK_INK_LEVEL, float(np.percentile(red[is_red], 25)))
@@ -46,6 +49,17 @@ def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
         red_ink = cv2.bitwise_not(cv2.convertScaleAbs(redness, alpha=2))
         seals.append(Seal(box, cv2.cvtColor(red_ink, cv2.COLOR_GRAY2BGR)))
     return clean_page, seals
+
+
+def _is_seal_over_text(paper: Image, is_red: NDArray[np.bool_], is_dark: NDArray[np.bool_]) -> bool:
+    """Tell a seal from a red frame, a solid badge, a picture, or red text beside black text."""
+    paper_color = cv2.mean(paper)[:3]
+    is_near_red = cv2.dilate(is_red.astype(np.uint8), np.ones((7, 7), np.uint8)) > 0
+    return bool(
+        MIN_RED_SHARE < is_red.mean() < MAX_RED_SHARE
+        and min(paper_color) > MIN_PAPER_NEUTRALITY * max(paper_color)
+        and np.mean(is_dark & is_near_red) >= MIN_COVERED_INK_SHARE
+    )
 
 
 def _find_seal_boxes(page: Image) -> list[Box]:
@@ -57,6 +71,18 @@ def _find_seal_boxes(page: Image) -> list[Box]:
     )
     _, mask = cv2.threshold(cv2.subtract(red, green), MIN_REDNESS, 255, cv2.THRESH_BINARY)
     mask = cv2.morphologyEx(mask, cv2.MORPH_CLOSE, np.ones((5, 5), np.uint8))
+    boxes = _find_compact_shapes(mask)
+    # A seal can touch the red rules of a form. Its glyphs close into a solid shape; rules do not.
+    solid_mask = cv2.morphologyEx(mask, cv2.MORPH_CLOSE, np.ones((7, 7), np.uint8))
+    solid_mask = cv2.morphologyEx(solid_mask, cv2.MORPH_OPEN, np.ones((7, 7), np.uint8))
+    return boxes + [
+        solid_box
+        for solid_box in _find_compact_shapes(solid_mask)
+        if not any(box.contains_center(solid_box) for box in boxes)
+    ]
+
+
+def _find_compact_shapes(mask: Image) -> list[Box]:
     contours, _ = cv2.findContours(mask, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
     boxes = []
     for contour in contours:

@@ -8,6 +8,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from todoku.extraction.ocr.glyphs import (
+    CERTAIN_SCORE,
     Glyph,
     create_line,
     create_space,
@@ -27,7 +28,6 @@ MAX_LETTER_SPACING = 6.0
 MIN_LETTER_SPACING = 0.45
 MAX_HEIGHT_RATIO = 1.6
 MAX_RULE_DISTANCE = 0.2
-MIN_REAL_GLYPH_SCORE = 0.9
 RULE_LOOK_ALIKES = "1Il|![]"
 
 # Two parts of one value on a form, with a newline between them.
@@ -90,7 +90,7 @@ def _is_cell_boundary(left: Box, right: Box, rules: Sequence[float]) -> bool:
 def _is_misread_rule(glyph: Glyph, rules: Sequence[float]) -> bool:
     return (
         glyph.text in RULE_LOOK_ALIKES
-        and (glyph.text == "|" or glyph.score < MIN_REAL_GLYPH_SCORE)
+        and (glyph.text == "|" or glyph.score < CERTAIN_SCORE)
         and any(abs(glyph.box.center_x - x) < MAX_RULE_DISTANCE * glyph.box.height for x in rules)
     )
 
@@ -129,7 +129,8 @@ def _has_rule_between(gray: Image, left: TextLine, right: TextLine) -> bool:
 def _concatenate_lines(left: TextLine, right: TextLine) -> TextLine:
     left_glyphs, right_glyphs = get_glyphs(left), get_glyphs(right)
     last, first = left_glyphs[-1], right_glyphs[0]
-    if last.box.contains_center(first.box) or first.box.contains_center(last.box):
+    is_repeat = last.text == first.text and first.box.left < last.box.right - 1
+    if is_repeat or last.box.contains_center(first.box) or first.box.contains_center(last.box):
         # Overlapping detections have read the same glyph twice.
         middle = [max(last, first, key=lambda glyph: glyph.score * glyph.box.width)]
     elif is_latin_or_digit(last.text) and is_latin_or_digit(first.text):

@@ -6,6 +6,7 @@ slopes, so this stage needs no page edges.
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 import cv2
 import numpy as np
@@ -19,6 +20,7 @@ from todoku.extraction.ocr.images import (
     convert_to_gray,
     get_fit_scale,
     get_median_text_height,
+    get_quad_size,
     scale_image,
 )
 
@@ -29,11 +31,15 @@ RULE_SEARCH_LONG_EDGE = 800
 TEXT_BAR_HEIGHT = 5
 MAX_SLOPE = 0.25
 MIN_SEGMENT_COUNT = 6
-# Polynomial degrees along and across the lines. Columns have less evidence than rows.
-ROW_DEGREES = (3, 3)
-COLUMN_DEGREES = (1, 1)
+MAX_SEGMENT_PIXELS = 250
+# Polynomial degrees along and across a line. Only rules and margins run across the text's
+# direction, which is too little evidence for a curve.
+TEXT_DEGREES = (3, 3)
+RULE_DEGREES = (1, 1)
+# In pixels: the precision of a segment's end points.
+MIN_DRIFT = 0.5
 FIT_ITERATION_COUNT = 8
-RIDGE_WEIGHT = 0.003
+RIDGE_WEIGHT = 0.001
 # In text heights.
 MIN_SEGMENT_LENGTH = 2.0
 MIN_DISPLACEMENT = 0.2
@@ -63,8 +69,12 @@ def straighten_page(page: Image, text_quads: Sequence[Quad]) -> Image:
     text_height = get_median_text_height(text_quads)
     corners = np.vstack(text_quads).astype(np.float64)
     segments = _find_segments(convert_to_gray(page), corners, text_height)
-    row_field = _fit_field(segments, corners, ROW_DEGREES)
-    column_field = _fit_field(segments[..., ::-1], corners[:, ::-1], COLUMN_DEGREES)
+    total_width, total_height = np.sum([get_quad_size(quad) for quad in text_quads], axis=0)
+    row_degrees, column_degrees = TEXT_DEGREES, RULE_DEGREES
+    if total_height > total_width:
+        row_degrees, column_degrees = column_degrees, row_degrees
+    row_field = _fit_field(segments, corners, row_degrees)
+    column_field = _fit_field(segments[..., ::-1], corners[:, ::-1], column_degrees)
 
     def get_offsets(points: FloatArray) -> FloatArray:
         offsets_x = column_field.get_displacements(points[:, ::-1])
@@ -101,7 +111,14 @@ def _find_segments(gray: Image, corners: FloatArray, text_height: float) -> Floa
     distances = np.maximum(corners.min(axis=0) - midpoints, midpoints - corners.max(axis=0))
     lengths = np.linalg.norm(segments[:, 1] - segments[:, 0], axis=1)
     is_near_text = distances.max(axis=1) < 3 * text_height
-    return np.asarray(segments[is_near_text & (lengths > MIN_SEGMENT_LENGTH * text_height)])
+    is_used = is_near_text & (lengths > MIN_SEGMENT_LENGTH * text_height)
+    # A long segment is cut into pieces. Its two ends alone would let the field bend between them.
+    pieces = [
+        piece
+        for (start, end), length in zip(segments[is_used], lengths[is_used], strict=True)
+        for piece in pairwise(np.linspace(start, end, 2 + int(length / MAX_SEGMENT_PIXELS)))
+    ]
+    return np.array(pieces).reshape(-1, 2, 2)
 
 
 def _fit_field(
@@ -114,20 +131,22 @@ def _fit_field(
     zero_field = DisplacementField(np.zeros(shape), center, radius)
     lengths, drifts = (segments[:, 1] - segments[:, 0]).T
     is_along_axis = np.abs(drifts) < MAX_SLOPE * np.abs(lengths)
-    if is_along_axis.sum() < MIN_SEGMENT_COUNT:
+    drifts = drifts[is_along_axis]
+    if len(drifts) < MIN_SEGMENT_COUNT or np.median(np.abs(drifts)) < MIN_DRIFT:
         return zero_field
 
-    drifts = drifts[is_along_axis]
     points = np.clip((segments[is_along_axis] - center) / radius, -1.1, 1.1)
     terms = legendre.legvander2d(points[..., 0], points[..., 1], degrees)
     design = terms[:, 1] - terms[:, 0]
     # Terms that are constant along a line would only stretch the page.
     design[:, : shape[1]] = 0
+    # Higher degrees cost more, so the field stays flat where there is little text.
+    ridge = RIDGE_WEIGHT * np.diag(3.0 ** np.indices(shape).sum(axis=0).ravel())
     residuals = drifts
     for _ in range(FIT_ITERATION_COUNT):
-        tolerance = max(0.5, 2 * float(np.median(np.abs(residuals))))
+        tolerance = max(MIN_DRIFT, 2 * float(np.median(np.abs(residuals))))
         weighted = design.T / (1 + (residuals / tolerance) ** 2)
-        normal_matrix = weighted @ design + RIDGE_WEIGHT * np.eye(design.shape[1])
+        normal_matrix = weighted @ design + ridge
         coefficients = np.linalg.solve(normal_matrix, weighted @ drifts)
         residuals = drifts - design @ coefficients
     if np.median(np.abs(residuals)) >= (1 - MIN_EXPLAINED_SHARE) * np.median(np.abs(drifts)):

@@ -12,11 +12,11 @@ from difflib import SequenceMatcher
 import numpy as np
 
 from todoku.extraction.ocr.engine import OcrEngine, StripCharacter
+from todoku.extraction.ocr.glyphs import CERTAIN_SCORE
 from todoku.extraction.ocr.images import Image, get_box_slices
 from todoku.extraction.ocr.normalization import normalize_character
 from todoku.extraction.ocr.text_line import Box
 
-CERTAIN_SCORE = 0.9
 # Digits with their separators and units, such as ８年１１月２日 or 12,400円.
 NUMBER_RUN = re.compile(r"\D?(?:\d\D?)+")
 # In text heights.
