@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getTimezoneOffset } from 'date-fns-tz';
 
 /** A day with no time or zone, as YYYY-MM-DD. String order is date order. */
@@ -27,11 +28,13 @@ export function fromLocalDate(localDate: Date): CalendarDate {
   return format(localDate, 'yyyy-MM-dd');
 }
 
+// `Date.parse` reads a date as midnight UTC, where all days are equally long. These two
+// run for every document after each edit, so they avoid the slower local-zone parsing.
 export function addCalendarDays(
   date: CalendarDate,
   dayCount: number,
 ): CalendarDate {
-  return fromLocalDate(addDays(toLocalDate(date), dayCount));
+  return getJapanDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** The result is negative when `date` is before `today`. */
@@ -39,5 +42,5 @@ export function countDaysUntil(
   date: CalendarDate,
   today: CalendarDate,
 ): number {
-  return differenceInCalendarDays(toLocalDate(date), toLocalDate(today));
+  return (Date.parse(date) - Date.parse(today)) / millisecondsInDay;
 }
