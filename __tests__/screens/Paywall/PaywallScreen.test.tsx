@@ -99,6 +99,18 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test('an unconfirmed receipt disables a second purchase', async () => {
+  const { server } = await renderPaywall();
+  server.handlers[RECEIPT_ROUTE] = () => 'disconnect';
+
+  await pressControl(BUY_YEARLY);
+
+  await screen.findByText('We could not confirm your purchase');
+  expect(
+    screen.getByRole('button', { name: BUY_YEARLY, busy: false }),
+  ).toBeDisabled();
+});
+
 test('an unavailable store offers nothing to buy', async () => {
   await renderPaywall([]);
 

@@ -30,7 +30,9 @@ export function PaywallFooter({
           <Button
             label={`Buy ${selectedOffer.id} for ${selectedOffer.displayPrice}`}
             loading={pendingAction === 'buy'}
-            disabled={pendingAction === 'restore'}
+            disabled={
+              pendingAction === 'restore' || viewModel.hasUnconfirmedReceipt
+            }
             onPress={() => viewModel.buyPlan(selectedOffer.id)}
           />
         </>

@@ -20,6 +20,8 @@ type StoreAction = 'buy' | 'restore';
 export interface Purchase {
   pendingAction: StoreAction | null;
   error: PurchaseError | null;
+  /** The store may have charged the user for a receipt that the server has not accepted. */
+  hasUnconfirmedReceipt: boolean;
   buyPlan: (planId: PlanId) => void;
   restorePurchases: () => void;
 }
@@ -32,6 +34,7 @@ export function usePurchase(onPremium: () => void): Purchase {
   const { billing } = usePlatform();
   const [pendingAction, setPendingAction] = useState<StoreAction | null>(null);
   const [error, setError] = useState<PurchaseError | null>(null);
+  const [hasUnconfirmedReceipt, setHasUnconfirmedReceipt] = useState(false);
 
   async function redeemReceipt(
     receipt: string,
@@ -39,6 +42,7 @@ export function usePurchase(onPremium: () => void): Purchase {
   ): Promise<void> {
     try {
       const isPremium = await dispatch(submitReceipt(receipt));
+      setHasUnconfirmedReceipt(false);
       if (isPremium) {
         onPremium();
         showToast(successMessage, 'success');
@@ -46,6 +50,7 @@ export function usePurchase(onPremium: () => void): Purchase {
         showToast(NO_SUBSCRIPTION_MESSAGE);
       }
     } catch (receiptError) {
+      setHasUnconfirmedReceipt(true);
       setError(describeReceiptError(receiptError));
     }
   }
@@ -68,6 +73,7 @@ export function usePurchase(onPremium: () => void): Purchase {
         showToast('Purchase cancelled');
         break;
       case 'none':
+        setHasUnconfirmedReceipt(false);
         showToast(NO_SUBSCRIPTION_MESSAGE);
         break;
       case 'failed':
@@ -79,6 +85,7 @@ export function usePurchase(onPremium: () => void): Purchase {
   return {
     pendingAction,
     error,
+    hasUnconfirmedReceipt,
     buyPlan: planId => runTransaction('buy', billing.buy(planId)),
     restorePurchases: () => runTransaction('restore', billing.restore()),
   };
