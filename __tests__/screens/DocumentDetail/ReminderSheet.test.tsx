@@ -41,14 +41,6 @@ test('closing the sheet discards its changes', async () => {
   expect(screen.getByRole('switch', { name: /Remind me/ })).toBeChecked();
 });
 
-test('an overdue document says that its reminder times have passed', async () => {
-  await openDocument({ deadline: '2020-02-10' });
-
-  await pressControl('Set a reminder');
-
-  expect(screen.getByText(/have already passed/)).toBeOnTheScreen();
-});
-
 test('account notifications can be turned on from the sheet', async () => {
   const { server } = await openDocument(BILL, {
     account: { notificationsOn: false },
@@ -81,4 +73,11 @@ test('an overdue installment shows the reminder of the next one', async () => {
   expect(
     await screen.findByLabelText('Reminder set for Sat 7 Feb 2099'),
   ).toBeOnTheScreen();
+});
+
+test('an overdue document offers no reminder', async () => {
+  await openDocument({ deadline: '2020-01-31' });
+
+  await screen.findByText('Mark done');
+  expect(screen.queryByText('Set a reminder')).toBeNull();
 });

@@ -40,6 +40,16 @@ test('a failed Apple sign-in is explained', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a notice hides the example bill', async () => {
+  const { platform } = await renderApp();
+  platform.appleSignIn.signIn.mockRejectedValue(new Error('code=1000'));
+  const example = screen.getByLabelText(/^Example:/);
+
+  await pressControl('Sign in with Apple');
+
+  expect(example).not.toBeOnTheScreen();
+});
+
 test('a canceled Apple sign-in shows no error', async () => {
   await renderApp();
 

@@ -19,7 +19,8 @@ export function WelcomeScreen(): ReactElement {
   const isShort = useIsShortLayout();
   const viewModel = useWelcomeViewModel();
   const { notice } = viewModel;
-  const showsExample = !isShort || !notice;
+  // Beside a notice about their account, users would take the example for their own bill.
+  const showsExample = notice === null;
 
   return (
     <Screen scrollable contentStyle={styles.content}>
@@ -51,7 +52,7 @@ export function WelcomeScreen(): ReactElement {
         </Typography>
       </View>
 
-      {showsExample && <ScanExample showsLetter={!isShort && !notice} />}
+      {showsExample && <ScanExample showsLetter={!isShort} />}
 
       <View style={styles.group}>
         {notice && (

@@ -88,7 +88,7 @@ function InstallmentRow({
       style={[styles.installment, isNext && styles.nextInstallment]}
     >
       <View style={styles.installmentTexts}>
-        <View style={styles.shrinkable}>
+        <View style={styles.installmentDate}>
           <Typography color={color} weight={weight}>
             {date}
           </Typography>

@@ -17,9 +17,6 @@ function renderSchedule({ draft, draftDates }: Reminder): ReactNode {
   if (!draft.isOn) {
     return 'We will not remind you about this document.';
   }
-  if (firstDate === undefined) {
-    return 'The reminder times for this deadline have already passed.';
-  }
   return (
     <>
       We will remind you at 09:00 Japan time on <Emphasis>{firstDate}</Emphasis>

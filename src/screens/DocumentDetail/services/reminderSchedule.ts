@@ -17,7 +17,7 @@ export interface LeadTimeOption {
   dateLabel: string;
 }
 
-/** Returns the soonest deadline with a reminder after `now`, or else the current deadline. */
+/** Returns the soonest deadline with a reminder after `now`, or null if there is none. */
 export function getReminderDeadline(
   document: Document,
   now: Date,
@@ -25,7 +25,7 @@ export function getReminderDeadline(
   const upcomingDeadline = listOpenDeadlines(document)
     .sort()
     .find(deadline => getReminderTimes(deadline, 0, now).length > 0);
-  return upcomingDeadline ?? document.deadline;
+  return upcomingDeadline ?? null;
 }
 
 /** Returns the dates of the reminders after `now`, such as "Fri 29 Jan", soonest first. */

@@ -21,6 +21,8 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   nextInstallment: { backgroundColor: colors.primarySubtle },
+  // The caption wraps first, so the amount stays in its column.
+  installmentDate: { flexGrow: 1, flexBasis: 136 },
   installmentTexts: {
     flex: 1,
     flexDirection: 'row',

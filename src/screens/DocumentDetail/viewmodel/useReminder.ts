@@ -49,7 +49,7 @@ function getDisablingSetting(
   return notificationsOn ? null : 'account';
 }
 
-/** Null for a document without a deadline. */
+/** Null when no reminder time is still ahead. */
 export function useReminder(document: Document): Reminder | null {
   const dispatch = useAppDispatch();
   const applyEdit = useDocumentEdit(document.id);

@@ -19,6 +19,9 @@ import { GroupCell } from './GroupCell';
 
 const NO_BREAK_SPACE = '\u00a0';
 
+// A longer date and countdown would wrap beside the badge, just after their separator.
+const MAX_DATE_LINE_LENGTH = 28;
+
 interface DocumentRowProps extends GroupPosition {
   document: Document;
   today: CalendarDate;
@@ -55,6 +58,8 @@ function DocumentRowView({
     today,
   );
   const badge = DUE_BADGES[dueState];
+  const isDateLineSplit =
+    isNarrow || `${date}${countdown}`.length > MAX_DATE_LINE_LENGTH;
   const spokenParts = [
     document.titleEn,
     sender,
@@ -102,7 +107,7 @@ function DocumentRowView({
               style={styles.leadingText}
             >
               {date}
-              {countdown && (isNarrow ? '\n' : ' · ')}
+              {countdown && (isDateLineSplit ? '\n' : ' · ')}
               {countdown && (
                 <Emphasis color={badge.color}>
                   {countdown.replaceAll(' ', NO_BREAK_SPACE)}
