@@ -82,6 +82,10 @@ def test_till_receipt_without_a_title_is_recognized_by_its_labels():
     assert get_type_id(layout) == "receipt"
 
 
+def test_blank_form_about_a_fee_is_not_a_bill():
+    assert get_type_id("# 学費延納願\n氏名 | 学籍番号\n納付できない理由") == "application_form"
+
+
 def test_claim_form_is_not_an_invoice():
     assert get_type_id("# 戸籍証明書等交付請求書\n氏名 | 住所\n手数料合計") == "application_form"
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from todoku.extraction.catalog.categories import infer_category
 from todoku.extraction.catalog.document_type import DocumentType
 from todoku.extraction.catalog.document_types import load_document_types
+from todoku.extraction.catalog.headings import TITLE_ENDING
 from todoku.extraction.catalog.keyword_matching import find_heading, measure_subject_evidence
 from todoku.extraction.catalog.letter_text import LetterText, build_letter_text
 from todoku.extraction.catalog.scam_detection import find_scam_indicators
@@ -66,7 +67,9 @@ def _select_scam_type(letter: LetterText) -> DocumentType:
 def _select_title(letter: LetterText, document_type: DocumentType | None) -> str | None:
     if document_type and (heading := find_heading(letter, document_type.match.title)):
         return heading.text
-    return letter.headings[0].text if letter.headings else None
+    # A poster or receipt that was recognized by its labels may have no title among its large print.
+    texts = (heading.text for heading in letter.headings)
+    return next((text for text in texts if not document_type or TITLE_ENDING.search(text)), None)
 
 
 def _select_category(letter: LetterText, document_type: DocumentType | None) -> Category:

@@ -21,8 +21,8 @@ TITLE_ENDING = re.compile(
 NOT_A_TITLE = re.compile(
     r"(様|殿|各位|御中)$|^〒|株式会社|有限会社|^.{1,6}[市区町村]長.{0,6}$|\d円.{0,5}$|\d日(\(.\))?(まで)?$"
 )
-# A full stop, a long clause after a comma, a greeting (拝啓), a list marker or a check box.
-BODY_TEXT = re.compile(r"。|^[拝謹]啓|[ぁ-ん]、.{15}|^[・※□☑✓①-⑳]")
+# A full stop, a long clause after a comma, a greeting (拝啓), an enclosure (添付) or a list marker.
+BODY_TEXT = re.compile(r"。|^[拝謹]啓|^添付|[ぁ-ん]、.{15}|^[・※□☑✓①-⑳]")
 # A stamp or a year on a line of its own: 重要 (important), 親展 (confidential), 至急 (urgent),
 # 転送不要 (do not forward), 料金後納郵便 (postage paid), 再発行 (reissued), 令和8年度
 STAMP = re.compile(

@@ -66,7 +66,7 @@ def _gloss_printed_title(classification: Classification) -> str | None:
         return None
     gloss = gloss_title(classification.printed_title or "")
     # A single word, such as "Notice", adds nothing.
-    return gloss if gloss and " " in gloss else None
+    return gloss if gloss and "·" in gloss else None
 
 
 def _format_count(count: int) -> str | None:

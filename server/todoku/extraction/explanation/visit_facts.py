@@ -7,15 +7,14 @@ from datetime import date
 
 from todoku.extraction.explanation.labeled_values import (
     find_label_value,
-    iterate_label_values,
     list_lines_below,
     list_row_lines,
 )
 from todoku.extraction.explanation.time_ranges import find_time_ranges
 from todoku.extraction.ocr.text_line import Box, TextLine
-from todoku.extraction.parsing.dates import find_dates
+from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.result import DeadlineKind, SourceField
-from todoku.extraction.selection.geometry import measure_distance
+from todoku.extraction.selection.geometry import measure_distance, measure_vertical_gap
 from todoku.extraction.selection.selected_fields import SelectedFields
 
 
@@ -52,8 +51,9 @@ def find_event_date(lines: Sequence[TextLine], deadline: date | None) -> str | N
     """Return the one day of an event, unless it is the `deadline`, which the user can edit."""
     days = {
         (day.month, day.day)
-        for text in iterate_label_values(lines, EVENT_LABEL)
-        for match in find_dates(text)
+        for label in lines
+        if EVENT_LABEL.search(label.text)
+        for match in _find_labeled_dates(label, lines)
         for day in (match, match.range_start)
         if day
     }
@@ -85,6 +85,22 @@ def find_reception_hours(lines: Sequence[TextLine]) -> str | None:
         if is_near_venue and RECEPTION_LABEL.search(line.text):
             return _read_hours(line, lines)
     return None
+
+
+def _find_labeled_dates(label: TextLine, lines: Sequence[TextLine]) -> list[DateMatch]:
+    """A label is often centered beside two lines, the date and the hours."""
+    lines_beside = [
+        line
+        for line in lines
+        if line.page_index == label.page_index
+        and not label.is_vertical
+        and line.box.left > label.box.center_x
+        and measure_vertical_gap(label.box, line.box) < label.box.height
+    ]
+    for group in ([label], list_row_lines(label, lines), lines_beside):
+        if dates := [match for line in group for match in find_dates(line.text)]:
+            return dates
+    return []
 
 
 def _find_deadline_line(lines: Sequence[TextLine], fields: SelectedFields) -> TextLine | None:

@@ -140,7 +140,7 @@ form:
   申告書: declaration form
   申出書: request form
   申立書: statement form
-  依頼書: request form
+  振替依頼書: direct debit form
   認定請求書: claim form
   交付請求書: form to request a certificate
   同意書: consent form
@@ -151,6 +151,13 @@ form:
   変更届: change report
   異動届: change report
   登録票: registration form
+  延納願: request to pay later
+  分納願: request to pay in parts
+  休学願: request for leave
+  退学願: request to withdraw
+  願書: application form
+  入会届: joining form
+  退会届: leaving form
 notice:
   警告: warning
   注意: caution
@@ -347,6 +354,11 @@ municipality:
   区ホームページ: ward website
   .lg.jp: local government web address
   city.: city web address
+  土木事務所: public works office
+  道路課: roads section
+  都市計画: city planning
+  ファミリーサポート: family support center
+  地域包括支援: community support center
 child_allowance:
   児童手当: child allowance
 nursery:
@@ -368,7 +380,23 @@ electricity:
   燃料費調整: fuel cost adjustment
   送電: power supply
 gas:
-  ガス: gas
+  ガス料金: gas charge
+  ガスご: gas (usage or billing)
+  ガス使用: gas usage
+  ガス検針: gas meter reading
+  ガス代: gas cost
+  ガスの: of gas
+  ガス供給: gas supply
+  LPガス: bottled gas
+  都市ガス: piped gas
+  ガス株式会社: gas company
+  ガス(株): gas company
+  ガスメーター: gas meter
+  ガス機器: gas appliance
+  ガス設備: gas equipment
+  ガス漏れ: gas leak
+  ガスもれ: gas leak
+  原料費調整: raw material cost adjustment
   プロパン: propane
 water:
   水道: water supply

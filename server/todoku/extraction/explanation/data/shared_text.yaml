@@ -51,7 +51,7 @@ summary_details:
       text: It gives a date for you to attend or be present.
     - when: asks_payment
       unless: recognized
-      text: It seems to ask you to pay.
+      text: It mentions making a payment, but we could not tell whether you owe one.
     - when: asks_return
       unless: recognized
       text: It seems to ask you to return a form.
@@ -109,7 +109,7 @@ summary_filler:
   - when: [deadline, optional]
     text: Its date matters only if you want to take part.
   - when: [deadline, to_visit]
-    text: Someone needs to be there in person.
+    text: It gives a date for this.
   - when: deadline
     text: It gives a deadline for this.
   - We found no deadline in it.
@@ -181,7 +181,7 @@ action_steps:
     - when: to_visit
       text: Take {items}. Check the letter's list for anything else.
     - when: to_submit
-      unless: packing_list
+      unless: [packing_list, optional]
       text: Its list of papers includes {items}. Check the full list for what applies to you.
   post:
     - when: [deadline, must_arrive]

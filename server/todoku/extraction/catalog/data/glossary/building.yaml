@@ -33,3 +33,6 @@ terms:
   - 駐車場 | ちゅうしゃじょう | 1 | car park | Check whether it needs a contract or a fee.
   - 消防設備点検/消防用設備点検 | しょうぼう せつび てんけん/しょうぼうよう せつび てんけん | 5 | fire safety inspection | The law requires it regularly, and it often includes the alarms inside each flat.
   - 消防用設備/消防設備 | しょうぼうよう せつび/しょうぼう せつび | 4 | fire safety equipment | Alarms, extinguishers and escape ladders, which must be checked regularly by law.
+  - 施工業者 | せこう ぎょうしゃ | 3 | contractor | The company that does the work.
+  - 片側交互通行 | かたがわ こうご つうこう | 4 | single-lane traffic | Vehicles take turns to pass the works.
+  - 迂回 | うかい | 4 | detour | You will need another route.

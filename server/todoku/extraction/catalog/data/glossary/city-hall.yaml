@@ -64,3 +64,6 @@ terms:
   - 投票所 | とうひょうじょ | 2 | polling station | Where a registered voter goes to vote.
   - 処理券 | しょり けん | 4 | disposal sticker | Buy this and stick it on a large item before collection.
   - 指定収集袋 | してい しゅうしゅう ぶくろ | 4 | official rubbish bag | The kind of bag that your city collects.
+  - 都市計画道路 | とし けいかく どうろ | 3 | planned road | A road that is built under the city plan.
+  - 実績報告書 | じっせき ほうこくしょ | 4 | completion report | For a subsidy, the form that shows what was done and spent.
+  - 補助率 | ほじょ りつ | 4 | subsidy rate | The share of the cost that is covered.

@@ -52,3 +52,29 @@ terms:
   - 挙式 | きょしき | 4 | wedding ceremony | It usually starts before the reception.
   - 祝儀 | しゅうぎ | 3 | gift of money | Guests often bring this in a special envelope.
   - 募集要項 | ぼしゅう ようこう | 3 | application guidelines | They say who can apply, and how.
+  - 順延 | じゅんえん | 4 | postponed | If it cannot go ahead, it moves to a later day.
+  - 荒天中止 | こうてん ちゅうし | 4 | cancelled in bad weather | Check on the day if the weather is stormy.
+  - 小雨決行 | こさめ けっこう | 4 | goes ahead in light rain | Only heavy rain stops it.
+  - 前売(り) | まえうり | 4 | advance sale | Tickets that are sold before the day.
+  - 食券 | しょっけん | 3 | food ticket | You exchange this for food.
+  - 整理券 | せいり けん | 4 | numbered ticket | It gives you your turn or time slot.
+  - 事前申(し)込(み) | じぜん もうしこみ | 4 | signing up in advance | Check whether it is needed (必要) or not (不要).
+  - 申(し)込(み)先 | もうしこみ さき | 3 | where to sign up | The contact for applications.
+  - 模擬店 | もぎてん | 3 | food stall | A stall run by volunteers at a festival.
+  - 盆踊り | ぼんおどり | 3 | summer folk dancing | A traditional dance at summer festivals.
+  - 講師 | こうし | 3 | speaker or instructor | The person who leads the class.
+  - 子ども会 | こども かい | 3 | children's association | A neighbourhood group that runs activities for children.
+  - 会則 | かいそく | 3 | association rules | They set out fees and members' duties.
+  - 議案 | ぎあん | 3 | motion | A proposal that members vote on.
+  - 目安 | めやす | 3 | rough guide | A suggested figure, not an exact one.
+  - 注意喚起 | ちゅうい かんき | 4 | alert | The sender wants residents to take care.
+  - 防犯 | ぼうはん | 3 | crime prevention | Advice or activity to keep you and your home safe.
+  - 空き巣 | あきす | 4 | burglary of an empty home | Lock doors and windows when you go out.
+  - 不審者 | ふしんしゃ | 4 | suspicious person | Someone whose behaviour has worried residents.
+  - 施錠/戸締(ま)り | せじょう/とじまり | 3 | locking up | Locking your doors and windows.
+  - 交番 | こうばん | 3 | police box | A small local police post where you can ask for help.
+  - 訪問営業 | ほうもん えいぎょう | 3 | doorstep selling | You do not have to sign on the spot.
+  - 防災行政無線 | ぼうさい ぎょうせい むせん | 4 | public loudspeaker system | The outdoor speakers used for alerts and drills.
+  - 安否確認 | あんぴ かくにん | 4 | safety check | Confirming that people are safe after a disaster.
+  - 緊急地震速報 | きんきゅう じしん そくほう | 4 | earthquake early warning | An alarm that comes just before strong shaking.
+  - 水質検査 | すいしつ けんさ | 3 | water quality test | A check of whether water is safe to drink.

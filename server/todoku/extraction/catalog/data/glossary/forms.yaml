@@ -133,3 +133,6 @@ terms:
   - 切(り)替え/切替 | きりかえ | 3 | switching over | A change from one method, card or scheme to another.
   - 兼 | けん | 1 | and also | Joins two names in a title, when one paper serves as both.
   - 支給申請書 | しきゅう しんせいしょ | 4 | benefit claim form | The form with which you ask for the money.
+  - 上限 | じょうげん | 3 | upper limit | The most that applies, not a sum that you owe.
+  - 公印省略 | こういん しょうりゃく | 2 | official seal omitted | Routine letters are often sent without a seal.
+  - 実施 | じっし | 1 | taking place | Something is being held or carried out.

@@ -127,3 +127,7 @@ terms:
   - 既納付額/既納額 | きのうふがく/きのうがく | 3 | paid so far | What the sender had received when the letter was made.
   - 領収金額/領収額 | りょうしゅう きんがく/りょうしゅうがく | 2 | amount received | The sum that a receipt is for.
   - 前納報奨金/前納割引 | ぜんのう ほうしょうきん/ぜんのう わりびき | 3 | discount for paying ahead | It applies only when the whole period is paid in advance.
+  - 単価 | たんか | 2 | unit price | The price of one item or unit.
+  - 外税 | そとぜい | 3 | tax added on top | Consumption tax that is not in the listed price.
+  - 内税 | うちぜい | 3 | tax included | Consumption tax that is already in the price.
+  - 釣銭 | つりせん | 2 | change | The money that is handed back to you.

@@ -42,3 +42,4 @@ terms:
   - 指定校 | していこう | 3 | designated school | For children, this is the public school that serves your address.
   - 行事予定/行事 | ぎょうじ よてい/ぎょうじ | 2 | events | Special days, which can change the usual times.
   - 引(き)渡(し)訓練 | ひきわたし くんれん | 4 | pick-up drill | Parents practise collecting their child after a disaster.
+  - PTA | ぴーてぃーえー | 3 | parent-teacher association | The group through which parents help with school activities.

@@ -84,6 +84,7 @@
   title: Your child's check-up
   summary:
     - Your child is invited to a routine health check-up.
+    - It looks at your child's growth and health, and a parent goes too.
   steps:
     - when: questionnaire
       text: Fill in the health questionnaire (問診票) at home.

@@ -328,29 +328,10 @@
   title: Disaster preparedness
   summary:
     - This is about preparing for a fire, earthquake or other emergency.
+    - It announces a drill or event on {event_date}.
   steps:
     - Look for your evacuation site (避難所 or 避難場所) and the date of any drill (訓練).
   phrase: explain
   terms:
     避難所: Where you can stay if your home is unsafe.
     防災訓練: A practice, not a real emergency.
-
-- id: fraud_prevention_notice
-  category: city_hall
-  match:
-    title: {詐欺: fraud, サギ: fraud, 架空請求: fake billing, 悪質商法: dishonest selling, 消費者被害: consumer harm, 消費者トラブル: consumer trouble, だまされ: being deceived, 不審な: suspicious, 防犯: crime prevention, フィッシング: phishing}
-    labels: {詐欺: fraud, 手口: tricks, 被害: harm, 消費生活センター: consumer center, 消費者ホットライン: consumer hotline, "#9110": police advice line}
-    not_in_text: due_labels
-  is_information_only: true
-  title: Warning about fraud and crime
-  summary:
-    - This leaflet warns residents about scams or other crime.
-    - Any sums and demands that it quotes are examples.
-  steps:
-    - If you get a call, message or letter that worries you, call the consumer hotline on 188 before you pay or reply.
-  guides: [scam-mail]
-  phrase: report_fraud
-  terms:
-    架空請求: A bill for something that you never used.
-    還付金詐欺: A promised refund is the bait.
-    消費生活センター: It gives free advice. Dial 188 to reach it.

@@ -205,7 +205,7 @@
   has_variable_category: true
   is_broad: true
   match:
-    title: {開催: being held, 講座: course, 教室: class, 講演会: lecture, 講習会: workshop, 説明会: briefing, 相談会: advice session, セミナー: seminar, まつり: festival, 祭: festival, フェス: festival, フェア: fair, 大会: tournament, イベント: event, コンサート: concert, 交流会: social gathering, 参加者募集: call for participants, 体験: trial session, 総会: general meeting, 一斉清掃: community clean-up, 運動会: sports day, ワークショップ: workshop, 企画展: exhibition, つどい: gathering, 研修会: training session}
+    title: {開催: being held, 講座: course, 教室: class, 講演会: lecture, 講習会: workshop, 説明会: briefing, 相談会: advice session, セミナー: seminar, まつり: festival, 祭: festival, フェス: festival, フェア: fair, 大会: tournament, イベント: event, コンサート: concert, 交流会: social gathering, 参加者募集: call for participants, 体験: trial session, 総会: general meeting, 運動会: sports day, ワークショップ: workshop, 企画展: exhibition, つどい: gathering, 研修会: training session}
     labels: {日時: date and time, 会場: venue, 定員: capacity, 参加費: entry fee, 主催: organizer, 講師: speaker, 先着: first come first served, 入場無料: free entry, 雨天: in case of rain, 申込方法: how to sign up}
     not_in_title: [bill, receipt]
   traits: [optional, title_gloss]
@@ -221,6 +221,19 @@
     参加費: It applies only if you take part.
     先着: Places go to those who sign up first.
     申込: Look here for how to sign up.
+
+- id: community_cleanup
+  category: other
+  has_variable_category: true
+  match:
+    title: {一斉清掃: community clean-up, 清掃活動: cleaning activity, 地域清掃: local clean-up, 町内清掃: neighborhood clean-up, 美化活動: tidying campaign, クリーン作戦: clean-up campaign, ゼロ運動: zero litter campaign}
+  deadline_kind: visit
+  title: Neighbourhood clean-up day
+  summary:
+    - Residents are asked to help clean up the local area.
+  steps:
+    - If you can join in, check the starting time and what happens if it rains (雨天). Neighbours can tell you where to meet.
+  phrase: join_event
 
 - id: personal_invitation
   category: other
@@ -247,7 +260,7 @@
   summary:
     - This invites people to apply for something.
   steps:
-    - If you are interested, check who can apply (対象 or 応募資格).
+    - Check who can apply (対象 or 応募資格).
   phrase: ask_eligibility
   terms:
     応募資格: Check this first to see whether you can apply.

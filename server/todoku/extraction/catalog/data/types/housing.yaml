@@ -186,6 +186,9 @@
   title: Drain cleaning visit
   summary:
     - Workers are coming to clean the drains in your building.
+    - when: to_visit
+      unless: no_need_to_be_home
+      text: Someone needs to be at home to let them in.
   steps:
     - &be_at_home
       when: to_visit

@@ -74,3 +74,23 @@
     原債権者: The company that first billed you. Confirm the debt with it.
     遅延損害金: This grows for each day that the money is late.
     法的措置: The sender may go to court if it hears nothing.
+
+- id: fraud_prevention_notice
+  category: other
+  match:
+    title: {詐欺: fraud, 空き巣: burglary, 不審者: suspicious person, サギ: fraud, 架空請求: fake billing, 悪質商法: dishonest selling, 消費者被害: consumer harm, 消費者トラブル: consumer trouble, だまされ: being deceived, 不審な: suspicious, 防犯: crime prevention, フィッシング: phishing}
+    labels: {詐欺: fraud, だま: deceiving, 防犯: crime prevention, 犯人: offender, 手口: tricks, 被害: harm, 消費生活センター: consumer center, 消費者ホットライン: consumer hotline, "#9110": police advice line}
+    not_in_text: due_labels
+  is_information_only: true
+  title: Warning about fraud and crime
+  summary:
+    - This leaflet warns residents about scams or other crime.
+    - Any sums and demands that it quotes are examples.
+  steps:
+    - If you get a call, message or letter that worries you, call the consumer hotline on 188 before you pay or reply.
+  guides: [scam-mail]
+  phrase: report_fraud
+  terms:
+    架空請求: A bill for something that you never used.
+    還付金詐欺: A promised refund is the bait.
+    消費生活センター: It gives free advice. Dial 188 to reach it.

@@ -3,7 +3,7 @@
   match:
     title: [bill, payment_request, debit_notice, {学納金: school fees, 授業料: tuition, 学費: tuition}]
     subject: {学納金: school fees, 授業料: tuition, 学費: tuition, 入学金: admission fee}
-    not_in_title: {免除: waiver, 減免: reduction, 奨学: scholarship, 改定: revision, 支援金: support payment}
+    not_in_title: [form, {免除: waiver, 減免: reduction, 奨学: scholarship, 改定: revision, 支援金: support payment}]
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -49,7 +49,7 @@
   match:
     title: [bill, payment_request, debit_notice, assessment, reassessment, {給食費: lunch fee, 徴収金: collected fees, 教材費: materials fee, 諸費: sundry fees, PTA会費: PTA fee}]
     subject: {給食費: lunch fee, 学校徴収金: school fees, 教材費: materials fee, 学年費: class fee, PTA会費: PTA fee, 学校諸費: school fees}
-    not_in_title: [demand, failed_debit, price_change, {無償: free of charge, 授業料: tuition, 学納金: tuition, 学費: tuition}]
+    not_in_title: [form, demand, failed_debit, price_change, {無償: free of charge, 授業料: tuition, 学納金: tuition, 学費: tuition}]
   deadline_kind: pay
   amount_kind: due
   expects_amount: true

@@ -113,6 +113,7 @@
   match:
     title: [payment_request, {会費: membership fee, 区費: district fee}]
     subject: neighborhood
+    not_in_title: [form, {募集: call for members, 募金: fundraising}]
   deadline_kind: pay
   amount_kind: due
   expects_amount: true
@@ -134,7 +135,7 @@
   match:
     title: [bill, payment_request, debit_notice, {会費: membership fee, 月謝: monthly lesson fee}]
     subject: {会費: membership fee, 月謝: monthly lesson fee, 受講料: course fee}
-    not_in_title: [demand, failed_debit, price_change, {無料: free}]
+    not_in_title: [form, demand, failed_debit, price_change, {無料: free, 募集: call for members}]
     not_in_text: [neighborhood, {PTA: parent-teacher association, リボ: revolving credit, キャンペーン: promotion}]
   deadline_kind: pay
   amount_kind: due

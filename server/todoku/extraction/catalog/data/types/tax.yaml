@@ -403,7 +403,7 @@
     - That is why most employees do not have to file a tax return.
   steps:
     - Fill in the forms and give them to your employer.
-    - To claim for relatives abroad, add proof of the relationship and of the money you sent.
+    - If you claim for relatives abroad, add proof of the relationship and of the money you sent.
   guides: [tax-return]
   phrase: fill_form
   terms:
