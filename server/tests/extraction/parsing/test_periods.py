@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
 
-from todoku.extraction.parsing.periods import find_periods, find_relative_days
+from todoku.extraction.parsing.periods import find_periods
 
 
 @pytest.mark.parametrize(
@@ -17,6 +17,7 @@ from todoku.extraction.parsing.periods import find_periods, find_relative_days
         ("発行日の翌日から起算して14日以内", date(2027, 2, 14)),
         ("発行日から1か月以内", date(2027, 2, 28)),
         ("発行日から1ヶ月以内", date(2027, 2, 28)),
+        ("満了日の1か月前まで", date(2026, 12, 31)),
         ("発行日から2年以内", date(2029, 1, 31)),
     ],
 )
@@ -32,7 +33,7 @@ def test_origin_starts_after_the_topic_particle():
     assert period.origin_text == "検針日"
 
 
-@pytest.mark.parametrize("text", ["14日以内に届出", "退去日の1か月前まで", "受付から3週間で振込"])
+@pytest.mark.parametrize("text", ["14日以内に届出", "期限の3か月前から", "受付から3週間で振込"])
 def test_finds_no_period(text):
     assert find_periods(text) == []
 
@@ -43,21 +44,3 @@ def test_any_count_of_days_is_added_to_the_origin(origin, day_count):
     [period] = find_periods(f"発行日から{day_count}日以内")
 
     assert period.get_last_day(origin) == origin + timedelta(days=day_count)
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [
-        ("今月20日", date(2026, 12, 20)),
-        ("当月末", date(2026, 12, 31)),
-        ("翌月末日", date(2027, 1, 31)),
-    ],
-)
-def test_relative_day_is_counted_from_the_issue_date(text, expected):
-    [day] = find_relative_days(text)
-
-    assert day.get_date(date(2026, 12, 5)) == expected
-
-
-def test_month_after_another_event_is_not_a_relative_day():
-    assert find_relative_days("納付対象月の翌月末日") == []

@@ -129,3 +129,25 @@ def test_right_aligned_amount_belongs_to_the_header_on_its_left():
     amounts = [create_line("37,500", left=500, top=80), create_line("37,000", left=820, top=80)]
 
     assert list_schedule(select_from_lines(headers + amounts)) == EXPECTED_SCHEDULE[:2]
+
+
+def test_payment_period_on_two_lines_is_due_on_its_last_day():
+    fields = select_from_layout("""
+        期別 | 第1期 | 第2期
+        税額 | 37,500 | 37,000
+        納期 | 令和8年6月1日から | 令和8年8月1日から
+        | 同年6月30日まで | 同年8月31日まで
+    """)
+
+    assert list_schedule(fields) == EXPECTED_SCHEDULE[:2]
+
+
+def test_neighboring_table_does_not_supply_amounts():
+    fields = select_from_layout("""
+        内訳 | 更正後 | 納期限 | 税額
+        所得割 | 74,200 | R8.6.30 | 37,500
+        | | R8.8.31 | 37,000
+        | | R8.11.2 | 36,000
+    """)
+
+    assert list_schedule(fields) == EXPECTED_SCHEDULE

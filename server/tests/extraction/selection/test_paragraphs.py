@@ -43,6 +43,13 @@ def test_joins_a_stamped_date_with_its_sentence():
     assert list_paragraphs(lines) == ["2026.6.5までにおいでください。"]
 
 
+def test_joins_a_date_that_is_filled_into_a_form():
+    texts = ["1", "月", "19", "日"]
+    lines = [create_line(text, left=70 * index) for index, text in enumerate(texts)]
+
+    assert list_paragraphs(lines) == ["1月19日"]
+
+
 def test_keeps_table_rows_apart():
     lines = create_lines("納期限令和8年6月30日\n発行日令和8年6月10日")
 

@@ -155,6 +155,12 @@ def test_receipt_is_paid():
     assert (fields.amount_yen, fields.amount_kind) == (19_800, AmountKind.PAID)
 
 
+def test_stamped_receipt_of_a_payment_slip_is_paid():
+    fields = select_from_layout(TAX_NOTICE + "上記の金額を領収しました。\n領収\n27.1.5")
+
+    assert (fields.amount_kind, fields.deadline) == (AmountKind.PAID, None)
+
+
 def test_unstamped_receipt_of_a_payment_slip_is_due():
     fields = select_from_layout(
         TAX_NOTICE + "上記の金額を領収しました。\n領収日付印のないものは無効です。", priors=RECEIPT

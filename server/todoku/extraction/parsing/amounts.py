@@ -7,6 +7,7 @@ from todoku.extraction.parsing.numerals import KANJI_DIGITS, KANJI_UNITS, parse_
 from todoku.extraction.result import MAX_AMOUNT_YEN
 
 _KANJI = KANJI_DIGITS + KANJI_UNITS
+_DIGIT = f"[0-9{KANJI_DIGITS}]"
 _AMOUNT = re.compile(
     rf"""
     (?P<sign>[▲△]\ ?|(?<![0-9A-Za-z円)])[-−])?     # ▲3,200 and -3,200 are negative
@@ -14,6 +15,7 @@ _AMOUNT = re.compile(
     (?P<inner_sign>(?<=[¥\\])[-−])?                # ¥-3,200
     (?P<number>
         [0-9](?:\ [0-9](?![0-9,.])){{2,}}          # one digit per box: 2 4 0 0 0
+      | {_DIGIT}{{1,3}}(?:、{_DIGIT}{{3}})+(?=円)  # the comma of vertical writing: 二六、八四〇
       | [0-9{_KANJI}](?:[0-9{_KANJI}OoIl壬干]|[,.](?=[0-9OoIl])|\ ?,\ ?(?=[0-9]{{3}}(?![0-9])))*
     )
     (?P<unit>\ ?[円圓])?                           # yen, in its current and its old form
@@ -27,7 +29,7 @@ _DIGIT_POSITIONS = "千百十"
 # OCR often reads the thousands separator as a period: 12.340.
 _GROUPED_DIGITS = re.compile(r"[1-9][0-9]{0,2}([,.][0-9]{3})+")
 # A digit is missing or extra: 12,34 or 1234,567.
-_MISPLACED_SEPARATOR = re.compile(r",(?![0-9]{3}(?![0-9]))|[0-9]{4},")
+_MISPLACED_SEPARATOR = re.compile(rf",(?!{_DIGIT}{{3}}(?![0-9]))|[0-9]{{4}},")
 # Without a currency mark, a number must not be part of a code, a time, an ordinal (第1, "first")
 # or an era year (令和8), and must not have a unit (30日, "30 days").
 _BARE_NUMBER = re.compile(
@@ -61,7 +63,7 @@ def find_barcode_amounts(text: str) -> list[int]:
 
 def _parse_amount(match: re.Match[str]) -> AmountMatch | None:
     has_currency_mark = bool(match["symbol"] or match["unit"])
-    printed_digits = match["number"].replace(" ", "")
+    printed_digits = match["number"].replace(" ", "").replace("、", ",")
     digits = printed_digits.translate(_LOOKALIKES_TO_DIGITS)
     is_grouped = bool(_GROUPED_DIGITS.fullmatch(digits))
     if not has_currency_mark:

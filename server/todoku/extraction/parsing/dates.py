@@ -14,9 +14,9 @@ from todoku.extraction.parsing.years import (
 )
 
 # Monday to Sunday.
-_WEEKDAYS = "月火水木金土日"
-# 末 is "end", as in 2月末日, the last day of February.
-_MONTH_END = "末"
+WEEKDAYS = "月火水木金土日"
+# 2月末日 is "the last day of February", and 2月中に is "during February".
+_MONTH_END = "(?P<month_end>末|中(?=に))"
 _LEAP_YEAR = 2000
 
 _ERA = rf"(?:(?P<era>{ERA_PATTERN})[ .]?)?"
@@ -24,7 +24,7 @@ _ERA = rf"(?:(?P<era>{ERA_PATTERN})[ .]?)?"
 _YEAR = rf"{_ERA}(?P<year>{YEAR_PATTERN}) ?(?:\([^()]{{2,6}}\))?年 ?(?:\([^()]{{2,7}}\))? ?"
 _DAY = rf"(?P<day>(?:{SMALL_NUMBER_PATTERN})(?= ?日)|{_MONTH_END})(?: ?日)?"
 # (金), (金曜日), (月・祝) or 金曜日: Friday, or Monday and a public holiday.
-_WEEKDAY = rf"(?: ?\(? ?(?P<weekday>[{_WEEKDAYS}])(?:(?:曜日?)?(?:.?[祝休]日?)? ?\)|曜日?))?"
+_WEEKDAY = rf"(?: ?\(? ?(?P<weekday>[{WEEKDAYS}])(?:(?:曜日?)?(?:.?[祝休]日?)? ?\)|曜日?))?"
 _DATE_FORMATS = tuple(
     re.compile(pattern + _WEEKDAY)
     for pattern in (
@@ -37,6 +37,8 @@ _DATE_FORMATS = tuple(
         # 2026-06-30 or R8-06-30
         r"(?<![0-9A-Z-])(?P<era>R)?(?P<year>(?(era)[0-9]{1,2}|20[0-9]{2}))-"
         r"(?P<month>[0-9]{1,2})-(?P<day>[0-9]{1,2})(?![0-9-])",
+        # 20260630
+        r"(?<![0-9A-Z-])(?P<year>20[2-3][0-9])(?P<month>[01][0-9])(?P<day>[0-3][0-9])(?![0-9円-])",
         # 6/30, but not a count of payments (回), pages (ページ, 頁) or sheets (枚)
         r"(?<![0-9/.])(?P<month>[0-9]{1,2})/(?P<day>[0-9]{1,2})(?![0-9/]| ?[回ペ頁枚])",
     )
@@ -85,7 +87,7 @@ def find_dates(text: str) -> list[DateMatch]:
 
 def _parse_date(match: re.Match[str]) -> DateMatch | None:
     groups = match.groupdict()
-    years = parse_years(groups["era"], groups["year"]) if groups.get("year") else ()
+    years = parse_years(groups.get("era"), groups["year"]) if groups.get("year") else ()
     month = parse_number(groups["month"].replace(" ", "")) or 0
     if (groups.get("year") and not years) or not 1 <= month <= 12:
         return None
@@ -98,11 +100,15 @@ def _is_valid_date(match: DateMatch) -> bool:
 
 
 def _parse_day(match: re.Match[str]) -> int | None:
-    return None if match["day"] == _MONTH_END else parse_number(match["day"].replace(" ", "")) or 0
+    return (
+        None
+        if match.groupdict().get("month_end")
+        else parse_number(match["day"].replace(" ", "")) or 0
+    )
 
 
 def _parse_weekday(match: re.Match[str]) -> int | None:
-    return _WEEKDAYS.index(match["weekday"]) if match["weekday"] else None
+    return WEEKDAYS.index(match["weekday"]) if match["weekday"] else None
 
 
 def _merge_ranges(text: str, dates: list[DateMatch]) -> list[DateMatch]:

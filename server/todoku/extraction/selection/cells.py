@@ -7,12 +7,8 @@ from dataclasses import dataclass
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.parsing.amounts import AmountMatch, find_amounts
 from todoku.extraction.parsing.dates import DateMatch, find_dates
-from todoku.extraction.parsing.periods import (
-    PeriodMatch,
-    RelativeDayMatch,
-    find_periods,
-    find_relative_days,
-)
+from todoku.extraction.parsing.periods import PeriodMatch, find_periods
+from todoku.extraction.parsing.relative_days import RelativeDayMatch, find_relative_days
 from todoku.extraction.selection.geometry import find_vertical_pages, is_same_row, to_reading_frame
 from todoku.extraction.selection.paragraphs import is_prose
 
@@ -85,7 +81,7 @@ def split_into_cells(paragraphs: Sequence[TextLine]) -> list[Cell]:
 def find_values(text: str) -> list[ValueMatch]:
     """Return the values in `text` from left to right. The digits of a date are not an amount."""
     values: list[ValueMatch] = []
-    for find_matches in (find_periods, find_relative_days, find_dates, find_amounts):
+    for find_matches in (find_periods, find_dates, find_relative_days, find_amounts):
         for match in find_matches(text):
             values.append(match)
             text = text[: match.start] + " " * (match.end - match.start) + text[match.end :]

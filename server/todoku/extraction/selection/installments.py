@@ -1,38 +1,24 @@
-"""Pair payment dates with their amounts, in a table or on separate payment slips."""
+"""Decide whether the due dates and amounts of a letter form a schedule of installments."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.due_dates import list_due_dates
-from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.installment_cells import list_installment_cells
+from todoku.extraction.selection.installment_pairing import Installment, pair_dates_with_amounts
 from todoku.extraction.selection.letter_dates import LetterDates
-from todoku.extraction.selection.vocabulary import load_vocabulary
-from todoku.extraction.selection.weights import load_weights
 
 MIN_INSTALLMENT_COUNT = 2
-
-
-@dataclass(frozen=True)
-class Installment:
-    due_date: Candidate[date]
-    amount: Candidate[int]
-    is_paid: bool
-    is_in_table: bool
 
 
 @dataclass(frozen=True)
 class Schedule:
     installments: tuple[Installment, ...] = ()
     """In order of due date."""
-    unpaired_dates: tuple[Candidate[date], ...] = ()
-    """Due dates in a table for which no amount was read."""
+    unpaired_dates: tuple[date, ...] = ()
+    """Coming due dates for which no amount was read."""
 
     @property
     def unpaid_installments(self) -> list[Installment]:
@@ -44,77 +30,42 @@ def find_schedule(dates: LetterDates, amounts: Sequence[Candidate[int]], grid: G
     if len({due_date.value for due_date in due_dates}) < MIN_INSTALLMENT_COUNT:
         return Schedule()
 
-    pairs = []
-    unpaired_dates = []
-    for due_date in due_dates:
-        cells = list_installment_cells(due_date, due_dates, grid)
-        if installment := _pair_with_amount(due_date, cells, amounts):
-            pairs.append(installment)
-        elif cells is not None and not due_date.cell.is_in_prose:
-            unpaired_dates.append(due_date)
-    pairs = _drop_unrelated_slips(pairs)
+    pairs = _drop_unrelated_slips(pair_dates_with_amounts(due_dates, amounts, grid))
     by_date = {pair.due_date.value: pair for pair in sorted(pairs, key=_rank_pair)}
     installments = [by_date[day] for day in sorted(by_date) if by_date[day].amount.value > 0]
+    series_dates = _list_series_dates(due_dates, dates.issue_date)
     if not _is_schedule(installments, due_dates, dates.issue_date):
-        return Schedule()
+        return Schedule(unpaired_dates=series_dates)
     return Schedule(
         installments=tuple(installments),
-        unpaired_dates=tuple(day for day in unpaired_dates if day.value not in by_date),
+        unpaired_dates=tuple(day for day in series_dates if day not in by_date),
     )
 
 
-def _pair_with_amount(
-    due_date: Candidate[date], cells: Sequence[Cell] | None, amounts: Sequence[Candidate[int]]
-) -> Installment | None:
-    """Take the amount from `cells`, or from the date's payment slip if `cells` is None."""
-    weights = load_weights().installments
-    date_cell = due_date.cell
-    if cells is not None:
-        nearby = [amount for amount in amounts if amount.cell in cells]
-        min_score = load_weights().amount.bare_number
-    elif date_cell.is_in_prose:
-        return None
-    else:
-        page_index = date_cell.line.page_index
-        nearby = [amount for amount in amounts if amount.cell.line.page_index == page_index]
-        min_score = weights.min_slip_amount_score
-
-    def rank_amount(amount: Candidate[int]) -> float:
-        distance = measure_distance(date_cell.box, amount.cell.box) / date_cell.box.height
-        return -distance if cells is None else amount.score - weights.distance_penalty * distance
-
-    payable = [
-        amount
-        for amount in nearby
-        if amount.score >= min_score and amount.allows_kind(AmountKind.DUE)
-    ]
-    if not payable:
-        return None
-    amount = max(payable, key=rank_amount)
-    is_paid = cells is not None and _is_marked_paid(amount, cells, nearby)
-    return Installment(due_date, amount, is_paid, is_in_table=cells is not None)
+def _list_series_dates(
+    due_dates: Sequence[Candidate[date]], issue_date: date | None
+) -> tuple[date, ...]:
+    """Return the coming due dates that are labeled like another one, as installments are."""
+    listed = [due_date for due_date in due_dates if not due_date.cell.is_in_prose]
+    return tuple(
+        due_date.value
+        for due_date in listed
+        if due_date.value >= (issue_date or date.min) and _has_sibling_date(due_date, listed)
+    )
 
 
-def _is_marked_paid(
-    amount: Candidate[int], cells: Sequence[Cell], row_amounts: Sequence[Candidate[int]]
-) -> bool:
-    markers = load_vocabulary().markers
-    has_paid_mark = any(markers.paid_mark.occurs_in(cell.text) for cell in cells)
-    paid_amounts = [other for other in row_amounts if other.has_label(markers.paid_amount_label)]
-    billed_yen = max(other.value for other in row_amounts)
-    return has_paid_mark or any(paid.value == amount.value == billed_yen for paid in paid_amounts)
+def _has_sibling_date(due_date: Candidate[date], due_dates: Sequence[Candidate[date]]) -> bool:
+    return any(
+        other.label_stem == due_date.label_stem and other.value != due_date.value
+        for other in due_dates
+    )
 
 
 def _drop_unrelated_slips(pairs: Sequence[Installment]) -> list[Installment]:
     """The dates of one schedule are labeled alike, so another label is another kind of date."""
-    dates_by_label = defaultdict(set)
-    for pair in pairs:
-        dates_by_label[pair.due_date.label_stem].add(pair.due_date.value)
+    due_dates = [pair.due_date for pair in pairs]
     return [
-        pair
-        for pair in pairs
-        if pair.is_in_table
-        or len(dates_by_label[pair.due_date.label_stem]) >= MIN_INSTALLMENT_COUNT
+        pair for pair in pairs if pair.is_in_table or _has_sibling_date(pair.due_date, due_dates)
     ]
 
 

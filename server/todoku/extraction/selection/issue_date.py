@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
+from todoku.extraction.parsing.dates import DateMatch
 from todoku.extraction.parsing.years import find_months
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.scoring import score_candidate
@@ -26,7 +27,8 @@ def select_issue_date(dates: Sequence[Candidate[date]], letter_text: str) -> dat
 def _is_dateline(candidate: Candidate[date]) -> bool:
     """A formal letter prints its date on a line of its own, without a label."""
     cell = candidate.cell
-    if cell.start > 0 or cell.is_in_prose or candidate.score < 0:
+    is_range = isinstance(cell.match, DateMatch) and cell.match.range_start is not None
+    if is_range or cell.start > 0 or cell.is_in_prose or candidate.score < 0:
         return False
     as_deadline = score_candidate(candidate, load_vocabulary().deadline)
     return as_deadline.label is None and as_deadline.score == 0

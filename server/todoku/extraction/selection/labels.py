@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from itertools import groupby, pairwise, starmap
 
 from todoku.extraction.ocr.text_line import Box, merge_boxes
 from todoku.extraction.selection.cells import Cell
@@ -15,6 +16,9 @@ MAX_PROSE_OFFSET = 8
 # The lines of one table cell are at most this many line heights apart.
 MAX_STACKED_LINE_GAP = 0.7
 MAX_STACKED_LINE_LENGTH = 10
+# In line heights.
+MAX_ALIGNMENT_ERROR = 1.5
+MAX_ROW_TYPE_RUN_COUNT = 2
 
 
 class Link(StrEnum):
@@ -57,27 +61,44 @@ def _find_inline_label(value: Cell, grid: Grid) -> Label | None:
 
 
 def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid) -> Label | None:
-    skipped_values = []
+    """Return the first text on `path`, unless it belongs to something else."""
+    values = [value]
     for cell in path:
-        if cell.match:
-            skipped_values.append(cell)
-        if cell.line is value.line:
-            continue
-        if cell.is_in_prose:
+        if cell.is_in_prose and cell.line is not value.line:
             return None
-        if cell.has_words:
-            if any(skipped.line is cell.line for skipped in skipped_values):
+        if cell.match:
+            values.append(cell)
+        elif cell.has_words and cell.line is not value.line:
+            if not _reaches_value(cell, values, link, grid):
                 return None
-            if link is Link.COLUMN and _has_row_value(cell, value, grid):
-                return None
-            parts = _find_stacked_lines(cell, [value, *skipped_values][-1], link, grid)
+            parts = _find_stacked_lines(cell, values[-1], link, grid)
             return Label(
                 text="".join(part.text for part in parts),
                 page_box=merge_boxes(part.page_box for part in parts),
                 link=link,
-                skipped_values=tuple(skipped_values),
+                skipped_values=tuple(values[1:]),
             )
     return None
+
+
+def _reaches_value(label: Cell, values: Sequence[Cell], link: Link, grid: Grid) -> bool:
+    """`label` applies to `values[0]`, across the rest of `values`."""
+    if any(value.line is label.line for value in values):
+        return False
+    if link is Link.ROW:
+        # Amounts, a date, then more amounts: the row has crossed into a neighboring table.
+        type_runs = list(groupby(type(value.match) for value in values))
+        return len(type_runs) <= MAX_ROW_TYPE_RUN_COUNT
+    is_one_column = not any(starmap(_is_misaligned, pairwise(values)))
+    return is_one_column and not _has_row_value(label, values[0], grid)
+
+
+def _is_misaligned(cell: Cell, value: Cell) -> bool:
+    """Values of one type that belong to one column share an edge or a center."""
+    box, other = cell.box, value.box
+    offsets = box.left - other.left, box.center_x - other.center_x, box.right - other.right
+    is_aligned = min(map(abs, offsets)) <= MAX_ALIGNMENT_ERROR * other.height
+    return type(cell.match) is type(value.match) and not is_aligned
 
 
 def _has_row_value(label: Cell, value: Cell, grid: Grid) -> bool:

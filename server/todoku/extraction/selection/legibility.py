@@ -5,6 +5,7 @@ from datetime import date
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.parsing.amounts import AmountMatch
 from todoku.extraction.parsing.dates import DateMatch
+from todoku.extraction.parsing.relative_days import RelativeDayMatch
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import ValueMatch
 
@@ -24,6 +25,10 @@ def get_digit_score(line: TextLine, match: ValueMatch | None) -> float:
 def check_weekday(candidate: Candidate[object]) -> bool | None:
     """Return whether the printed weekday agrees with the date, or None if none is printed."""
     match, value = candidate.cell.match, candidate.value
-    if isinstance(match, DateMatch) and isinstance(value, date) and match.weekday is not None:
+    if (
+        isinstance(match, DateMatch | RelativeDayMatch)
+        and isinstance(value, date)
+        and match.weekday is not None
+    ):
         return match.weekday == value.weekday()
     return None

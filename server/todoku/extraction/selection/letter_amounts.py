@@ -41,7 +41,7 @@ def list_siblings(
 def _weigh_print(candidate: Candidate[AmountMatch]) -> float:
     weights = load_weights().amount
     cell, match = candidate.cell, candidate.value
-    is_bare = not match.has_currency_mark and "," not in cell.text
+    is_bare = match.yen > 0 and not match.has_currency_mark and "," not in cell.text
     return (
         weights.currency_mark * match.has_currency_mark
         + weights.bare_number * is_bare

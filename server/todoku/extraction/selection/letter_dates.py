@@ -7,7 +7,8 @@ from statistics import mode
 
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.parsing.duration import Duration
-from todoku.extraction.parsing.periods import PeriodMatch, RelativeDayMatch
+from todoku.extraction.parsing.periods import PeriodMatch
+from todoku.extraction.parsing.relative_days import RelativeDayMatch
 from todoku.extraction.parsing.year_inference import (
     YearContext,
     infer_date_from_weekdays,

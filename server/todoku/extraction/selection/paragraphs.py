@@ -1,6 +1,5 @@
 """Join the lines of a wrapped sentence, so that a value keeps the verb that follows it."""
 
-import re
 from collections.abc import Callable, Sequence
 from itertools import chain
 
@@ -10,6 +9,7 @@ from todoku.extraction.selection.geometry import (
     measure_horizontal_gap,
     to_reading_frame,
 )
+from todoku.extraction.selection.vocabulary import load_vocabulary
 
 MIN_PROSE_LENGTH = 11
 # Distances are in line heights.
@@ -18,27 +18,13 @@ MAX_FRAGMENT_GAP = 3
 MAX_INDENT = 3
 MAX_HEIGHT_RATIO = 1.7
 
-# Punctuation, the particles を, は, が and までに ("by"), or a polite ending (ます, です,
-# ください) occur in sentences but not in labels. Example: 期限までに納めてください。
-_SENTENCE_MARKER = re.compile(r"[ぁ-ん]、|。|[をはが].{3}|までに|ます|です|ません|ください")
-_SENTENCE_END = re.compile(r"(。|ます|です|ません|ください|[!?])\)?$")
-# A bullet, a list number or a label, as in ※注意, (1)申請書, 三、振込先 or 日時:4月14日.
-_LIST_MARKER = re.compile(
-    r"[※・●○◎■□◆◇★☆▼▶①-⑳]|\([0-9]\)|[0-9][.)](?![0-9])|[一二三四五]、|[^0-9ぁ-ん]{2,6}:"
-)
-# A value that is stamped or enlarged inside a sentence splits the sentence's line. The value ends
-# in a digit, 日 (day), 円 (yen) or a weekday, and the rest starts with a particle: までに, を, に.
-_VALUE_THEN_PARTICLE = re.compile(r"[0-9日円)]\n(まで|[をにが]|です)")
-# The text before it ends in a particle or a comma, and it starts with a digit, 令和 (the era) or ¥.
-_PARTICLE_THEN_VALUE = re.compile(r"[をはに、]\n([0-9]{1,4}[年月,./]|令和|¥|金[0-9])")
-# A closing parenthesis, then a line with no hiragana: two rows of a table.
-_PARENTHESIS_THEN_DATA = re.compile(r"\)\n[^ぁ-ん。]*$")
-
 _SuccessorFinder = Callable[[Sequence[TextLine], Sequence[TextLine]], TextLine | None]
 
 
 def is_prose(text: str) -> bool:
-    return len(text) >= MIN_PROSE_LENGTH and bool(_SENTENCE_MARKER.search(text))
+    return len(text) >= MIN_PROSE_LENGTH and bool(
+        load_vocabulary().line_breaks.sentence.search(text)
+    )
 
 
 def join_paragraphs(lines: Sequence[TextLine]) -> list[TextLine]:
@@ -73,7 +59,7 @@ def _find_next_fragment(
         is_near = box.center_x < other.left < box.right + MAX_FRAGMENT_GAP * box.height
         if is_near and is_same_row(box, other):
             boundary = f"{parts[-1].text}\n{candidate.text}"
-            if _VALUE_THEN_PARTICLE.search(boundary) or _PARTICLE_THEN_VALUE.search(boundary):
+            if any(rule.search(boundary) for rule in load_vocabulary().line_breaks.same_row_joins):
                 return candidate
     return None
 
@@ -82,14 +68,17 @@ def _find_wrapped_line(
     parts: Sequence[TextLine], candidates: Sequence[TextLine]
 ) -> TextLine | None:
     line = parts[-1]
-    below = None if _SENTENCE_END.search(line.text) else _find_line_below(line, candidates)
-    if below is None or _LIST_MARKER.match(below.text):
+    below = _find_line_below(line, candidates)
+    if below is None:
         return None
-    if _VALUE_THEN_PARTICLE.search(f"{line.text}\n{below.text}"):
+    rules = load_vocabulary().line_breaks
+    boundary = f"{line.text}\n{below.text}"
+    if any(rule.search(boundary) for rule in rules.next_row_joins):
         return below
+    if any(rule.search(boundary) for rule in rules.breaks):
+        return None
     is_full_line = is_prose(parts[0].text) and len(line.text) >= MIN_PROSE_LENGTH
-    is_new_row = _PARENTHESIS_THEN_DATA.search(f"{line.text}\n{below.text}")
-    return below if is_full_line and not is_new_row and _is_aligned(line, below) else None
+    return below if is_full_line and _is_aligned(line, below) else None
 
 
 def _find_line_below(line: TextLine, candidates: Sequence[TextLine]) -> TextLine | None:

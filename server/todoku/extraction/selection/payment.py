@@ -51,7 +51,7 @@ def select_payment(
         first_amount = scheduled_amounts[0].raise_score_to(load_weights().amount.first_installment)
         amounts = [first_amount, *amounts]
     no_payment_score = max(
-        load_weights().payment.threshold + kind_scores[AmountKind.NONE],
+        _get_threshold(priors) + kind_scores[AmountKind.NONE],
         _score_zero_bill(amounts) + kind_scores[AmountKind.DUE],
     )
     hypotheses = [_Hypothesis(None, AmountKind.NONE, no_payment_score)] + [
@@ -68,6 +68,11 @@ def select_payment(
         amount_margin=best.score - max(other_amount_scores, default=0),
         kind_margin=best.score - max(other_kind_scores, default=0),
     )
+
+
+def _get_threshold(priors: Priors) -> float:
+    weights = load_weights().payment
+    return weights.threshold_if_expected if priors.expects_amount else weights.threshold
 
 
 def _score_zero_bill(amounts: Sequence[Candidate[int]]) -> float:

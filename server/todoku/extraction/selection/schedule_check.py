@@ -1,6 +1,7 @@
 """Detect an installment that the page lists but that was not read."""
 
 from collections.abc import Sequence
+from datetime import date
 
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.installments import MIN_INSTALLMENT_COUNT, Schedule
@@ -44,3 +45,7 @@ def is_one_of_several_installments(
         if sibling.cell is not copy.cell and sibling.value and sibling.has_label(installment_name)
     ]
     return bool(named)
+
+
+def has_later_due_dates(schedule: Schedule, deadline: Candidate[date] | None) -> bool:
+    return deadline is not None and any(day > deadline.value for day in schedule.unpaired_dates)

@@ -20,9 +20,9 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
         is_unlabeled = total.label is None and total.score >= 0
         if total.score < weights.min_total_score and not is_unlabeled:
             continue
-        for path in (grid.walk_up(total.cell), grid.walk_left(total.cell)):
-            preceding = [by_cell[cell] for cell in path if cell in by_cell and by_cell[cell].value]
-            if addends := _find_addends(total, preceding):
+        for walk in (grid.walk_up, grid.walk_left, grid.walk_down):
+            neighbors = [by_cell[cell] for cell in walk(total.cell) if cell in by_cell]
+            if addends := _find_addends(total, [amount for amount in neighbors if amount.value]):
                 addend_score = max(addend.score for addend in addends) + weights.total_over_addend
                 score = max(total.score, by_cell[total.cell].score, addend_score)
                 by_cell[total.cell] = replace(total, score=score)
@@ -39,10 +39,10 @@ def _discount_list_item(
 
 
 def _find_addends(
-    total: Candidate[int], preceding: Sequence[Candidate[int]]
+    total: Candidate[int], neighbors: Sequence[Candidate[int]]
 ) -> list[Candidate[int]]:
     """Return the nearest amounts if they add up to `total`, with the addends of a subtotal."""
-    for count, running_sum in enumerate(accumulate(amount.value for amount in preceding), start=1):
+    for count, running_sum in enumerate(accumulate(amount.value for amount in neighbors), start=1):
         if running_sum == total.value and count >= MIN_ADDEND_COUNT:
-            return [*preceding[:count], *_find_addends(preceding[count - 1], preceding[count:])]
+            return [*neighbors[:count], *_find_addends(neighbors[count - 1], neighbors[count:])]
     return []

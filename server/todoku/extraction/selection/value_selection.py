@@ -15,9 +15,9 @@ from todoku.extraction.selection.deadline import (
     select_transfer_date,
 )
 from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.installment_pairing import Installment
 from todoku.extraction.selection.installments import (
     MIN_INSTALLMENT_COUNT,
-    Installment,
     Schedule,
     find_schedule,
 )
@@ -26,6 +26,7 @@ from todoku.extraction.selection.letter_dates import LetterDates, collect_dates
 from todoku.extraction.selection.payment import PaymentChoice, select_payment
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.schedule_check import (
+    has_later_due_dates,
     is_one_of_several_installments,
     is_schedule_complete,
 )
@@ -72,8 +73,10 @@ def select_values(
         return selection
     if schedule.unpaid_installments:
         return _apply_schedule(selection, schedule)
-    is_installment = is_one_of_several_installments(payment.candidate, amounts)
-    return replace(selection, may_hide_installment=is_installment)
+    has_unread_schedule = is_one_of_several_installments(
+        payment.candidate, amounts
+    ) or has_later_due_dates(schedule, selection.deadline.candidate)
+    return replace(selection, may_hide_installment=has_unread_schedule)
 
 
 def _apply_schedule(selection: ValueSelection, schedule: Schedule) -> ValueSelection:

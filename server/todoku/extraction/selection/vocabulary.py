@@ -19,6 +19,13 @@ class IssuerRules(DataModel):
     modifiers: tuple[Modifier, ...]
 
 
+class LineBreaks(DataModel):
+    sentence: Wording
+    same_row_joins: tuple[Wording, ...]
+    next_row_joins: tuple[Wording, ...]
+    breaks: tuple[Wording, ...]
+
+
 class Markers(DataModel):
     issue_origin: Wording
     arrival_origin: Wording
@@ -42,6 +49,7 @@ class Vocabulary:
     deadline_verbs: RuleList
     payment_statements: RuleList
     issuer: IssuerRules
+    line_breaks: LineBreaks
     markers: Markers
 
 
@@ -55,5 +63,6 @@ def load_vocabulary() -> Vocabulary:
         deadline_verbs=load_data_file(DATA_DIRECTORY / "deadline_verbs.yaml", RuleList),
         payment_statements=load_data_file(DATA_DIRECTORY / "payment_statements.yaml", RuleList),
         issuer=load_data_file(DATA_DIRECTORY / "issuer.yaml", IssuerRules),
+        line_breaks=load_data_file(DATA_DIRECTORY / "line_breaks.yaml", LineBreaks),
         markers=load_data_file(DATA_DIRECTORY / "markers.yaml", Markers),
     )

@@ -51,6 +51,7 @@ class AmountWeights(DataModel):
 
 
 class PaymentWeights(DataModel):
+    threshold_if_expected: float
     threshold: float
     usual_kind: float
     usual_kind_if_broad: float
@@ -63,7 +64,9 @@ class PaymentWeights(DataModel):
 class InstallmentWeights(DataModel):
     min_date_score: float
     series_score: float
+    min_table_amount_score: float
     min_slip_amount_score: float
+    header_coverage: float
     distance_penalty: float
 
 

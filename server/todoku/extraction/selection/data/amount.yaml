@@ -18,7 +18,7 @@ labels:
   - meaning: a part of a bill, such as tax, a subtotal, a discount, a surcharge or change
     example: うち消費税等相当額
     pattern: >-
-      (消費税等?|内税|外税|税抜|対象|小計|割引|値引|調整|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
+      (消費税等?|内税|外税|税抜|対象|小計|割引|値引|調整額|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
       督促料|振込手数料|送料|繰越|預|預金|釣|釣銭|解約金|違約金)(相当)?(金額|額)?
     weight: -2
   - meaning: total for the year or for a whole loan
@@ -82,7 +82,7 @@ labels:
     kinds: [due, direct_debit]
   - meaning: total
     example: 合計金額
-    pattern: (合計|総計|総)(予定|見込)?(金額|額|料金)|合計|総計|差引(金額|額)
+    pattern: (合計|総計|総)(予定|見込)?(金額|額|料金)|合計|総計|現計|^会計|買上(計|金?額)|差引(金額|額)
     weight: 7
   - meaning: the headers of a slip's digit boxes (thousands, hundreds, tens)
     example: 千百十万千百十円
@@ -108,7 +108,7 @@ labels:
     weight: 5.5
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
-    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|金額
+    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|金額|一?世帯
     weight: 4
     kinds: [due, direct_debit, paid]
 
@@ -116,7 +116,7 @@ phrases:
   - meaning: please pay this amount
     example: を同封の納付書で納付してください
     pattern: >-
-      ^也?(\(.{0,25}\))?\)?(を|について|につき).{0,60}(納付|納入|納め|支払|払込|振込|入金|送金|持たせ|持参|お届け|ご用意|封筒に入れ)
+      ^也?(\(.{0,25}\))?\)?(を|について|につき)[^円]{0,60}(納付|納入|納め|支払|払込|振込|入金|送金|持たせ|持参|お届け|ご用意|封筒に入れ)
       .{0,50}(ください|願い|催告|請求)
     weight: 7.5
     kinds: [due]
@@ -127,12 +127,12 @@ phrases:
     kinds: [due, direct_debit]
   - meaning: this amount will be debited
     example: をご指定の口座から引き落とします
-    pattern: ^(\(.{0,25}\))?\)?[をはが].{0,40}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?ます
+    pattern: ^(\(.{0,25}\))?\)?[をはが][^円]{0,40}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?ます
     weight: 7.5
     kinds: [direct_debit]
   - meaning: this amount will be refunded or granted
     example: を還付します
-    pattern: ^(\(.{0,25}\))?\)?[をはが].{0,40}(還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(いたし|し|され|させていただき)?ま(す|した)
+    pattern: ^(\(.{0,25}\))?\)?[をはが][^円]{0,40}(還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(いたし|し|され|させていただき)?ま(す|した)
     weight: 7
     kinds: [refund]
   - meaning: we received this amount
@@ -140,6 +140,10 @@ phrases:
     pattern: ^也?を.{0,10}(領収|受領)(いた)?しました
     weight: 7
     kinds: [paid]
+  - meaning: it comes to this amount
+    example: となります
+    pattern: ^(\(.{0,25}\))?(です|[とに]なります|でございます)
+    weight: 3.5
   - meaning: the mark that closes a formal sum, so that no digit can be added
     example: 也
     pattern: ^(也|\.?[-ー―一]$)
@@ -163,7 +167,7 @@ modifiers:
     weight: -6
   - meaning: the new, the net or the first amount
     example: 変更後の月額
-    pattern: (変更|改定|更正|減免|控除|継続)後|^新|決定|差引|今回|初回
+    pattern: (変更|改定|更正|減免|控除|継続)後|^新|決定|差引|今回|今後|初回
     scope: label
     weight: 1.5
   - meaning: the share that an insurer, an employer or a landlord pays
@@ -201,6 +205,11 @@ modifiers:
     pattern: ^\)?(\(税込\))?(以上|以下|未満|以内|を超|超|程度|前後|から|~|まで|を上限|を限度|相当|ごと|につき|/|×|引|割引|お得|キャッシュバック|分の(?!収入))
     scope: after
     weight: -7
+  - meaning: a sentence about the previous or the next bill
+    example: 次回8月27日のお支払予定額
+    pattern: ^[^、]*(次回|前回|来月|先月|昨年)[^、]*、?$
+    scope: before
+    weight: -2.5
   - meaning: about, at most, or for example
     example: 最大
     pattern: (約|最大|最高|上限|最低|通常|一口)$|例えば|たとえば|例[):]

@@ -127,7 +127,7 @@ phrases:
   - meaning: by this date, please or you must
     example: までに納付してください
     pattern: >-
-      ^[^、]{0,16}?(まで(に|の間に|、|必着|[おご])|以内に|を期限|が期限).*
+      ^[^、]{0,16}?(まで(に|の間に|、|必着|[おご])|以内に|限り|を期限|が期限).*
       (ください|願い|いただきますよう|必要があります|必要です|すること|されたい|されるよう|なければなりません|催告|請求(いた)?します|求めます|ましょう)
     weight: 8
   - meaning: must arrive by, postmarked by, or strictly by this date
@@ -220,7 +220,7 @@ modifiers:
       pattern: 次回の?(ご?予約|認定|受診|来所|来院|面談|期日|出頭|訪問)
   - meaning: as of, dated, born, issued, or starting on this date
     example: 現在
-    pattern: ^\)?(現在|時点|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))
+    pattern: ^\)?(現在|時点|(から|より|~)$|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))
     scope: after
     weight: -7
   - meaning: days on which an office is closed

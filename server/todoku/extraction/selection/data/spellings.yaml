@@ -29,3 +29,5 @@ words:
   - { meaning: income, canonical: 収入, variants: [取入] }
   - { meaning: receipt, canonical: 領収, variants: [領取] }
   - { meaning: unpaid, canonical: 未納, variants: [末納] }
+  # English labels on bilingual letters and receipts.
+  - { meaning: total, canonical: 合計, variants: [TOTAL, Total] }

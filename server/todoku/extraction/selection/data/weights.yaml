@@ -16,7 +16,7 @@ deadline:
   threshold_if_information_only: 8.2
   # Added for a date that has no known label.
   installment_name: 6 # Its row or column is named like "2nd installment".
-  large_print: 1.3
+  large_print: 0.9
   weekday: 2.5 # A printed weekday marks a day on which something happens.
   weekday_in_prose: 1
   # Added by what the rest of the letter says.
@@ -44,6 +44,7 @@ amount:
 
 payment:
   threshold: 8 # The score of "no money changes hands", which an amount and its kind must beat.
+  threshold_if_expected: 5.5
   usual_kind: 3 # The amount kind that this document type usually has.
   usual_kind_if_broad: 1.5
   other_payment_method: -1 # Added for due or direct debit, when the type usually has the other.
@@ -54,7 +55,9 @@ payment:
 installments:
   min_date_score: 4
   series_score: 5 # One of several future dates under a header that is not a known due date label.
+  min_table_amount_score: -1 # Below this, the label says that the amount is something else.
   min_slip_amount_score: 4 # For an amount that is not in the row or column of its date.
+  header_coverage: 6 # Times the share of the table's installments that have an amount by this label.
   distance_penalty: 0.05 # For each line height between a date and its amount.
 
 confidence:

@@ -1,0 +1,98 @@
+"""Pair each due date with its amount, in a table or on a payment slip."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from todoku.extraction.result import AmountKind
+from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import Cell
+from todoku.extraction.selection.geometry import measure_distance
+from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.installment_cells import list_installment_cells
+from todoku.extraction.selection.letter_amounts import list_siblings
+from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.weights import load_weights
+
+
+@dataclass(frozen=True)
+class Installment:
+    due_date: Candidate[date]
+    amount: Candidate[int]
+    is_paid: bool
+    is_in_table: bool
+
+
+def pair_dates_with_amounts(
+    due_dates: Sequence[Candidate[date]], amounts: Sequence[Candidate[int]], grid: Grid
+) -> list[Installment]:
+    pairs = []
+    for due_date in due_dates:
+        cells = list_installment_cells(due_date, due_dates, grid)
+        if cells is not None:
+            row_count = max(sum(map(due_date.shares_label, due_dates)), 1)
+            pairs.append(_pair_in_table(due_date, cells, amounts, row_count))
+        elif not due_date.cell.is_in_prose:
+            pairs.append(_pair_on_slip(due_date, amounts))
+    return [pair for pair in pairs if pair]
+
+
+def _pair_in_table(
+    due_date: Candidate[date],
+    cells: Sequence[Cell],
+    amounts: Sequence[Candidate[int]],
+    row_count: int,
+) -> Installment | None:
+    weights = load_weights().installments
+
+    def rank_amount(amount: Candidate[int]) -> float:
+        # The amounts of a neighboring table line up with only some of the rows.
+        coverage = min(len(list_siblings(amount, amounts)) / row_count, 1)
+        return (
+            amount.score
+            + weights.header_coverage * coverage
+            - weights.distance_penalty * _measure_separation(due_date, amount)
+        )
+
+    row_amounts = [amount for amount in amounts if amount.cell in cells]
+    payable = _filter_payable(row_amounts, weights.min_table_amount_score)
+    if not payable:
+        return None
+    amount = max(payable, key=rank_amount)
+    is_paid = _is_marked_paid(amount, cells, row_amounts)
+    return Installment(due_date, amount, is_paid, is_in_table=True)
+
+
+def _pair_on_slip(
+    due_date: Candidate[date], amounts: Sequence[Candidate[int]]
+) -> Installment | None:
+    page_index = due_date.cell.line.page_index
+    page_amounts = [amount for amount in amounts if amount.cell.line.page_index == page_index]
+    payable = _filter_payable(page_amounts, load_weights().installments.min_slip_amount_score)
+    if not payable:
+        return None
+    amount = min(payable, key=lambda amount: _measure_separation(due_date, amount))
+    return Installment(due_date, amount, is_paid=False, is_in_table=False)
+
+
+def _filter_payable(amounts: Sequence[Candidate[int]], min_score: float) -> list[Candidate[int]]:
+    return [
+        amount
+        for amount in amounts
+        if amount.score >= min_score and amount.allows_kind(AmountKind.DUE)
+    ]
+
+
+def _measure_separation(due_date: Candidate[date], amount: Candidate[int]) -> float:
+    """Return the distance between the two values, in line heights."""
+    return measure_distance(due_date.cell.box, amount.cell.box) / due_date.cell.box.height
+
+
+def _is_marked_paid(
+    amount: Candidate[int], cells: Sequence[Cell], row_amounts: Sequence[Candidate[int]]
+) -> bool:
+    markers = load_vocabulary().markers
+    has_paid_mark = any(markers.paid_mark.occurs_in(cell.text) for cell in cells)
+    paid_amounts = [other for other in row_amounts if other.has_label(markers.paid_amount_label)]
+    billed_yen = max(other.value for other in row_amounts)
+    return has_paid_mark or any(paid.value == amount.value == billed_yen for paid in paid_amounts)
