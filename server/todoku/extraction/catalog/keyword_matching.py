@@ -6,6 +6,7 @@ from collections.abc import Collection
 from todoku.extraction.catalog.headings import Heading
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.ocr.text_line import TextLine
+from todoku.extraction.selection.paragraphs import is_prose
 
 # Short words that differ by one character are often different words (転入届, moving in, and 転出届,
 # moving out), so they tolerate a slip only where the OCR itself was unsure.
@@ -14,7 +15,6 @@ MIN_LENGTH_FOR_ANY_SLIP = 7
 DOUBTFUL_CHARACTER_SCORE = 0.85
 HIRAGANA = re.compile("[ぁ-ん]")
 
-MAX_LABEL_LENGTH = 24
 LABEL_MENTION_WEIGHT = 0.3
 PROSE_MENTION_WEIGHT = 0.15
 MAX_BODY_EVIDENCE = 0.9
@@ -81,4 +81,4 @@ def count_keywords(letter: LetterText, keywords: Collection[str]) -> int:
 
 
 def _is_label(sentence: str) -> bool:
-    return len(sentence) <= MAX_LABEL_LENGTH and not sentence.endswith("。")
+    return not is_prose(sentence) and not sentence.endswith("。")

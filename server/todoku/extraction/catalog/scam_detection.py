@@ -16,6 +16,8 @@ SCAM_THRESHOLD = 5
 # Real demand letters apply pressure too, so no amount of it can flag a letter.
 PRESSURE_WEIGHT = 1
 MAX_TOTAL_PRESSURE = 2
+# A fraud-prevention leaflet may reprint a whole scam, so two of its marks settle the matter.
+DECISIVE_COUNTER_WEIGHT = 7
 MAX_LABEL_LENGTH = 8
 MAX_SHOWN_INDICATORS = 5
 
@@ -57,6 +59,8 @@ def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
         for indicator in rules.counter_indicators
         if _has_context(letter, indicator) and indicator.matches_any(letter.sentences)
     )
+    if counter_weight >= DECISIVE_COUNTER_WEIGHT:
+        return ()
     if _sum_weights(indicators) - counter_weight < SCAM_THRESHOLD:
         return ()
     indicators.sort(key=lambda indicator: -indicator.weight)

@@ -35,8 +35,8 @@ INQUIRY_LABEL = re.compile(
 PHONE_LABEL = re.compile(
     r"電話|テレホン|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE
 )
-# A company, an office or a department: 株式会社, 年金事務所
-ORGANIZATION = re.compile(r"会社|\(株\)|法人|事務[所局]|役所|センター|[課係署]")
+# A company, an office, a department or weekday hours: 株式会社, 年金事務所
+ORGANIZATION = re.compile(r"会社|\(株\)|法人|事務[所局]|役所|センター|支店|金庫|[課係署]|平日")
 # A slip prints the payer's own number under their name: 山田様
 ADDRESSEE = re.compile(r"様$|依頼人", re.MULTILINE)
 # Toll-free and shared-cost numbers belong to organizations.

@@ -5,7 +5,7 @@
 - category: pension
   keywords: pension
 - category: tax
-  keywords: [resident_tax, property_tax, national_tax, other_tax]
+  keywords: [resident_tax, property_tax, national_tax, other_tax, {税目: tax item, 普通徴収: paid by the taxpayer, 納税者: taxpayer}]
 - category: residence
   keywords: immigration
   min_evidence: 0.3

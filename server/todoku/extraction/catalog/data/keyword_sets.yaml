@@ -59,6 +59,9 @@ reassessment:
   変更決定: decision to change
   更正通知: notice of correction
   更正決定: decision to correct
+  更正(決定: corrected assessment
+  変更(決定: changed assessment
+  税額変更: change of the tax amount
 demand:
   督促: formal demand
   催告: further demand
@@ -87,6 +90,10 @@ refund:
   返金: refund
   払戻: repayment
   払い戻し: repayment
+  重複入金: double payment
+  二重払い: double payment
+  過入金: overpayment
+  二重納付: double payment
 debit_notice:
   口座振替のお知らせ: direct debit notice
   口座振替のご案内: direct debit notice
@@ -172,6 +179,11 @@ notice:
   ましょう: let us
   しおり: guide booklet
   手引: handbook
+  あんない: guide
+  おしらせ: notice
+  の件: regarding
+  照会: inquiry
+  確認書: confirmation
 price_change:
   改定: revision
   値上げ: price rise
@@ -241,6 +253,9 @@ arrears_statements:
   振替ができなかったため: because the debit failed
   振替ができませんでした: the debit failed
   しができませんでした: the withdrawal failed
+  振替不能となって: the debit failed
+  納められていません: has not been paid
+  お支払いいただいておりません: has not been paid
 
 # Words that nearly every letter prints.
 letter_labels:
@@ -359,6 +374,13 @@ municipality:
   都市計画: city planning
   ファミリーサポート: family support center
   地域包括支援: community support center
+city_collector:
+  市長: mayor
+  区長: ward mayor
+  町長: town mayor
+  村長: village mayor
+  給食課: school lunch section
+  会計管理者: municipal treasurer
 child_allowance:
   児童手当: child allowance
 nursery:
@@ -414,7 +436,8 @@ mobile_phone:
   端末代: handset price
   端末分割: handset installments
   機種代: handset price
-  ユニバーサルサービス料: universal service fee
+  データプラン: data plan
+  SMS送信: text messages
 internet:
   インターネット接続: internet connection
   インターネット利用料: internet charge
@@ -427,6 +450,11 @@ internet:
   マンションタイプ: apartment plan
   ルーター: router
   回線: line
+  光ネット: fiber internet
+  IP電話: internet phone
+  ケーブル: cable
+  開通: line activation
+  Wi-Fi: Wi-Fi
 nhk:
   受信料: receiving fee
   放送受信: broadcast reception
@@ -478,6 +506,9 @@ loan:
   返済: repayment
   借入: borrowing
   融資: lending
+  ファイナンス: finance company
+  残債務: remaining debt
+  財務局長: registered lender
 bank_account:
   証券口座: securities account
   NISA: tax-free investment account

@@ -51,11 +51,11 @@ indicators:
   - gloss: Tells you to keep it secret
     weight: 3
     example: ご家族や第三者へは口外しないで下さい。
-    pattern: 口外|他言|内密に|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を|なさら|され)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
+    pattern: 口外|他言|内密に|捜査上の秘密|(話|漏ら|相談)した場合.{0,12}(処罰|罰|無効|取り?消)|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を|なさら|され)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
   - gloss: Tells you not to contact the real office
     weight: 3
     example: 市役所の窓口では対応できません。
-    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|通常の|お近くの|最寄りの).{0,16}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|把握)(は|が)?(でき|して(おり|い)|いたしかね))
+    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|銀行|大家|家主|管理会社|カード会社|大学|勤務先|通常の|お近くの|最寄りの).{0,16}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|把握)(は|が)?(でき|して(おり|い)|いたしかね))
   - gloss: Offers to withdraw a lawsuit if you get in touch
     weight: 3
     context: {訴訟: lawsuit, 訴状: complaint, 裁判: trial}
@@ -72,7 +72,7 @@ indicators:
     pattern: 消費料金|有料.{0,6}(サイト|コンテンツ|番組)|(情報|アダルト|動画)サイト|契約会社|運営会社(より|から|側)|退会(処理|手続き?)が
   - gloss: Gives a mobile or internet phone number for an official matter
     weight: 2
-    context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win}]
+    context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win, 振込先: account to pay into}]
     example: 担当者直通 070-0000-1234
     pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|^0[5789]0-\d{4}-\d{4}|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
     unless: ドライバー|配達員|ご利用|ご契約|対象
@@ -80,7 +80,7 @@ indicators:
     weight: 3
     context: official_sender
     example: LINE IDを追加してご連絡ください。
-    pattern: LINE ?(の)?ID|LINE(で|にて|から|へ|のみ).{0,12}(担当|ご?連絡|送)|担当.{0,8}LINE|Telegram|テレグラム|WhatsApp|WeChat|@(gmail|yahoo|outlook|hotmail|proton)
+    pattern: LINE ?(の)?ID|LINE(で|にて|から|へ|のみ).{0,12}(担当|ご?連絡|送)|担当.{0,8}LINE|Telegram|テレグラム|WhatsApp|WeChat|SNS(へ|に|で).{0,4}(送|連絡)|@(gmail|yahoo|outlook|hotmail|proton)
     unless: 公式
   - gloss: Links to a web address that an official sender would not use
     weight: 3
@@ -89,7 +89,6 @@ indicators:
     pattern: '[a-z0-9]\.(top|xyz|cn|cc|vip|icu|club|site|online|shop|link|click|live|ru|tk)(?![a-z.])|bit\.ly|tinyurl|duckdns'
   - gloss: Asks for a transfer to a private person's account
     weight: 3
-    context: official_sender
     example: 担当者の口座へお振り込みください。
     pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座
     unless: ご?本人|世帯主|代理人
@@ -103,7 +102,23 @@ indicators:
     weight: 2
     context: official_sender
     example: 通常の払込票や口座振替ではお支払いいただけません。
-    pattern: (通常|従来|これまで|お手元|お手持ち|いつも)の.{0,20}(口座振替|窓口|支払い?方法).{0,20}(できません|いただけません)|(金融機関|銀行)(の)?(窓口)?(や|・|、|及び|および).{0,12}(窓口|コンビニ).{0,20}(できません|いただけません|おりません)|システム.{0,8}(障害|移行|変更).{0,30}(口座|振込)|振込先.{0,15}(電話|口頭)(で|にて)
+    pattern: (通常|従来|これまで|お手元|お手持ち|いつも)の.{0,20}(口座振替|窓口|支払い?方法).{0,20}(できません|いただけません)|(金融機関|銀行)(の)?(窓口)?(や|・|、|及び|および).{0,12}(窓口|コンビニ).{0,20}(できません|いただけません|おりません)|振込先.{0,15}(電話|口頭)(で|にて)
+  - gloss: Says that the usual bank account can no longer be used
+    weight: 2
+    example: システム障害により、従来の口座が使用できなくなりました。
+    pattern: システム.{0,4}(障害|トラブル|不具合).{0,30}(口座|振込)|(従来|これまで|現在|通常)の.{0,4}口座.{0,8}((使用|利用)でき|使え|凍結)
+  - gloss: Tells you to destroy the letter
+    weight: 3
+    example: この用紙はお振込み後に破棄して下さい。
+    pattern: (この(用紙|通知|書面|手紙)|本(書|状|通知)).{0,16}(後|たら).{0,6}(破棄|処分|廃棄)して
+  - gloss: Can be reached only by text message
+    weight: 2
+    example: ショートメールのみ
+    pattern: (ショートメール|SMS|LINE|チャット)(で|にて)?(のみ|限定)
+  - gloss: Claims that your name or card was used in a crime
+    weight: 3
+    example: あなた名義の口座が犯罪に使用されたことが判明しました。
+    pattern: (あなた|貴殿|貴方|お客様).{0,20}(犯罪|事件|資金洗浄)に(使用|利用|関与|悪用|使われ)
   - gloss: Threatens arrest or deportation
     weight: 2
     example: 入国管理局へ通報され、在留資格が取り消されます。
@@ -157,7 +172,7 @@ indicators:
   - gloss: Threatens legal action, seizure or a cut-off
     weight: 1
     example: 法的措置に移行します。
-    pattern: 法的(措置|手続|手段)|強制執行|差し?押|裁判を開始|凍結|(供給|送電|給水|利用|電気|ガス|水道).{0,3}停止
+    pattern: 法的(措置|手続|手段)|強制執行|差し?押|裁判を開始|凍結|強制退去|鍵を交換|(供給|送電|給水|利用|電気|ガス|水道).{0,3}停止
   - gloss: Says that you lose the money or item unless you act
     weight: 1
     example: 期限を過ぎると受給資格が失効します。
@@ -166,7 +181,7 @@ indicators:
   - gloss: Does not address you by name
     weight: 1
     example: ご契約者様
-    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
+    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
 
 counter_indicators:
   - gloss: Is about preventing fraud

@@ -3,7 +3,7 @@
 convenience_store:
   gloss: at a convenience store
   example: コンビニエンスストアでお支払いください
-  pattern: コンビニ|CVS|店舗控|セブン.?イレブン|ローソン|ファミリーマート|^\(91\) ?9
+  pattern: コンビニ|CVS|バーコード(取扱|有効|使用|読取)期限|店舗控|セブン.?イレブン|ローソン|ファミリーマート|^\(91\) ?9
   unless: 交付|住民票
 bank:
   gloss: at a bank
@@ -23,7 +23,7 @@ counter:
 bank_transfer:
   gloss: by bank transfer
   example: 下記の口座へお振込みください
-  pattern: 振込先|振込口座|振込依頼書|振り?込み?(んで)?(くだ|下さ|をお願い|いただ|で|にて|期限|金額)
+  pattern: 振込先|送金先|振り込んで|振込口座|振込依頼書|振り?込み?(んで)?(くだ|下さ|をお願い|いただ|で|にて|期限|金額)
   unless: 還付|返金|振込は不要|振込みは不要
 app:
   gloss: by payment app
@@ -41,7 +41,7 @@ pay_easy:
 collector:
   gloss: through your block leader (班長)
   example: 班長宅へお届けください
-  pattern: (班長|組長).{0,12}(届け|渡し|集金|お持ち|納め)
+  pattern: (班長|組長).{0,20}(届け|渡し|集金|お持ち|納め)
 teacher:
   gloss: in the cash envelope that your child takes to school
   example: 集金袋に入れて担任へ

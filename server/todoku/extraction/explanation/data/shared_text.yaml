@@ -160,6 +160,9 @@ action_steps:
     - when: [to_visit, optional]
       unless: own_action_steps
       text: If you would like to go, check whether you need to sign up (申込) first.
+    - when: [to_submit, title_gloss]
+      unless: own_action_steps
+      text: If it applies to you, hand in the form or documents by the deadline.
     - when: to_submit
       unless: own_action_steps
       text: Hand in the form or documents by the deadline.

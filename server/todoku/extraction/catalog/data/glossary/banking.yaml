@@ -54,3 +54,7 @@ terms:
   - 所有権 | しょゆうけん | 3 | ownership | With an instalment purchase, the lender may keep this until the end.
   - 精算額 | せいさん がく | 4 | settlement amount | What is left once everything has been added up.
   - 返還猶予 | へんかん ゆうよ | 4 | pause in repayments | Ask about this if you cannot keep up.
+  - 弁済 | べんさい | 4 | repayment | The legal word for settling a debt.
+  - カードローン | かーど ろーん | 4 | card loan | Borrowing up to a limit, with interest.
+  - 無利息 | むりそく | 3 | interest-free | Check how long this lasts and what the rate is afterwards.
+  - 利用代金 | りよう だいきん | 4 | card charges | What was spent on the card.

@@ -136,3 +136,8 @@ terms:
   - 上限 | じょうげん | 3 | upper limit | The most that applies, not a sum that you owe.
   - 公印省略 | こういん しょうりゃく | 2 | official seal omitted | Routine letters are often sent without a seal.
   - 実施 | じっし | 1 | taking place | Something is being held or carried out.
+  - 返戻 | へんれい | 5 | sent back | A form or item has been returned instead of being accepted or delivered.
+  - 届出住所 | とどけで じゅうしょ | 3 | registered address | The address that the sender has on file. Update it if you have moved.
+  - 重複 | ちょうふく | 3 | duplicate | The same thing has happened twice.
+  - 上期 | かみき | 3 | first half of the year | Usually April to September.
+  - 下期 | しもき | 3 | second half of the year | Usually October to March.

@@ -43,3 +43,6 @@ terms:
   - 近傍同種 | きんぼう どうしゅ | 3 | similar homes nearby | The market rent that is used for comparison.
   - 求償金/求償権 | きゅうしょう きん/きゅうしょう けん | 4 | guarantor's claim | Money that a guarantor covered for you and can ask you to give back.
   - 鍵交換 | かぎ こうかん | 3 | changing the locks | Check your lease to see who bears this cost.
+  - 住宅使用料 | じゅうたく しようりょう | 5 | public housing rent | The formal name for rent in public housing.
+  - 社宅使用料 | しゃたく しようりょう | 5 | company housing rent | Your share of the cost of a home that your employer provides.
+  - 借地借家法 | しゃくち しゃっかほう | 4 | tenancy law | The law on the rights of landlords and tenants.

@@ -47,3 +47,4 @@ terms:
   - 基準値 | きじゅんち | 3 | normal range | The figures to compare your own results with.
   - 文書料 | ぶんしょりょう | 2 | document fee | The charge for certificates, which insurance does not cover.
   - 柔道整復/整骨院/接骨院 | じゅうどう せいふく/せいこついん/せっこついん | 3 | bone and joint therapy | Insurance covers it only for certain injuries, not for general aches.
+  - 入院保証金 | にゅういん ほしょうきん | 4 | hospital deposit | Money left on admission, which is set against the bill.

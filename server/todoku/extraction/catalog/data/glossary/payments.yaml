@@ -131,3 +131,5 @@ terms:
   - 外税 | そとぜい | 3 | tax added on top | Consumption tax that is not in the listed price.
   - 内税 | うちぜい | 3 | tax included | Consumption tax that is already in the price.
   - 釣銭 | つりせん | 2 | change | The money that is handed back to you.
+  - 払込締切日 | はらいこみ しめきりび | 4 | payment closing date | The last day for the payment.
+  - 割引額 | わりびき がく | 3 | discount | The sum that is taken off.

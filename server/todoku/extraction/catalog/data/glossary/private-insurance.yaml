@@ -19,3 +19,4 @@ terms:
   - 生命保険 | せいめい ほけん | 2 | life insurance | Its premiums can lower your tax if you declare them.
   - 保険証券 | ほけん しょうけん | 3 | policy document | The proof of your insurance and what it covers.
   - 証券番号 | しょうけん ばんごう | 3 | policy number | You need it to make a claim or a change.
+  - 初回保険料 | しょかい ほけんりょう | 4 | first premium | The first charge for this period of cover.

@@ -42,3 +42,4 @@ terms:
   - ガス漏れ | ガスもれ | 2 | gas leak | If you ever smell gas, open the windows, use no flame or switch, and call the supplier.
   - 計量法 | けいりょうほう | 3 | Measurement Act | The law that requires meters to be replaced at set intervals.
   - 口座振替済のお知らせ | こうざ ふりかえずみ の おしらせ | 4 | notice of an earlier debit | This part records a bill that is already settled. It is not a new charge.
+  - ガス事業法 | がす じぎょうほう | 3 | Gas Business Act | The law behind gas safety checks.

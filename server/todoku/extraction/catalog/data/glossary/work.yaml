@@ -34,3 +34,4 @@ terms:
   - 勤務先/事業主 | きんむさき/じぎょうぬし | 2 | employer | The company or person that you work for.
   - 在職証明書 | ざいしょく しょうめいしょ | 4 | certificate of employment | Proves that you work there. Your employer issues it on request.
   - 認定日 | にんていび | 3 | date of assessment | The day on which an office confirms that you qualify.
+  - 労使協定 | ろうし きょうてい | 3 | workplace agreement | An agreement between the employer and its workers' representative.

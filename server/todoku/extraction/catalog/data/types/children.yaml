@@ -157,7 +157,7 @@
 - id: school_enrollment_notice
   category: city_hall
   match:
-    title: {就学通知: school place notice, 入学通知: school place notice, 就学案内: guide to starting school, 就学のご案内: guide to starting school, 就学申請: application for a school place, 就学について: about starting school}
+    title: {就学通知: school place notice, 入学通知: school place notice, 就学案内: guide to starting school, 就学のご案内: guide to starting school, 就学申請: application for a school place, 就学について: about starting school, への就学: starting school, 就学の希望: wish for a school place, 就学状況: school attendance}
   title: Starting school
   summary:
     - This is about your child's place at a local school.

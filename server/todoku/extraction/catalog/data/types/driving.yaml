@@ -82,10 +82,11 @@
   deadline_kind: submit
   title: Vehicle insurance renewal
   summary:
-    - The insurance on your car or motorbike is up for renewal.
+    - This is about renewing the insurance on your car or motorbike.
   steps:
     - Check the vehicle, the drivers covered and the new price.
-    - Confirm with the insurer that cover continues without a gap before you drive past the end date (満期日).
+    - unless: no_action_needed
+      text: Confirm with the insurer that cover continues without a gap before you drive past the end date (満期日).
   phrase: renew_contract
   terms:
     満期日: Your current cover ends on this day.

@@ -50,7 +50,7 @@
   category: other
   has_variable_category: true
   match:
-    title: {分割納付: payment in parts, 分納: payment in parts, 納付計画: payment plan, 納付誓約: promise to pay, 徴収猶予: deferred collection, 分割払い計画: installment plan}
+    title: {支払計画: payment plan, 返済計画: repayment plan, 弁済計画: repayment plan, 分割納付: payment in parts, 分納: payment in parts, 納付計画: payment plan, 納付誓約: promise to pay, 徴収猶予: deferred collection, 分割払い計画: installment plan}
     not_in_title: [form, {学費: tuition, 授業料: tuition, 学納金: school fees, 取消: cancellation, 不履行: default}]
   deadline_kind: pay
   amount_kind: due
@@ -119,6 +119,43 @@
     但: What the money was for is written after this.
     税抜金額: The price before consumption tax.
     登録番号: The seller's tax number, which matters for business expenses.
+
+- id: payment_slip_receipt
+  category: other
+  has_variable_category: true
+  is_broad: true
+  match:
+    title: receipt
+    text: due_labels
+  deadline_kind: pay
+  amount_kind: due
+  expects_amount: true
+  title: Payment slip receipt
+  summary:
+    - This is the receipt part of a payment slip.
+    - unless: paid
+      text: It proves payment only once the cashier has stamped it.
+  steps:
+    - unless: paid
+      text: Look at the box marked 領収日付印. If it has a dated stamp, this is already settled.
+  guides: [paying-bills]
+  phrase: ask_receipt
+
+- id: returned_application
+  category: other
+  has_variable_category: true
+  match:
+    title: {書の返戻: form returned, 書類の返戻: documents returned, 書類返戻: documents returned, 不備: incomplete, 再提出: resubmission, 不足書類: missing documents, 補正: correction}
+    text: {申請: application, 申込: application, 提出: submission}
+  deadline_kind: submit
+  title: Your form needs correcting
+  summary:
+    - Something is missing or wrong in a form that you sent.
+    - It cannot be dealt with until you put that right.
+  steps:
+    - Find the reasons that are ticked or written in, and correct those points.
+    - Send the form back with anything that was missing.
+  phrase: ask_documents
 
 - id: payment_record
   category: other
@@ -272,7 +309,7 @@
   match:
     title: {キャンペーン: promotion, セール: sale, 特価: special price, 割引: discount, クーポン: coupon, 無料査定: free valuation, 買取: we buy, 新規オープン: now open, ご優待: special offer, 無料体験: free trial, おトク: good deal, お得: good deal}
     labels: {キャンペーン: promotion, 今なら: right now, 限定: limited, 特典: bonus, キャッシュバック: cashback, プレゼント: gift, 通常価格: usual price, "OFF": discount, おトク: good deal, お得: good deal, 新規ご: new customers, 入会金: joining fee}
-    statements: {キャッシュバック: cashback, 今なら: right now, いまなら: right now, 今だけ: now only}
+    statements: {キャッシュバック: cashback, 今なら: right now, いまなら: right now, 今だけ: now only, 特別なご案内: special offer, はじめてのご契約: first contract, 新規ご契約の方: new customers}
     not_in_text: [due_labels, {請求金額: billed amount, 検診: screening}]
   is_information_only: true
   traits: [optional, hidden_phone]

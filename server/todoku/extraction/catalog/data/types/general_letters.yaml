@@ -110,8 +110,8 @@
   match:
     title: notice
     labels: letter_labels
-    subject: [bank_account, credit_card, loan]
-    min_subject_evidence: 0.55
+    subject: [bank_account, credit_card, loan, {キャッシュカード: bank card, お届け印: registered seal}]
+    min_subject_evidence: 0.4
     is_last_resort: true
   traits: [title_gloss]
   title: Letter from a bank or lender

@@ -79,14 +79,19 @@
   match:
     title: [price_change, {増額: increase, 賃料変更: rent change, 家賃変更: rent change}]
     subject: [rent, {管理費: management fee}]
+  deadline_kind: reply
+  amount_kind: direct_debit
   title: Change of rent
   summary:
     - The sender wants to change your rent or building charges.
   steps:
     - Compare the new figure and its start date with your lease.
     - If you disagree, get advice before you sign anything. The consumer hotline is 188.
+    - when: to_reply
+      text: Give your answer by the deadline.
   phrase: ask_price_change
   terms:
+    貸主: The owner who is asking for the change.
     改定後: The figure that is being proposed.
     同意書: Signing this accepts the change.
     賃料: Your monthly rent.
@@ -277,9 +282,11 @@
   match:
     title: {管理会社変更: new management company, 管理会社の変更: new management company, 貸主変更: new landlord, 所有者変更: new owner, 賃貸人変更: new landlord, オーナー変更: new owner, 振込先変更: new bank account, 振込先の変更: new bank account, 口座変更: new bank account, 口座の変更: new bank account}
     subject: [rent, building]
+  traits: [hidden_phone, own_payment_steps]
   title: New landlord, agent or rent account
   summary:
     - This says that your landlord, the managing agent or the account for your rent is changing.
+    - Scams imitate this kind of letter, so confirm it first.
   steps:
     - Before you send rent to a new account, confirm the change with your current agent on a number that you already have.
   guides: [scam-mail]

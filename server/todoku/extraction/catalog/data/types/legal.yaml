@@ -69,6 +69,7 @@
   guides: [missed-payments, scam-mail]
   phrase: legal_help
   terms:
+    代理人: The sender is acting for the company that claims the money.
     受任通知: A lawyer now handles this for the company.
     債権譲渡: The debt has been passed to another company.
     原債権者: The company that first billed you. Confirm the debt with it.

@@ -47,6 +47,7 @@
   guides: [renewing-period-of-stay]
   phrase: ask_documents
   terms:
+    申請番号: Write this on the envelope or quote it at the counter.
     資料提出通知書: It is a request for papers, not a decision.
     必着: The documents must arrive by the deadline, so post them early.
     課税証明書: City hall issues this. It shows your income and tax.

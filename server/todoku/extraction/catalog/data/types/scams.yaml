@@ -38,7 +38,7 @@
 - <<: *scam
   id: suspected_refund_scam
   match:
-    subject: [refund, {給付金: benefit, 当選: prize win, 支援金: support payment, 賞金: prize money}]
+    subject: {還付: refund, 払い戻し: repayment, 給付金: benefit, 当選: prize win, 支援金: support payment, 賞金: prize money}
   deadline_kind: reply
   amount_kind: refund
   title: “Money for you” notice

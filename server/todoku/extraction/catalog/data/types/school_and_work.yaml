@@ -44,12 +44,14 @@
     貸与: This kind is a loan.
     応募資格: Check this first to see whether you can apply.
 
-- id: school_fee_notice
+- &school_fee
+  id: school_fee_notice
   category: other
-  match:
+  match: &school_fee_match
     title: [bill, payment_request, debit_notice, assessment, reassessment, {給食費: lunch fee, 徴収金: collected fees, 教材費: materials fee, 諸費: sundry fees, PTA会費: PTA fee}]
     subject: {給食費: lunch fee, 学校徴収金: school fees, 教材費: materials fee, 学年費: class fee, PTA会費: PTA fee, 学校諸費: school fees}
     not_in_title: [form, demand, failed_debit, price_change, {無償: free of charge, 授業料: tuition, 学納金: tuition, 学費: tuition}]
+    not_in_text: city_collector
   deadline_kind: pay
   amount_kind: due
   expects_amount: true
@@ -64,6 +66,14 @@
     給食費: The charge for your child's school lunches.
     教材費: The charge for workbooks and class materials.
     集金袋: The envelope in which your child takes the cash to school.
+
+- <<: *school_fee
+  id: city_school_fee_notice
+  category: city_hall
+  match:
+    <<: *school_fee_match
+    text: city_collector
+    not_in_text: {}
 
 - id: school_trip_notice
   category: other
