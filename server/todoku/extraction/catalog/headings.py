@@ -14,8 +14,8 @@ JAPANESE_WORD = re.compile(r"[一-鿿ぁ-んァ-ヶ]{2}")
 # How titles end (document, letter, slip, certificate, report, notice, guide, about, request,
 # newsletter, statement, call, message), before an optional remark in brackets: 督促状, 申告について(お願い)
 TITLE_ENDING = re.compile(
-    r"(書|状|票|証|届|知らせ|通知|予告|案内|ついて|願い?|だより|便り?|明細|募集|連絡|の件)"
-    r"[】」)]?([(【].*)?\W*$"
+    r"(書|状|票|証|届|知らせ|通知|予告|案内|ついて|願い?|だより|便り?|明細|募集"
+    r"|連絡|の件)[】」)]?([(【].*)?\W*$"
 )
 # An addressee, a sender, an amount or a date, which are often as large as the title:
 # 山田様, 青葉電力株式会社, 青葉市長, 3,200円, 6月30日(火)

@@ -58,3 +58,12 @@ terms:
   - カードローン | かーど ろーん | 4 | card loan | Borrowing up to a limit, with interest.
   - 無利息 | むりそく | 3 | interest-free | Check how long this lasts and what the rate is afterwards.
   - 利用代金 | りよう だいきん | 4 | card charges | What was spent on the card.
+  - 分割支払総額 | ぶんかつ しはらい そうがく | 4 | total of all instalments | The whole cost over the contract, not one instalment.
+  - 融資 | ゆうし | 3 | loan | Money that is lent to you.
+  - 償還 | しょうかん | 3 | repayment | Giving back what was borrowed.
+  - 被仕向送金 | ひしむけ そうきん | 5 | incoming transfer from abroad | The bank may ask what the money is for.
+  - 国際送金 | こくさい そうきん | 4 | international transfer | Money sent to or from another country.
+  - 支払計画 | しはらい けいかく | 5 | payment plan | The agreed dates and sums for settling a debt.
+  - 適用金利 | てきよう きんり | 4 | interest rate applied | The rate that counts for your loan or deposit.
+  - 変動金利 | へんどう きんり | 4 | variable interest rate | It can go up or down during the loan.
+  - 配当金 | はいとうきん | 4 | dividend | A share of profits that is sent to you.

@@ -78,3 +78,10 @@ terms:
   - 安否確認 | あんぴ かくにん | 4 | safety check | Confirming that people are safe after a disaster.
   - 緊急地震速報 | きんきゅう じしん そくほう | 4 | earthquake early warning | An alarm that comes just before strong shaking.
   - 水質検査 | すいしつ けんさ | 3 | water quality test | A check of whether water is safe to drink.
+  - 古紙 | こし | 3 | waste paper | Newspapers, cardboard and other paper for recycling.
+  - 消防訓練 | しょうぼう くんれん | 4 | fire drill | A practice, not a real emergency.
+  - 悪質商法 | あくしつ しょうほう | 4 | dishonest selling | Sales methods that pressure or mislead.
+  - 手口 | てぐち | 3 | trick | The method that fraudsters use.
+  - 義援金 | ぎえんきん | 4 | relief donation | Money that is collected for disaster victims. Giving is your choice.
+  - 協賛 | きょうさん | 2 | sponsorship | Voluntary support for an event.
+  - 同窓会 | どうそうかい | 4 | alumni association or reunion | A group or gathering of former students.

@@ -37,3 +37,8 @@ terms:
   - レンタル料/リース料 | レンタルりょう/リースりょう | 3 | rental charge | The equipment stays the company's and has to be returned.
   - サービス終了/提供終了 | サービス しゅうりょう/ていきょう しゅうりょう | 5 | end of a service | Check whether you need to switch to something else before then.
   - キャッシュバック | きゃっしゅばっく | 4 | cashback | Check when it comes and what you must do to claim it.
+  - 販売代理店 | はんばい だいりてん | 4 | sales agent | A company that sells on behalf of another.
+  - 通常価格 | つうじょう かかく | 2 | usual price | The price without the offer.
+  - 買(い)取(り) | かいとり | 3 | buying from you | A dealer's offer to buy your things.
+  - 査定 | さてい | 3 | valuation | An estimate of what something is worth.
+  - 自主回収 | じしゅ かいしゅう | 5 | voluntary recall | The maker is taking a product back because of a fault.

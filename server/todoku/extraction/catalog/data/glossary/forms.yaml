@@ -141,3 +141,7 @@ terms:
   - 重複 | ちょうふく | 3 | duplicate | The same thing has happened twice.
   - 上期 | かみき | 3 | first half of the year | Usually April to September.
   - 下期 | しもき | 3 | second half of the year | Usually October to March.
+  - 補正 | ほせい | 4 | correction | Putting right what was wrong or missing on a form.
+  - 太枠 | ふとわく | 3 | bold frame | Fill in only the boxes inside the thick lines.
+  - 不足書類 | ふそく しょるい | 5 | missing documents | Papers that the sender still needs.
+  - 異動届 | いどう とどけ | 4 | change report | The form for reporting a move or other change.

@@ -54,3 +54,4 @@ terms:
   - 住宅用地/小規模住宅用地 | じゅうたく ようち/しょうきぼ じゅうたく ようち | 2 | residential land | Land with a home on it is taxed on a reduced value.
   - 縦覧 | じゅうらん | 2 | public inspection | A period in which you may look at official records. It asks nothing of you.
   - 賦課決定 | ふか けってい | 4 | assessment | The official decision on how much is charged.
+  - 配当計算書 | はいとう けいさんしょ | 5 | statement of seized money | It shows how seized money is applied to the debt.

@@ -133,3 +133,8 @@ terms:
   - 釣銭 | つりせん | 2 | change | The money that is handed back to you.
   - 払込締切日 | はらいこみ しめきりび | 4 | payment closing date | The last day for the payment.
   - 割引額 | わりびき がく | 3 | discount | The sum that is taken off.
+  - 合計請求額 | ごうけい せいきゅうがく | 4 | total billed | All the charges added together.
+  - 前回未収金 | ぜんかい みしゅうきん | 4 | balance from last time | Anything left over from an earlier bill.
+  - 日附印 | ひづけいん | 2 | date stamp | The cashier stamps this box.
+  - 月謝 | げっしゃ | 4 | monthly lesson fee | The charge for one month of classes.
+  - 教習料金 | きょうしゅう りょうきん | 4 | driving lesson fees | The charge for a driving school course.

@@ -21,3 +21,4 @@ terms:
   - 割増金 | わりましきん | 4 | surcharge | An extra sum that can be claimed when the rules of a contract are not followed.
   - 通話料 | つうわりょう | 3 | call charge | The cost of phone calls.
   - 通信料/データ通信料 | つうしんりょう/データ つうしんりょう | 2 | data charge | The cost of using the network.
+  - 開通 | かいつう | 3 | line activation | When the service starts working.

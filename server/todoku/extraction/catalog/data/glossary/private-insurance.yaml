@@ -20,3 +20,5 @@ terms:
   - 保険証券 | ほけん しょうけん | 3 | policy document | The proof of your insurance and what it covers.
   - 証券番号 | しょうけん ばんごう | 3 | policy number | You need it to make a claim or a change.
   - 初回保険料 | しょかい ほけんりょう | 4 | first premium | The first charge for this period of cover.
+  - 共済 | きょうさい | 3 | mutual insurance | Insurance that is run by a co-operative.
+  - 掛(け)金 | かけきん | 4 | contribution | The regular sum that goes into a mutual insurance or savings plan.

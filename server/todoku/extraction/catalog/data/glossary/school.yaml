@@ -43,3 +43,6 @@ terms:
   - 行事予定/行事 | ぎょうじ よてい/ぎょうじ | 2 | events | Special days, which can change the usual times.
   - 引(き)渡(し)訓練 | ひきわたし くんれん | 4 | pick-up drill | Parents practise collecting their child after a disaster.
   - PTA | ぴーてぃーえー | 3 | parent-teacher association | The group through which parents help with school activities.
+  - 休園 | きゅうえん | 4 | nursery closure or leave | Days on which your child does not attend.
+  - 学年閉鎖 | がくねん へいさ | 5 | year group closure | The whole year group stays home.
+  - 就学 | しゅうがく | 3 | starting or attending school | Your child's enrolment at school.

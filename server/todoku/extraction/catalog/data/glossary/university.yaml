@@ -36,3 +36,5 @@ terms:
   - 面接 | めんせつ | 3 | interview | Ask in advance which language it is held in.
   - 応募資格/申請資格 | おうぼ しかく/しんせい しかく | 4 | who can apply | Check these conditions before you prepare any papers.
   - 在籍確認 | ざいせき かくにん | 4 | enrolment check | A check that you are still studying or working there.
+  - 願書 | がんしょ | 4 | application form | The form for applying to a school or exam.
+  - リレー口座 | りれー こうざ | 4 | loan repayment account | The account from which a student loan is repaid.

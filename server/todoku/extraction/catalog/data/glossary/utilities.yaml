@@ -43,3 +43,7 @@ terms:
   - 計量法 | けいりょうほう | 3 | Measurement Act | The law that requires meters to be replaced at set intervals.
   - 口座振替済のお知らせ | こうざ ふりかえずみ の おしらせ | 4 | notice of an earlier debit | This part records a bill that is already settled. It is not a new charge.
   - ガス事業法 | がす じぎょうほう | 3 | Gas Business Act | The law behind gas safety checks.
+  - 漏電 | ろうでん | 4 | electrical leak | A wiring fault that can cause shocks or fire.
+  - 分電盤 | ぶんでんばん | 3 | fuse box | The panel with your home's circuit breakers.
+  - 量水器 | りょうすいき | 4 | water meter | The formal name for the meter.
+  - スマートメーター | すまーと めーたー | 3 | smart meter | A meter that is read remotely.

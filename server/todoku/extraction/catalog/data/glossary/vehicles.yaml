@@ -36,3 +36,7 @@ terms:
   - 車検拒否 | しゃけん きょひ | 4 | refusal of the vehicle inspection | An unsettled penalty can block your next inspection.
   - 初回更新者 | しょかい こうしんしゃ | 4 | first-time renewer | The lecture class for a first licence renewal.
   - 違反運転者 | いはん うんてんしゃ | 4 | driver with offences | The lecture class for drivers with recent offences.
+  - 公安委員会 | こうあん いいんかい | 3 | public safety commission | The body behind driving licences and parking penalties.
+  - 駐車違反 | ちゅうしゃ いはん | 4 | parking offence | Parking where or when it is not allowed.
+  - 対人賠償 | たいじん ばいしょう | 3 | injury liability cover | Cover for injuring other people.
+  - 対物賠償 | たいぶつ ばいしょう | 3 | property liability cover | Cover for damaging other people's property.
