@@ -46,6 +46,13 @@ def test_due_reminder_is_sent(client, celery_app, push_sender, clock):
     assert len(push_sender.notifications) == 1
 
 
+def test_no_periodic_task_waits_in_the_scan_queue(celery_app):
+    for entry in BEAT_SCHEDULE.values():
+        celery_app.send_task(entry["task"], **entry["options"])
+
+    assert receive_scan_message(celery_app) is None
+
+
 def test_stalled_scan_is_put_on_the_scan_queue(client, celery_app, paused_queue, clock):
     document = scan_document(client)
     clock.shift(timedelta(minutes=1))

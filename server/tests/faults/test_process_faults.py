@@ -9,7 +9,7 @@ import pytest
 from sqlalchemy import delete, func, select, update
 
 from dev.subprocesses import LOOPBACK_HOST, wait_until
-from tests.support.api import get_error, get_used_scan_count, scan_document
+from tests.support.api import get_document, get_error, get_used_scan_count, scan_document
 from tests.support.deployment import wait_until_ready
 from tests.support.state import assert_storage_matches_database, list_stored_paths
 from tests.support.tcp_proxy import TcpProxy
@@ -96,6 +96,18 @@ def test_scan_survives_the_whole_worker_being_killed(deployment, assert_scan_rec
     deployment.start_worker()
 
     assert_scan_recovers(client, document)
+
+
+def test_scan_that_hangs_fails_at_its_timeout(deployment):
+    deployment.environment["SCAN_TIMEOUT_SECONDS"] = "3"
+    deployment.block_path.touch()
+    deployment.start_worker()
+    client = deployment.start_api()
+    document = scan_document(client)
+
+    wait_until(lambda: get_document(client, document)["status"] == "failed")
+
+    assert "SoftTimeLimitExceeded" in deployment.read_log()
 
 
 def test_api_and_worker_survive_a_database_outage_during_a_scan(

@@ -22,5 +22,7 @@ if __name__ == "__main__":
     extractor = FakeExtractor()
     extractor.on_extract = wait_for_release
     app = create_celery_app(settings)
+    if timeout := os.environ.get("SCAN_TIMEOUT_SECONDS"):
+        app.conf.task_annotations = {"*": {"soft_time_limit": int(timeout)}}
     register_tasks(app, create_worker_dependencies(settings, extractor))
     run_worker(app, [QueueName.SCANS], load_models=lambda: None, pool="prefork")
