@@ -18,6 +18,7 @@ from todoku.extraction.parsing.periods import find_periods
         ("発行日から1か月以内", date(2027, 2, 28)),
         ("発行日から1ヶ月以内", date(2027, 2, 28)),
         ("満了日の1か月前まで", date(2026, 12, 31)),
+        ("停止日の前日まで", date(2027, 1, 30)),
         ("発行日から2年以内", date(2029, 1, 31)),
     ],
 )

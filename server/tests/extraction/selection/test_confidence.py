@@ -3,6 +3,7 @@ import pytest
 from tests.extraction.selection.layouts import (
     FORM,
     INFORMATION,
+    NO_PRIORS,
     UNKNOWN_TYPE,
     create_lines,
     select_from_layout,
@@ -38,6 +39,7 @@ def test_unknown_type_is_below_the_threshold():
         (DEADLINE_ROW, Doubt.AMOUNT_MISSING),
         (AMOUNT_ROW + "お支払期限 | 2027年1月29日(月)", Doubt.WEEKDAY_MISMATCH),
         (CLEAR_BILL + "お振込期限 | 2027年2月12日", Doubt.DEADLINE_UNCERTAIN),
+        (DEADLINE_ROW + "税額 | 19,700円\n督促料 | 100円\n合計", Doubt.AMOUNT_UNCERTAIN),
         (CLEAR_BILL + "ご請求額 | 18,623円", Doubt.AMOUNT_UNCERTAIN),
         (DEADLINE_ROW + "ご請求金額 | 12,OOO円", Doubt.AMOUNT_UNCERTAIN),
         (DEADLINE_ROW + "小計 | ¥780\n合計 | 4780", Doubt.AMOUNT_UNCERTAIN),
@@ -53,6 +55,11 @@ def test_names_the_doubt(layout, expected):
 
 def test_form_without_its_deadline_is_doubted():
     assert select_from_layout("現況届", priors=FORM).doubts == {Doubt.DEADLINE_MISSING}
+
+
+@pytest.mark.parametrize("layout", ["提出期限 | 来週の金曜日", "来週までに提出してください。"])
+def test_time_limit_that_was_not_understood_is_doubted(layout):
+    assert select_from_layout(layout, priors=NO_PRIORS).doubts == {Doubt.DEADLINE_MISSING}
 
 
 def test_low_ocr_scores_are_doubted():

@@ -190,6 +190,18 @@ def test_bill_that_comes_to_zero_has_no_amount():
     assert fields.amount_yen is None
 
 
+def test_payout_is_what_remains_after_tax():
+    layout = "支給額 | 527,770円\n所得税額 | 107,770円\n支払額 | 420,000円"
+
+    assert select_from_layout(layout, priors=REFUND_NOTICE).amount_yen == 420_000
+
+
+def test_total_above_its_breakdown():
+    fields = select_from_layout("お願いする分 | 43,285円\n家賃 | 33,285円\n管理費 | 10,000円")
+
+    assert fields.amount_yen == 43_285
+
+
 def test_ticked_fee_is_the_amount():
     assert select_from_layout("収入印紙\n□4,000円 ☑6,000円 □10,000円").amount_yen == 6000
 

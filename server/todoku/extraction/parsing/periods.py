@@ -28,6 +28,9 @@ _PERIOD = re.compile(
     re.VERBOSE,
 )
 
+# 停止日の前日まで is "by the day before the cut-off".
+_DAY_BEFORE = re.compile(r"(?P<origin>[^\s、。:(はに]{1,10}?)の前日(?=まで)")
+
 
 @dataclass(frozen=True)
 class PeriodMatch:
@@ -36,8 +39,8 @@ class PeriodMatch:
     origin_text: str
     """The words that name the day from which the period runs."""
     duration: Duration
-    counts_origin_day: bool
-    is_before_origin: bool
+    counts_origin_day: bool = False
+    is_before_origin: bool = False
 
     def get_last_day(self, origin: date) -> date:
         if self.is_before_origin:
@@ -47,7 +50,13 @@ class PeriodMatch:
 
 
 def find_periods(text: str) -> list[PeriodMatch]:
-    return [
+    days_before = [
+        PeriodMatch(
+            *match.span(), match["origin"], Duration(1, DurationUnit.DAY), is_before_origin=True
+        )
+        for match in _DAY_BEFORE.finditer(text)
+    ]
+    return days_before + [
         PeriodMatch(
             start=match.start(),
             end=match.end(),

@@ -3,10 +3,10 @@
 import math
 from collections.abc import Sequence
 
-from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD, AmountKind, DeadlineKind
+from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.deadline import AUTOMATIC_AMOUNT_KINDS
 from todoku.extraction.selection.legibility import check_weekday, get_digit_score
+from todoku.extraction.selection.missing_values import is_amount_missing, is_deadline_missing
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.selected_fields import Doubt
 from todoku.extraction.selection.value_selection import ValueSelection
@@ -20,8 +20,8 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
     """Return, for each possible doubt, the confidence from 0 to 1 that it does not apply."""
     weights = load_weights().confidence
     conflicts = {
-        Doubt.DEADLINE_MISSING: _is_deadline_missing(selection, priors),
-        Doubt.AMOUNT_MISSING: _is_amount_missing(selection, priors),
+        Doubt.DEADLINE_MISSING: is_deadline_missing(selection, priors),
+        Doubt.AMOUNT_MISSING: is_amount_missing(selection, priors),
         Doubt.WEEKDAY_MISMATCH: False in map(check_weekday, _list_due_dates(selection)),
         Doubt.INSTALLMENTS_INCOMPLETE: selection.may_hide_installment,
     }
@@ -39,31 +39,6 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
     }
 
 
-def _is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
-    deadline, amount_kind = selection.deadline, selection.payment.kind
-    is_bill = priors.deadline_kind is DeadlineKind.PAY
-    if deadline.candidate:
-        return False
-    if deadline.arrival_period:
-        return is_bill and deadline.arrival_period.kind is not DeadlineKind.PAY
-    if amount_kind in AUTOMATIC_AMOUNT_KINDS:
-        return priors.expects_deadline and not is_bill
-    is_requested = selection.refers_to_deadline and not priors.is_information_only
-    return priors.expects_deadline or is_requested or amount_kind is AmountKind.DUE
-
-
-def _is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:
-    if selection.payment.candidate:
-        return False
-    has_unexplained_amount = any(amount.score > 0 for amount in selection.amounts)
-    usually_has_amount = priors.amount_kind is not AmountKind.NONE
-    return (
-        priors.expects_amount
-        or selection.deadline.kind is DeadlineKind.PAY
-        or (usually_has_amount and has_unexplained_amount)
-    )
-
-
 def _list_due_dates(selection: ValueSelection) -> list[Candidate[object]]:
     installment_dates = [installment.due_date for installment in selection.installments]
     return list(filter(None, [selection.deadline.candidate, *installment_dates]))
@@ -74,6 +49,7 @@ def _rate_deadline(selection: ValueSelection) -> float:
     if deadline := selection.deadline.candidate:
         sufficient_score = load_weights().confidence.sufficient_deadline_score
         ratings.append(_rate_surplus(deadline.score - sufficient_score))
+        ratings.append(_rate_unused_label(deadline, selection.unread_values.deadline_score))
     ratings += [
         _rate_legibility(due_date, selection.dates.dates)
         for due_date in _list_due_dates(selection)
@@ -93,6 +69,7 @@ def _rate_amount(selection: ValueSelection) -> float:
     ratings = [margin_rating, _rate_legibility(amount, selection.amounts)]
     if not selection.installments:
         ratings.append(_rate_surplus(amount.score - weights.sufficient_amount_score))
+        ratings.append(_rate_unused_label(amount, selection.unread_values.amount_score))
     return min(ratings)
 
 
@@ -109,6 +86,13 @@ def _rate_legibility(value: Candidate[object], all_values: Sequence[Candidate[ob
     error_probability = math.prod(1 - get_digit_score(cell.line, cell.match) for cell in cells)
     tolerated_probability = 1 - load_weights().confidence.sufficient_ocr_score
     return 1 - (1 - LOW_CONFIDENCE_THRESHOLD) * error_probability / tolerated_probability
+
+
+def _rate_unused_label(value: Candidate[object], unused_label_score: float) -> float:
+    """A stronger label than that of `value` has no value, so the right one may be unread."""
+    weights = load_weights().confidence
+    is_strong = unused_label_score >= weights.min_unused_label_score
+    return weights.unused_label if is_strong and unused_label_score > value.score else 1
 
 
 def _rate_margin(margin: float) -> float:

@@ -17,13 +17,13 @@ LARGE_PRINT_RATIO = 1.35
 @dataclass(frozen=True)
 class ValueContext:
     labels: tuple[Label, ...]
-    text_before: str
+    text_before: str = ""
     """From the start of the value's sentence to the value."""
-    text_after: str
+    text_after: str = ""
     """From the value to the end of its sentence."""
-    headings: tuple[str, ...]
+    headings: tuple[str, ...] = ()
     """The short texts a little above the value, one of which may name its section."""
-    is_large_print: bool
+    is_large_print: bool = False
 
     @property
     def is_in_matrix(self) -> bool:

@@ -30,9 +30,10 @@ class DeadlineChoice:
 
 def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors) -> DeadlineChoice:
     limits: list[TimeLimit] = [*dates.dates, *dates.arrival_periods]
+    scored = [_weigh_lead_time(score_as_deadline(limit), dates.issue_date) for limit in limits]
     ranking = rank_candidates(
-        _apply_letter_evidence(candidate, dates.issue_date, amount_kind, priors)
-        for candidate in map(score_as_deadline, limits)
+        _weigh_kind(candidate, amount_kind, priors)
+        for candidate in scored
         if candidate.score > 0 and _is_action_needed(candidate, amount_kind, priors)
     )
     threshold = _get_threshold(amount_kind, priors)
@@ -72,23 +73,27 @@ def _is_action_needed(
     return not (is_payment_date and amount_kind in AUTOMATIC_AMOUNT_KINDS)
 
 
-def _apply_letter_evidence(
-    candidate: TimeLimit, issue_date: date | None, amount_kind: AmountKind, priors: Priors
-) -> TimeLimit:
+def _weigh_lead_time(candidate: TimeLimit, issue_date: date | None) -> TimeLimit:
+    if issue_date is None or isinstance(candidate.value, Duration):
+        return candidate
     weights = load_weights().deadline
-    if issue_date and isinstance(candidate.value, date):
-        lead_days = (candidate.value - issue_date).days
-        candidate = candidate.add_score(
-            weights.before_issue_date * (lead_days < 0)
-            + weights.far_ahead * (lead_days > weights.far_ahead_days)
-        )
+    lead_days = (candidate.value - issue_date).days
+    if lead_days < 0:
+        return candidate.add_score(weights.before_issue_date)
+    if lead_days > weights.far_ahead_days:
+        return candidate.add_score(weights.far_ahead)
+    is_unexplained = not (candidate.label or candidate.score < 0 or candidate.cell.is_in_prose)
+    if is_unexplained and lead_days > 0:
+        return candidate.raise_score_to(weights.unexplained_future_date)
+    return candidate
+
+
+def _weigh_kind(candidate: TimeLimit, amount_kind: AmountKind, priors: Priors) -> TimeLimit:
+    weights = load_weights().deadline
     if amount_kind is AmountKind.DUE and candidate.allows_kind(DeadlineKind.PAY):
         return candidate.add_score(weights.payment_of_due_amount)
-    if priors.deadline_kind is not DeadlineKind.NONE and candidate.allows_kind(
-        priors.deadline_kind
-    ):
-        return candidate.add_score(weights.usual_kind)
-    return candidate
+    is_usual_kind = _choose_kind(candidate, amount_kind, priors) is priors.deadline_kind
+    return candidate.add_score(weights.usual_kind) if is_usual_kind else candidate
 
 
 def _get_threshold(amount_kind: AmountKind, priors: Priors) -> float:

@@ -62,11 +62,19 @@ def select_payment(
     best = max(hypotheses, key=lambda hypothesis: hypothesis.score)
     other_amount_scores = [other.score for other in hypotheses if other.yen != best.yen]
     other_kind_scores = [other.score for other in hypotheses if other.kind is not best.kind]
+    # A well labeled amount can win although the letter as a whole speaks for another kind.
+    rival_kind_score = max(kind_scores[kind] for kind in _MONEY_KINDS if kind is not best.kind)
+    statement_margin = (
+        kind_scores[best.kind]
+        - rival_kind_score
+        + load_weights().payment.tolerated_statement_deficit
+    )
+    kind_margin = best.score - max(other_kind_scores, default=0)
     return PaymentChoice(
         candidate=best.candidate,
         kind=best.kind,
         amount_margin=best.score - max(other_amount_scores, default=0),
-        kind_margin=best.score - max(other_kind_scores, default=0),
+        kind_margin=min(kind_margin, statement_margin) if best.candidate else kind_margin,
     )
 
 
@@ -115,5 +123,8 @@ def _weigh_prior(kind: AmountKind, statement_score: float, priors: Priors) -> fl
         return weight + weights.other_payment_method
     if not priors.is_recognized or kind is not priors.amount_kind:
         return 0
-    asks_nothing = kind is AmountKind.NONE and priors.is_information_only
-    return weight + weights.information_only * asks_nothing
+    if kind is AmountKind.NONE:
+        return (
+            weights.information_only if priors.is_information_only else weights.usually_no_payment
+        )
+    return weight

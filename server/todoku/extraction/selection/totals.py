@@ -1,10 +1,12 @@
 """Tell a total from its parts by arithmetic."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from itertools import accumulate
 
+from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.letter_amounts import list_siblings
 from todoku.extraction.selection.weights import load_weights
@@ -13,20 +15,43 @@ MIN_ADDEND_COUNT = 2
 
 
 def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candidate[int]]:
-    """Lower the score of list items, and raise each total above the amounts it sums."""
-    weights = load_weights().amount
+    """Lower the score of list items, and raise the result of a calculation above its operands."""
     by_cell = {amount.cell: _discount_list_item(amount, amounts) for amount in amounts}
-    for total in amounts:
-        is_unlabeled = total.label is None and total.score >= 0
-        if total.score < weights.min_total_score and not is_unlabeled:
-            continue
-        for walk in (grid.walk_up, grid.walk_left, grid.walk_down):
-            neighbors = [by_cell[cell] for cell in walk(total.cell) if cell in by_cell]
-            if addends := _find_addends(total, [amount for amount in neighbors if amount.value]):
-                addend_score = max(addend.score for addend in addends) + weights.total_over_addend
-                score = max(total.score, by_cell[total.cell].score, addend_score)
-                by_cell[total.cell] = replace(total, score=score)
+
+    def list_amounts(path: Iterable[Cell]) -> list[Candidate[int]]:
+        return [by_cell[cell] for cell in path if cell in by_cell and by_cell[cell].value]
+
+    for total in filter(_may_be_total, amounts):
+        for path in (grid.walk_up(total.cell), grid.walk_left(total.cell)):
+            if addends := _find_addends(total, list_amounts(path)):
+                by_cell[total.cell] = _raise_above(total, addends)
+        for path in (grid.walk_down(total.cell), grid.walk_right(total.cell)):
+            parts = _find_addends(total, list_amounts(path))
+            if parts and _is_subtraction(parts):
+                by_cell[parts[-1].cell] = _raise_above(parts[-1], [by_cell[total.cell]])
+            elif parts:
+                by_cell[total.cell] = _raise_above(by_cell[total.cell], parts)
     return list(by_cell.values())
+
+
+def _may_be_total(amount: Candidate[int]) -> bool:
+    is_unlabeled = amount.label is None and amount.score >= 0
+    return is_unlabeled or amount.score >= load_weights().amount.min_total_score
+
+
+def _is_subtraction(parts: Sequence[Candidate[int]]) -> bool:
+    """The amounts after a total are deductions and what remains, and not its breakdown."""
+    *deductions, remainder = parts
+    has_paid_part = any(deduction.kinds == (AmountKind.PAID,) for deduction in deductions)
+    is_labeled_as_result = remainder.score >= load_weights().amount.min_remainder_score
+    return has_paid_part or (is_labeled_as_result and not remainder.shares_label(deductions[0]))
+
+
+def _raise_above(result: Candidate[int], operands: Sequence[Candidate[int]]) -> Candidate[int]:
+    best = max(operands, key=lambda operand: operand.score)
+    raised = result.raise_score_to(best.score + load_weights().amount.result_over_operand)
+    is_refund = all(operand.kinds == (AmountKind.REFUND,) for operand in operands)
+    return replace(raised, kinds=best.kinds) if is_refund and not result.kinds else raised
 
 
 def _discount_list_item(

@@ -32,7 +32,7 @@ from todoku.extraction.selection.schedule_check import (
 )
 from todoku.extraction.selection.statements import score_statements
 from todoku.extraction.selection.totals import prefer_totals
-from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.selection.unread_values import UnreadValues, find_unread_values
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,7 @@ class ValueSelection:
     payment: PaymentChoice
     deadline: DeadlineChoice
     transfer_date: Candidate[date] | None
-    refers_to_deadline: bool
+    unread_values: UnreadValues
     installments: tuple[Installment, ...] = ()
     may_hide_installment: bool = False
 
@@ -67,7 +67,7 @@ def select_values(
         payment=payment,
         deadline=select_deadline(dates, payment.kind, priors),
         transfer_date=select_transfer_date(dates, payment.kind),
-        refers_to_deadline=load_vocabulary().markers.deadline_reference.occurs_in(letter_text),
+        unread_values=find_unread_values(grid, letter_text, dates, amounts),
     )
     if payment.candidate is None or payment.kind is not AmountKind.DUE:
         return selection
@@ -82,10 +82,14 @@ def select_values(
 def _apply_schedule(selection: ValueSelection, schedule: Schedule) -> ValueSelection:
     """The first unpaid installment supplies the deadline and amount, so neither has a rival."""
     unpaid = schedule.unpaid_installments
+    # An installment that was due before the letter was written may be paid without a mark.
+    is_before_issue = unpaid[0].due_date.value < (selection.dates.issue_date or date.min)
     return replace(
         selection,
         payment=replace(selection.payment, candidate=unpaid[0].amount, amount_margin=math.inf),
-        deadline=DeadlineChoice(unpaid[0].due_date, DeadlineKind.PAY, margin=math.inf),
+        deadline=DeadlineChoice(
+            unpaid[0].due_date, DeadlineKind.PAY, margin=0 if is_before_issue else math.inf
+        ),
         installments=schedule.installments if len(unpaid) >= MIN_INSTALLMENT_COUNT else (),
         may_hide_installment=not is_schedule_complete(schedule, selection.amounts),
     )

@@ -30,7 +30,7 @@ class Markers(DataModel):
     issue_origin: Wording
     arrival_origin: Wording
     issue_month: Wording
-    deadline_reference: Wording
+    timed_request: Wording
     installment_name: Wording
     billing_month: Wording
     paid_mark: Wording

@@ -26,6 +26,7 @@ class DeadlineWeights(DataModel):
     large_print: float
     weekday: float
     weekday_in_prose: float
+    unexplained_future_date: float
     before_issue_date: float
     far_ahead: float
     far_ahead_days: int
@@ -45,7 +46,8 @@ class AmountWeights(DataModel):
     large_print: float
     barcode: float
     only_amount: float
-    total_over_addend: float
+    result_over_operand: float
+    min_remainder_score: float
     min_total_score: float
     first_installment: float
 
@@ -56,8 +58,10 @@ class PaymentWeights(DataModel):
     usual_kind: float
     usual_kind_if_broad: float
     other_payment_method: float
+    usually_no_payment: float
     information_only: float
     specific_label: float
+    tolerated_statement_deficit: float
     max_statement_score: float
 
 
@@ -78,6 +82,8 @@ class ConfidenceWeights(DataModel):
     confidence_per_point: float
     sufficient_ocr_score: float
     reread_ocr_score: float
+    min_unused_label_score: float
+    unused_label: float
     unknown_type: float
     conflict: float
     minimum: float

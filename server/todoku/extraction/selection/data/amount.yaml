@@ -18,7 +18,7 @@ labels:
   - meaning: a part of a bill, such as tax, a subtotal, a discount, a surcharge or change
     example: うち消費税等相当額
     pattern: >-
-      (消費税等?|内税|外税|税抜|対象|小計|割引|値引|調整額|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
+      (消費税等?|内税|外税|税抜|対象|小計|割引|値引|差額|調整額|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
       督促料|振込手数料|送料|繰越|預|預金|釣|釣銭|解約金|違約金)(相当)?(金額|額)?
     weight: -2
   - meaning: total for the year or for a whole loan
@@ -108,7 +108,7 @@ labels:
     weight: 5.5
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
-    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|金額|一?世帯
+    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|額|一?世帯
     weight: 4
     kinds: [due, direct_debit, paid]
 

@@ -45,7 +45,7 @@ labels:
     kinds: [pay]
   - meaning: time limit for submitting, applying, filing or claiming
     example: ご提出期限
-    pattern: (提出|申請|申告|届出|請求|出願|送付|郵送)(受付)?(期限|期日|締切)日?|(提出|申告|届出|出願|申請受付)期間|必着日?
+    pattern: (提出|申請|申告|届出|請求|出願|送付|郵送)(受付)?(期限|期日|締切)日?|(提出|申告|届出|出願|申請(受付)?)期間|必着日?
     weight: 9
     kinds: [submit]
   - meaning: time limit for sending back
@@ -164,6 +164,10 @@ phrases:
   - meaning: until this date
     example: まで
     pattern: ^.{0,8}まで
+    weight: 2
+  - meaning: any other request that involves this date
+    example: は必ずご対応ください
+    pattern: ^[にはで].*(ください|願い)
     weight: 2
 
 modifiers:

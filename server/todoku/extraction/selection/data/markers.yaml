@@ -11,10 +11,14 @@ issue_month:
   meaning: a dateline that gives "an auspicious day" in place of the day
   example: 令和9年4月吉日
   pattern: ^(令和)?[0-9〇一二三四五六七八九十]{1,4}年[0-9一二三四五六七八九十]{1,2}月吉日$
-deadline_reference:
-  meaning: a request to act by a date that is printed elsewhere
+timed_request:
+  meaning: a request to submit, answer or come by some time
   example: 下記の期限までに提出してください
-  pattern: (期限|期日|締切)日?(まで|内)に[^。]*(ください|願い)
+  pattern: (までに|期[限日]内に).*(提出|返送|申請|回答|返信|申込|手続|お越し|来庁|受取).*(ください|願い)
+  unless:
+    meaning: a request that applies only in some case
+    example: 転出する場合は前日までに手続きしてください
+    pattern: 場合|とき|際|方は|方のみ
 installment_name:
   meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
   example: 第2期

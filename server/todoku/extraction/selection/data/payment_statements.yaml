@@ -93,12 +93,17 @@ rules:
     unless: *conditional
   - meaning: the payment method is direct debit, a card or deduction
     example: お支払方法:口座振替
-    pattern: (納付|納入|支払い?|徴収|収納|払込|決済|返還|返済)(方法|区分):?(普通徴収)?\(?(口座|自動|クレジット|カード|特別徴収|給与|年金)
+    pattern: (納付|納入|支払い?|徴収|収納|払込|決済|返還|返済)(方法|区分):?(普通徴収)?\(?(口座|自動|クレジット|カード|特別徴収|給与|年金)(?!.*済)
     weight: 6
     kinds: [direct_debit]
-  - meaning: a notice for readers who pay by direct debit
-    example: 口座振替用
-    pattern: 口座振替(用|分|者用|納付用?)\)?$|(口座振替|引落し?)(開始|予定|額)?の?(お知らせ|ご?通知書?|ご連絡)$
+  - meaning: the edition of a notice for readers who pay by direct debit
+    example: 納税通知書(口座振替)
+    pattern: (通知書|お知らせ)\W口座振替分?\W$|口座振替(者|納付)?用\W?$
+    weight: 5
+    kinds: [direct_debit]
+  - meaning: a notice about a debit
+    example: 口座振替のお知らせ
+    pattern: 口座振替分\)?$|(口座振替|引落し?)(開始|予定|額)?の?(お知らせ|ご?通知書?|ご連絡)$
     weight: 2
     kinds: [direct_debit]
   - meaning: a debit date or amount as a label with its value
@@ -139,7 +144,7 @@ rules:
   # The reader receives money.
   - meaning: we will refund or pay you
     example: 次のとおりお返しします
-    pattern: (還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(を決定|することに決定|することと)?(いたし|し|され|させていただき)?ま(す|した)|振込む(予定|手続)
+    pattern: (還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(を決定|することに決定|することと)?(いたし|し|され|させていただき)?ま(す|した)|振込む(予定|手続)|お支払い(いたし|し)ま(す|した)
     weight: 4
     kinds: [refund]
     unless: *conditional
@@ -161,7 +166,7 @@ rules:
       pattern: 前回|前月|先月
   - meaning: a cashier's dated stamp, or a stamp that says "paid"
     example: 領収:26.10.27
-    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|^(領収|収納)済印?$
+    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|^(領収|収納)済印?$|方法:.*済
     weight: 6
     kinds: [paid]
   - meaning: we have debited your account

@@ -20,6 +20,7 @@ deadline:
   weekday: 2.5 # A printed weekday marks a day on which something happens.
   weekday_in_prose: 1
   # Added by what the rest of the letter says.
+  unexplained_future_date: 2 # Outside a sentence, with no evidence for or against it.
   before_issue_date: -4 # Such as the original due date on a demand letter.
   far_ahead: -2.5 # More than `far_ahead_days` after the issue date.
   far_ahead_days: 400
@@ -38,7 +39,8 @@ amount:
   large_print: 1.5
   barcode: 4 # The digits under a payment barcode encode this amount.
   only_amount: 1.5 # The letter prints no other sum of money.
-  total_over_addend: 1.5 # How far a verified total outranks its best addend.
+  result_over_operand: 1.5 # How far a verified sum or difference outranks its best operand.
+  min_remainder_score: 6.5 # A last part with this strong a label is what remains after deductions.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
   first_installment: 8 # The least score of the first installment or monthly deduction.
 
@@ -48,8 +50,10 @@ payment:
   usual_kind: 3 # The amount kind that this document type usually has.
   usual_kind_if_broad: 1.5
   other_payment_method: -1 # Added for due or direct debit, when the type usually has the other.
-  information_only: 1.5 # Added to `threshold` for a type that asks nothing.
+  usually_no_payment: 1.5 # Added to `threshold` for a type that usually has no amount.
+  information_only: 4.5 # Added in its place for a type that asks nothing at all.
   specific_label: 1.5 # The label allows this amount kind and no other.
+  tolerated_statement_deficit: 2.5 # How far statements and type may favor another kind unnoticed.
   max_statement_score: 7 # The cap on the sum of payment_statements.yaml weights for one kind.
 
 installments:
@@ -69,6 +73,9 @@ confidence:
   confidence_per_point: 0.1
   sufficient_ocr_score: 0.7
   reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.
+  min_unused_label_score: 7 # A label this strong should have a value.
+  # The confidence in each of these cases.
+  unused_label: 0.5
   unknown_type: 0.5
   conflict: 0.35 # A missing value, a wrong weekday or an incomplete installment table.
   minimum: 0.2
