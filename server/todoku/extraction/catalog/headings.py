@@ -12,7 +12,8 @@ from todoku.extraction.selection.geometry import is_same_row
 # Two kanji or kana in a row: 通知
 JAPANESE_WORD = re.compile(r"[一-鿿ぁ-んァ-ヶ]{2}")
 # How titles end (document, letter, slip, certificate, report, notice, guide, about, request,
-# newsletter, statement, call, message), before an optional remark in brackets: 督促状, 申告について(お願い)
+# newsletter, statement, call, message), before an optional remark in brackets:
+# 督促状, 申告について(お願い)
 TITLE_ENDING = re.compile(
     r"(書|状|票|証|届|知らせ|通知|予告|案内|ついて|願い?|だより|便り?|明細|募集"
     r"|連絡|の件)[】」)]?([(【].*)?\W*$"

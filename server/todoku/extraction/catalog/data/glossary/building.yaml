@@ -36,7 +36,6 @@ terms:
   - 施工業者 | せこう ぎょうしゃ | 3 | contractor | The company that does the work.
   - 片側交互通行 | かたがわ こうご つうこう | 4 | single-lane traffic | Vehicles take turns to pass the works.
   - 迂回 | うかい | 4 | detour | You will need another route.
-  - 剪定 | せんてい | 4 | tree pruning | Expect some noise and workers outside.
   - 生活音 | せいかつおん | 4 | household noise | Footsteps, voices and machines that neighbours can hear.
   - 私物 | しぶつ | 3 | personal belongings | Your own things, such as those left in a shared area.
   - 無断駐車 | むだん ちゅうしゃ | 4 | parking without permission | Using a space without a contract.
