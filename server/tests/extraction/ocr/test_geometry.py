@@ -94,3 +94,12 @@ def test_large_photo_is_reduced_to_2000_pixels(read_photo):
     page = read_photo(cv2.resize(BILL, (3024, 4032)))
 
     assert max(page.image.shape) == 2000
+
+
+def test_dim_page_is_stored_brighter_in_its_own_hue(read_photo):
+    dim_yellow_page = (BILL * (0.3, 0.5, 0.5)).astype(np.uint8)
+
+    blue, _, red = np.median(read_photo(dim_yellow_page).image, axis=(0, 1))
+
+    assert red > 220
+    assert blue / red == pytest.approx(0.6, abs=0.05)

@@ -55,3 +55,9 @@ def test_rereading_gives_two_readings_of_the_span_alone(page_reader, page, expec
     readings = page_reader.reread_region(page, line.get_span_box(start, start + len(expected)))
 
     assert get_texts(readings) == [expected, expected]
+
+
+def test_thin_digits_in_the_boxes_of_a_date_are_read(read_photo):
+    texts = get_texts(read_photo(load_page("date-boxes")).lines)
+
+    assert texts[1:] == ["1", "月", "19", "日(火)"]

@@ -8,32 +8,30 @@ Every distance here is in digit heights.
 import re
 from collections.abc import Sequence
 
-import cv2
-
 from todoku.extraction.ocr.engine import OcrEngine
-from todoku.extraction.ocr.glyphs import Glyph, create_line, get_glyphs, remove_glyphs
+from todoku.extraction.ocr.glyphs import (
+    CERTAIN_SCORE,
+    create_line,
+    get_glyphs,
+    is_same_row,
+    remove_glyphs,
+)
 from todoku.extraction.ocr.images import (
     Image,
-    find_runs,
-    get_box_corners,
-    get_box_slices,
-    measure_darkness,
 )
-from todoku.extraction.ocr.normalization import correct_look_alikes, normalize_character
-from todoku.extraction.ocr.strips import crop_strip
+from todoku.extraction.ocr.row_marks import MAX_GLYPH_WIDTH, find_marks, read_marks
 from todoku.extraction.ocr.table_rules import find_column_rules
 from todoku.extraction.ocr.text_line import Box, TextLine
 
 MIN_GLYPH_COUNT = 3
 MIN_PITCH, MAX_PITCH = 0.95, 3.2
 PITCH_TOLERANCE = 0.22
-MIN_GLYPH_WIDTH, MAX_GLYPH_WIDTH = 0.2, 1.1
-MIN_GLYPH_HEIGHT = 0.7
-MIN_GLYPH_GAP = 0.25
-CROP_MARGIN_X, CROP_MARGIN_Y = 0.12, 0.25
+MAX_DATE_FIELD_WIDTH = 6.0
 
 DIGITS_ONLY = re.compile(r"\D?\d[\d ]*\D?")
 BOXED_NUMBER = re.compile(r"¥\d{2,}|\d{3,}")
+# Year, month or day, standing alone or before a weekday.
+DATE_UNIT = re.compile("[年月日](?![一-鿿])")
 
 
 def merge_digit_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine]) -> list[TextLine]:
@@ -46,7 +44,7 @@ def merge_digit_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine])
         seed = next(glyph.box for glyph in get_glyphs(line) if glyph.text.isdecimal())
         if any(number.box.contains_center(seed) for number in numbers):
             continue
-        boxes = _select_evenly_spaced(_find_marks(gray, seed), seed)
+        boxes = _select_evenly_spaced(find_marks(gray, seed), seed)
         number = _read_number(engine, gray, boxes, line.page_index)
         if number and not _covers_dotted_date(number.box, lines):
             numbers.append(number)
@@ -54,25 +52,20 @@ def merge_digit_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine])
     return remaining_lines + numbers
 
 
-def _find_marks(gray: Image, seed: Box) -> list[Box]:
-    """Return the separate marks in the row of `seed`, except rules, dashes and commas."""
-    height = seed.height
-    row_box = Box(0, seed.top, gray.shape[1], seed.bottom)
-    darkness = measure_darkness(gray[get_box_slices(row_box)], round(1.5 * height), 1)
-    ink = darkness > darkness[:, get_box_slices(seed)[1]].max(initial=0) * 0.45
-    rules = find_column_rules(gray, row_box)
-    marks: list[Box] = []
-    for left, right in find_runs(ink[: round(MIN_GLYPH_HEIGHT * height)].any(axis=0)):
-        is_narrow = right - left < 2 * MIN_GLYPH_WIDTH * height
-        is_rule = is_narrow and any(left - 1 <= x <= right + 1 for x in rules)
-        is_dash = (
-            right - left < MIN_GLYPH_WIDTH * height and ink[:, left:right].any(axis=1).mean() < 0.85
-        )
-        if is_rule or is_dash:
+def merge_date_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine]) -> list[TextLine]:
+    """Return `lines` with one line for the one or two boxed digits before each date unit."""
+    merged_lines = list(lines)
+    for line in lines:
+        if not DATE_UNIT.match(line.text):
             continue
-        is_attached = marks and left - marks[-1].right < MIN_GLYPH_GAP * height
-        marks.append(Box(marks.pop().left if is_attached else left, seed.top, right, seed.bottom))
-    return marks
+        marks = _find_date_field_marks(gray, line.character_boxes[0], lines)
+        glyphs = read_marks(engine, gray, marks) if marks else []
+        if glyphs and all(
+            glyph.text.isdecimal() and glyph.score >= CERTAIN_SCORE for glyph in glyphs
+        ):
+            number = create_line(glyphs, line.page_index)
+            merged_lines = [*remove_glyphs(merged_lines, number.box), number]
+    return merged_lines
 
 
 def _select_evenly_spaced(marks: Sequence[Box], seed: Box) -> list[Box]:
@@ -107,28 +100,30 @@ def _follow_pitch(marks: Sequence[Box], pitch: float) -> list[Box]:
 def _read_number(
     engine: OcrEngine, gray: Image, boxes: Sequence[Box], page_index: int
 ) -> TextLine | None:
-    """Read `boxes` side by side. The reading counts only if each box gave one character."""
     if len(boxes) < MIN_GLYPH_COUNT:
         return None
-    margins = CROP_MARGIN_X * boxes[0].height, CROP_MARGIN_Y * boxes[0].height
-    strip = cv2.hconcat(
-        [crop_strip(gray, get_box_corners(box.add_margin(*margins))) for box in boxes]
-    )
-    characters = [
-        character
-        for character in engine.recognize_strip(cv2.cvtColor(strip, cv2.COLOR_GRAY2BGR))
-        if normalize_character(character.text) not in ",."
+    glyphs = read_marks(engine, gray, boxes)
+    match = BOXED_NUMBER.search("".join(glyph.text for glyph in glyphs))
+    return create_line(glyphs[match.start() : match.end()], page_index) if match else None
+
+
+def _find_date_field_marks(gray: Image, unit: Box, lines: Sequence[TextLine]) -> list[Box]:
+    """Return the marks between `unit` and the word before it, if they stand in boxes."""
+    letter_edges = [
+        glyph.box.right
+        for line in lines
+        if is_same_row(line.box, unit)
+        for glyph in get_glyphs(line)
+        if glyph.box.center_x < unit.left and not glyph.text.isdecimal() and glyph.text != " "
     ]
-    text = correct_look_alikes(
-        "".join(normalize_character(character.text) for character in characters)
-    )
-    match = BOXED_NUMBER.search(text)
-    if match is None or not len(text) == len(characters) == len(boxes):
-        return None
-    glyphs = [
-        Glyph(text[index], boxes[index], characters[index].score) for index in range(*match.span())
-    ]
-    return create_line(glyphs, page_index)
+    left = max([unit.left - MAX_DATE_FIELD_WIDTH * unit.height, *letter_edges])
+    marks = [mark for mark in find_marks(gray, unit) if left < mark.center_x < unit.left]
+    if not 1 <= len(marks) <= 2 or any(
+        mark.width > MAX_GLYPH_WIDTH * unit.height for mark in marks
+    ):
+        return []
+    is_boxed = find_column_rules(gray, Box(marks[-1].right, unit.top, unit.left, unit.bottom))
+    return marks if is_boxed else []
 
 
 def _covers_dotted_date(box: Box, lines: Sequence[TextLine]) -> bool:

@@ -1,16 +1,18 @@
 """The only module that calls RapidOCR: text detection, and recognition of one strip of text."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import chain
 from typing import Any
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 from rapidocr import RapidOCR
 
-from todoku.extraction.ocr.images import Image, Quad, scale_image
+from todoku.extraction.ocr.images import Image, Quad, find_runs, scale_image
 
 STRIP_HEIGHT = 48
 """The height in pixels at which the recognition model reads."""
@@ -18,6 +20,7 @@ STRIP_HEIGHT = 48
 # The model emits one symbol every 8 pixels and needs two for a repeated character, so narrow
 # print can lose one: 33,000 reads as 3,000. Such a strip is read again, stretched.
 MIN_CHARACTER_PITCH = 15
+MAX_NARROW_PITCH = 28
 CROWDED_STRETCH = 1.6
 
 MAX_TEXT_AREA_SHARE = 0.5
@@ -82,34 +85,63 @@ class OcrEngine:
     def recognize_strip(self, strip: Image) -> list[StripCharacter]:
         """Read `strip` from left to right. The result holds no spaces."""
         characters = self._run_recognition(strip)
-        if _is_crowded(characters, strip.shape[1]):
-            stretched_strip = cv2.resize(
-                strip, None, fx=CROWDED_STRETCH, fy=1, interpolation=cv2.INTER_CUBIC
+        is_crowded = _find_crowded_columns(characters, strip.shape[1])
+        if not is_crowded.any():
+            return characters
+        stretched_characters = self._recognize_stretched(strip, is_crowded)
+        return max(stretched_characters, characters, key=_estimate_correct_count)
+
+    def _recognize_stretched(
+        self, strip: Image, is_crowded: NDArray[np.bool_]
+    ) -> list[StripCharacter]:
+        # Only the crowded columns are stretched: a stretched full-width digit can be read twice.
+        stretched_x = np.cumsum(np.where(is_crowded, CROWDED_STRETCH, 1.0))
+        source_x = np.interp(np.arange(stretched_x[-1]), stretched_x, np.arange(len(is_crowded)))
+        map_x, map_y = np.meshgrid(
+            source_x.astype(np.float32), np.arange(len(strip), dtype=np.float32)
+        )
+        characters = self._run_recognition(cv2.remap(strip, map_x, map_y, cv2.INTER_LINEAR))
+        positions = np.linspace(0, 1, len(source_x))
+        return [
+            replace(
+                item,
+                position=float(np.interp(item.position, positions, source_x / len(is_crowded))),
             )
-            stretched_characters = self._run_recognition(stretched_strip)
-            return max(stretched_characters, characters, key=_estimate_correct_count)
-        return characters
+            for item in characters
+        ]
 
     def _run_recognition(self, strip: Image) -> list[StripCharacter]:
         output = self._recognizer(strip, use_det=False, use_rec=True)
         words = output.word_results[0]
-        return [
-            StripCharacter(text, score, (column + 0.5) / words.line_txt_len, bool(space))
-            for (space, text), score, column in zip(
-                re.findall(r"(\s*)(\S)", output.txts[0]),
-                chain.from_iterable(words.char_confs),
-                chain.from_iterable(words.word_cols),
-                strict=True,
-            )
-        ]
+        characters: list[StripCharacter] = []
+        previous_step = None
+        for (space, text), score, column in zip(
+            re.findall(r"(\s*)(\S)", output.txts[0]),
+            chain.from_iterable(words.char_confs),
+            chain.from_iterable(words.word_cols),
+            strict=True,
+        ):
+            # One glyph can give 5 and then ５ in the next column; the library merges only equals.
+            symbol = unicodedata.normalize("NFKC", text)
+            if previous_step != (symbol, column - 1):
+                position = (column + 0.5) / words.line_txt_len
+                characters.append(StripCharacter(text, score, position, bool(space)))
+            previous_step = (symbol, column)
+        return characters
 
 
-def _is_crowded(characters: Sequence[StripCharacter], strip_width: int) -> bool:
-    """Tell whether any three consecutive characters stand closer than MIN_CHARACTER_PITCH."""
-    return any(
-        (third.position - first.position) * strip_width < 2 * MIN_CHARACTER_PITCH
-        for first, third in zip(characters, characters[2:], strict=False)
-    )
+def _find_crowded_columns(
+    characters: Sequence[StripCharacter], strip_width: int
+) -> NDArray[np.bool_]:
+    """Mark the columns of each run of narrow characters in which three stand too close."""
+    centers = np.array([character.position * strip_width for character in characters])
+    is_crowded = np.zeros(strip_width, dtype=np.bool_)
+    for start, end in find_runs(np.diff(centers) < MAX_NARROW_PITCH):
+        run = centers[start : end + 1]
+        if np.any(run[2:] - run[:-2] < 2 * MIN_CHARACTER_PITCH):
+            left, right = run[0] - MIN_CHARACTER_PITCH, run[-1] + MIN_CHARACTER_PITCH
+            is_crowded[max(0, round(left)) : round(right)] = True
+    return is_crowded
 
 
 def _estimate_correct_count(characters: Sequence[StripCharacter]) -> int:

@@ -69,7 +69,7 @@ contexts:
     misread: ー
     printed: 一
   # A long-vowel mark at the end of a katakana word or of a wrapped line: カ一 -> カー.
-  - pattern: "(?<=[ァ-ヺ])一(?=$|[のはをにでが、。)])"
+  - pattern: "(?<=[ァ-ヺ])一(?=$|[のはをにでが様、。)])"
     misread: 一
     printed: ー
   # A hyphen between digits: 03ー1234 -> 03-1234.
@@ -88,6 +88,14 @@ contexts:
   - pattern: "(?<=\\d)。(?=-?\\d{1,2}[.。])|(?<=[.。]\\d)。(?=-?\\d)"
     misread: 。
     printed: .
+  # Saturday after a date: (±) -> (土).
+  - pattern: "(?<=\\()[±士](?=[)・曜])"
+    misread: ±士
+    printed: 土土
+  # The polite prefix before a common noun: 二案内 -> ご案内 (guidance).
+  - pattern: "(?<![第十])二(?=案内|挨拶|利用|請求|注意|確認|連絡|協力|使用)"
+    misread: 二
+    printed: ご
   # The postal mark: T100-0001 -> 〒100-0001.
   - pattern: "^[T干](?=\\d{3}-\\d{4}(?![\\d-]))"
     misread: T干

@@ -8,7 +8,7 @@ from statistics import fmean
 import cv2
 
 from todoku.extraction.ocr.column_numbers import correct_column_numbers
-from todoku.extraction.ocr.digit_boxes import merge_digit_boxes
+from todoku.extraction.ocr.digit_boxes import merge_date_boxes, merge_digit_boxes
 from todoku.extraction.ocr.engine import OcrEngine
 from todoku.extraction.ocr.glyphs import CERTAIN_SCORE, translate_line, transpose_line
 from todoku.extraction.ocr.images import Image, Quad, convert_to_gray, get_quad_size
@@ -62,7 +62,7 @@ def _assemble_lines(
     lines = remove_furigana(raw_lines)
     gray = convert_to_gray(page)
     cells = [cell for line in lines if not line.is_vertical for cell in split_line(gray, line)]
-    rows = merge_digit_boxes(engine, gray, cells)
+    rows = merge_digit_boxes(engine, gray, merge_date_boxes(engine, gray, cells))
     columns = [correct_column_numbers(engine, page, line) for line in lines if line.is_vertical]
     # A lone glyph can belong to a row or to a column. The page's main direction has priority.
     if is_vertical_page(lines):

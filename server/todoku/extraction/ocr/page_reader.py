@@ -7,6 +7,7 @@ from todoku.extraction.extractor import ExtractionError, FailureCode
 from todoku.extraction.ocr.codec import decode_page
 from todoku.extraction.ocr.engine import OcrEngine
 from todoku.extraction.ocr.images import Image, Quad, get_fit_scale, get_median_text_height
+from todoku.extraction.ocr.lighting import brighten_page
 from todoku.extraction.ocr.orientation import find_upright_degrees
 from todoku.extraction.ocr.page import OcrPage
 from todoku.extraction.ocr.page_lines import read_page_text
@@ -19,7 +20,9 @@ from todoku.extraction.ocr.text_line import Box, TextLine
 # Detection time and memory grow with the pixel count. A preview is enough to find the geometry,
 # and the second pass uses the smallest size at which this page's text has the height below.
 PREVIEW_LONG_EDGE = 800
+MIN_PREVIEW_LINE_COUNT = 5
 DETECTION_TEXT_HEIGHT = 22
+MAX_ENLARGED_TEXT_HEIGHT = 30
 MIN_DETECTION_PIXEL_COUNT = 950_000
 MAX_DETECTION_PIXEL_COUNT = 1_700_000
 
@@ -58,6 +61,9 @@ class PageReader:
 
     def _read_page(self, photo: Image, page_index: int) -> OcrPage:
         text_quads = self._engine.detect_text(photo, get_fit_scale(photo, PREVIEW_LONG_EDGE))
+        if len(text_quads) < MIN_PREVIEW_LINE_COUNT:
+            # The lines of a long receipt are too small for the preview.
+            text_quads = self._engine.detect_text(photo, _get_detection_scale(photo, []))
         upright_degrees = find_upright_degrees(self._engine, photo, text_quads)
         image, text_quads = rectify_page(photo, text_quads, upright_degrees)
         image = straighten_page(image, text_quads)
@@ -66,12 +72,15 @@ class PageReader:
         )
         if failure_code := find_failure(photo, image, text):
             raise ExtractionError(failure_code, page_index)
-        return OcrPage(page_index, image, text.lines)
+        return OcrPage(page_index, brighten_page(image), text.lines)
 
 
 def _get_detection_scale(page: Image, text_quads: Sequence[Quad]) -> float:
-    scale = DETECTION_TEXT_HEIGHT / get_median_text_height(text_quads) if text_quads else 1.0
+    text_height = get_median_text_height(text_quads) if text_quads else DETECTION_TEXT_HEIGHT
+    scale = DETECTION_TEXT_HEIGHT / text_height
     pixel_count = page.shape[0] * page.shape[1]
     min_scale = math.sqrt(MIN_DETECTION_PIXEL_COUNT / pixel_count)
     max_scale = math.sqrt(MAX_DETECTION_PIXEL_COUNT / pixel_count)
-    return min(max(scale, min_scale), max_scale, 1.0)
+    # Only tiny print, such as that of a long receipt, gains from being enlarged.
+    max_enlargement = max(1.0, MAX_ENLARGED_TEXT_HEIGHT / text_height)
+    return min(max(scale, min_scale), max_scale, max_enlargement)

@@ -14,10 +14,12 @@ from todoku.extraction.ocr.images import (
 from todoku.extraction.ocr.page_lines import PageText
 
 # A till receipt or a meter slip is narrow, so the short edge has a lower limit.
-MIN_SHORT_EDGE = 240
-MIN_LONG_EDGE = 600
+MIN_SHORT_EDGE = 200
+MIN_LONG_EDGE = 500
 MIN_JUDGED_CHARACTER_COUNT = 60
 MIN_LEGIBLE_SHARE = 0.6
+# Till print and decorative type score low even in focus, and a retake would not help.
+MIN_IN_FOCUS_LEGIBLE_SHARE = 0.45
 
 MARK_SEARCH_LONG_EDGE = 300
 MARK_KERNEL_SIZE = 21
@@ -40,7 +42,11 @@ def find_failure(photo: Image, page: Image, text: PageText) -> FailureCode | Non
     if sum(len(line.text) for line in text.lines) >= MIN_JUDGED_CHARACTER_COUNT:
         if text.legible_share >= MIN_LEGIBLE_SHARE:
             return None
-        return FailureCode.PAGE_TOO_SMALL if _is_in_focus(photo) else FailureCode.PAGE_BLURRY
+        if not _is_in_focus(photo):
+            return FailureCode.PAGE_BLURRY
+        return (
+            FailureCode.PAGE_TOO_SMALL if text.legible_share < MIN_IN_FOCUS_LEGIBLE_SHARE else None
+        )
     # Little text was found: either little is printed, or the print is blurred beyond detection.
     # A camera cannot focus on empty paper, so a lack of focus alone proves nothing.
     return FailureCode.PAGE_BLURRY if _has_marks(page) and not _is_in_focus(photo) else None
