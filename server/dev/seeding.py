@@ -21,7 +21,7 @@ from todoku.documents.page_images import MAX_PAGE_COUNT, PageImage
 from todoku.documents.pages import replace_pages, stage_pages
 from todoku.documents.schemas import DocumentStatus, EditableField, FailureReason
 from todoku.integrations.object_storage import ObjectStorage
-from todoku.reminders.scheduling import reschedule_reminders
+from todoku.reminders.scheduling import reschedule_document_reminders
 
 TEST_LOGIN_EMAIL = "demo@example.com"
 
@@ -81,6 +81,6 @@ def seed_document(
         for name, value in seed.model_dump(by_alias=False, include=state_fields).items():
             setattr(document, name, value)
         document.done_at = (seed.done_at or now) if seed.done else None
-        reschedule_reminders(document, user, now)
+        reschedule_document_reminders(session, user, document_id, now)
         session.commit()
     return document_id

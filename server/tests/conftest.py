@@ -136,3 +136,9 @@ def clock(time_machine):
     """A running clock that a test can `shift` or `move_to` another time."""
     time_machine.move_to(datetime.now(UTC), tick=True)
     return time_machine
+
+
+@pytest.fixture
+def noon_in_japan(clock):
+    """Keeps the date from changing during a test that counts days from today."""
+    clock.move_to("2030-06-01T12:00+09:00")

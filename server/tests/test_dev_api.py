@@ -38,6 +38,7 @@ def test_issued_apple_token_signs_in(anonymous_client):
     assert anonymous_client.post("/auth/apple", json=token | {"nonce": "nonce"}).status_code == 200
 
 
+@pytest.mark.usefixtures("noon_in_japan")
 def test_seeded_document_has_the_given_fields(client):
     client.post(f"{ACCOUNT_PATH}/documents", json=[{"deadline": -1, "done": True}])
 

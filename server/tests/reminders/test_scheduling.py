@@ -3,6 +3,8 @@ import pytest
 from tests.support.api import edit_account, edit_document, get_document, scan_document
 from tests.support.state import get_date_in
 
+pytestmark = pytest.mark.usefixtures("noon_in_japan")
+
 
 @pytest.fixture
 def document(client, extractor):
@@ -52,6 +54,22 @@ def test_new_lead_time_reschedules(client, document):
     edit_account(client, reminderLeadDays=7)
 
     assert list_reminders(client, document) == build_reminders([3, 10])
+
+
+def test_new_lead_time_leaves_other_accounts_alone(client, other_client, document):
+    edit_account(other_client, reminderLeadDays=7)
+
+    assert get_document(client, document) == document
+
+
+def test_unrelated_edit_keeps_the_reminder_ids(client, document):
+    assert edit_document(client, document, note="Note")["reminders"] == document["reminders"]
+
+
+def test_installments_due_on_one_day_share_their_reminders(client, extractor):
+    extractor.fields = {"installments": [{"dueDate": 10, "amountYen": 1}] * 2}
+
+    assert list_reminders(client, scan_document(client)) == build_reminders([7, 10])
 
 
 class TestInstallments:

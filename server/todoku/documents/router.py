@@ -52,16 +52,16 @@ def cancel_upload(
 def list_documents(
     user: CurrentUser,
     session: DatabaseSession,
-    response: Response,
     if_none_match: Annotated[str | None, Header(alias="If-None-Match")] = None,
-) -> list[DocumentResponse] | Response:
+) -> Response:
     """Returns all of the account's documents, newest first."""
     # The revision was read before the list, so the ETag is never newer than its content.
     etag = f'W/"{__version__}-{user.id}-{user.revision}"'
-    response.headers["ETag"] = etag
+    headers = NO_STORE_HEADERS | {"ETag": etag}
     if matches_etag(if_none_match, etag):
-        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=response.headers)
-    return queries.list_documents(session, user.id)
+        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
+    json_body = queries.dump_document_list(session, user.id)
+    return Response(json_body, media_type="application/json", headers=headers)
 
 
 @router.get("/documents/{id}")

@@ -19,7 +19,7 @@ from todoku.documents.status_events import publish_status_change
 from todoku.extraction.extractor import Extraction, ExtractionError, FailureCode
 from todoku.integrations.object_storage import ObjectStorage
 from todoku.japan_time import get_japan_date
-from todoku.reminders.scheduling import reschedule_reminders
+from todoku.reminders.scheduling import reschedule_document_reminders
 from todoku.storage.service import run_deletions
 
 
@@ -72,7 +72,7 @@ def save_extraction(
             count_scan(session, user, now)
             finish_processing(session, document, DocumentStatus.READY)
         merge_extraction(document, extraction.document)
-        reschedule_reminders(document, user, now)
+        reschedule_document_reminders(session, user, document.id, now)
         former_paths = replace_pages(session, document, redacted_pages)
         session.commit()
     run_deletions(session, storage, former_paths)

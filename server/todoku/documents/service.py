@@ -14,7 +14,7 @@ from todoku.documents.queries import DocumentNotFoundError, load_stored_values
 from todoku.documents.schemas import DocumentEdit, DocumentResponse, DocumentStatus
 from todoku.documents.status_events import publish_status_change
 from todoku.errors import ValidationFailedError
-from todoku.reminders.scheduling import reschedule_reminders
+from todoku.reminders.scheduling import reschedule_document_reminders
 
 EDITABLE_COLUMNS = DocumentEdit.model_fields.keys() - {"installments", "next_steps"}
 
@@ -27,7 +27,7 @@ def edit_document(session: Session, user_id: UUID, document_id: UUID, edit: Docu
         raise ValidationFailedError(f"status={original.status}: only a ready document is editable")
     document = session.get_one(Document, document_id)
     copy_edited_values(apply_edit(original, edit, now), document)
-    reschedule_reminders(document, user, now)
+    reschedule_document_reminders(session, user, document_id, now)
     session.commit()
 
 

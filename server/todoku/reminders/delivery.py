@@ -1,7 +1,7 @@
 """Sends the reminders that are due. Any number of processes may do so at once."""
 
 import logging
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -16,9 +16,11 @@ from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.integrations.push import PushNotification, PushSender
 from todoku.japan_time import get_japan_date
 from todoku.reminders.models import Reminder
+from todoku.reminders.scheduling import set_reminder_state
 from todoku.reminders.schemas import ReminderState
 from todoku.reminders.times import list_reminder_times
 from todoku.reminders.wording import choose_action, describe_deadline
+from todoku.sql_arrays import is_any_of
 
 BATCH_SIZE = 500
 MAX_DELIVERY_DELAY = timedelta(days=7)
@@ -107,10 +109,12 @@ def deliver_reminders(
     if unsent_ids := attempted_ids - sent_ids:
         logger.warning("Push service refused notifications: unsent_count=%d", len(unsent_ids))
 
-    set_state(session, sent_ids, ReminderState.SENT)
-    set_state(session, {row.id for row in reminders} - attempted_ids, ReminderState.CANCELED)
+    skipped_ids = {reminder.id for reminder in reminders} - attempted_ids
+    set_reminder_state(session, sent_ids, ReminderState.SENT)
+    set_reminder_state(session, skipped_ids, ReminderState.CANCELED)
     user_ids = {reminder.user_id for reminder in reminders if reminder.id not in unsent_ids}
-    session.execute(update(User).where(User.id.in_(user_ids)).values(revision=User.revision + 1))
+    changed_users = update(User).where(is_any_of(User.id, user_ids))
+    session.execute(changed_users.values(revision=User.revision + 1))
 
 
 def is_obsolete(reminder: DueReminder, now: datetime) -> bool:
@@ -120,7 +124,3 @@ def is_obsolete(reminder: DueReminder, now: datetime) -> bool:
         for fire_at in list_reminder_times(reminder.due_date, reminder.lead_days)
     )
     return is_superseded or now - reminder.fire_at > MAX_DELIVERY_DELAY
-
-
-def set_state(session: Session, reminder_ids: Collection[UUID], state: ReminderState) -> None:
-    session.execute(update(Reminder).where(Reminder.id.in_(reminder_ids)).values(state=state))

@@ -1,73 +1,126 @@
 """Keeps reminder rows in line with their documents and the account's settings."""
 
+from collections.abc import Collection
 from datetime import date, datetime
+from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
+from sqlalchemy.orm import Session
 
 from todoku.accounts.models import User
-from todoku.documents.models import Document
+from todoku.documents.models import Document, Installment
 from todoku.reminders.models import Reminder
 from todoku.reminders.schemas import ReminderState
 from todoku.reminders.times import list_reminder_times, list_upcoming_reminder_times
+from todoku.sql_arrays import bind_array, is_any_of
+
+
+class ReminderKey(NamedTuple):
+    document_id: UUID
+    due_date: date
+    fire_at: datetime
+
+
+class DueDate(NamedTuple):
+    document_id: UUID
+    day: date
 
 
 def reschedule_account_reminders(session: Session, locked_user: User, now: datetime) -> None:
-    documents = session.scalars(
-        select(Document)
-        .where(Document.user_id == locked_user.id, Document.deadline.is_not(None))
-        .options(selectinload(Document.installments), selectinload(Document.reminders))
-    )
-    for document in documents:
-        reschedule_reminders(document, locked_user, now)
+    reschedule_reminders(session, locked_user, Document.user_id == locked_user.id, now)
 
 
-def reschedule_reminders(document: Document, locked_user: User, now: datetime) -> None:
+def reschedule_document_reminders(
+    session: Session, locked_user: User, document_id: UUID, now: datetime
+) -> None:
+    reschedule_reminders(session, locked_user, Document.id == document_id, now)
+
+
+def reschedule_reminders(
+    session: Session, locked_user: User, document_filter: ColumnElement[bool], now: datetime
+) -> None:
     lead_days = locked_user.reminder_lead_days
-    due_dates = list_due_dates(document)
-    # A past time stays valid, so that an edit does not drop a reminder that is due but unsent.
-    document.reminders = [
-        row
-        for row in document.reminders
-        if row.due_date in due_dates and row.fire_at in list_reminder_times(row.due_date, lead_days)
-    ]
-    if not are_reminders_enabled(document, locked_user):
-        cancel_reminders(document)
+    is_enabled_by_due_date = load_due_dates(session, locked_user, document_filter)
+    missing_keys = {
+        ReminderKey(document_id, day, fire_at)
+        for (document_id, day), is_enabled in is_enabled_by_due_date.items()
+        for fire_at in list_upcoming_reminder_times(day, lead_days, now)
+        if is_enabled
+    }
+
+    obsolete_ids, canceled_ids, restored_ids = [], [], []
+    for reminder_id, state, key in load_reminders(session, document_filter):
+        is_enabled = is_enabled_by_due_date.get(DueDate(key.document_id, key.due_date))
+        # A past time stays valid, so that an edit does not drop a reminder that is due but unsent.
+        if is_enabled is None or key.fire_at not in list_reminder_times(key.due_date, lead_days):
+            obsolete_ids.append(reminder_id)
+        elif state is ReminderState.SCHEDULED and not is_enabled:
+            canceled_ids.append(reminder_id)
+        elif state is ReminderState.CANCELED and key in missing_keys:
+            restored_ids.append(reminder_id)
+        missing_keys.discard(key)
+
+    delete_reminders(session, obsolete_ids)
+    set_reminder_state(session, canceled_ids, ReminderState.CANCELED)
+    set_reminder_state(session, restored_ids, ReminderState.SCHEDULED)
+    insert_reminders(session, missing_keys)
+
+
+def load_due_dates(
+    session: Session, user: User, document_filter: ColumnElement[bool]
+) -> dict[DueDate, bool]:
+    """Map each due date to whether its reminders are enabled.
+
+    Every unpaid installment is included, because a user may pay one and never tick it.
+    """
+    rows = session.execute(
+        select(
+            Document.id,
+            func.coalesce(Installment.due_date, Document.deadline),
+            Document.reminders_on & ~Document.done & ~Document.is_suspected_scam,
+        )
+        .outerjoin(Document.installments.and_(~Installment.paid))
+        .where(document_filter, Document.deadline.is_not(None))
+    )
+    return {
+        DueDate(document_id, day): user.notifications_on and is_enabled
+        for document_id, day, is_enabled in rows
+    }
+
+
+def load_reminders(
+    session: Session, document_filter: ColumnElement[bool]
+) -> list[tuple[UUID, ReminderState, ReminderKey]]:
+    key_columns = (Reminder.document_id, Reminder.due_date, Reminder.fire_at)
+    rows = session.execute(
+        select(Reminder.id, Reminder.state, *key_columns).join(Document).where(document_filter)
+    )
+    return [(reminder_id, state, ReminderKey._make(key)) for reminder_id, state, *key in rows]
+
+
+def delete_reminders(session: Session, reminder_ids: Collection[UUID]) -> None:
+    if reminder_ids:
+        session.execute(delete(Reminder).where(is_any_of(Reminder.id, reminder_ids)))
+
+
+def set_reminder_state(
+    session: Session, reminder_ids: Collection[UUID], state: ReminderState
+) -> None:
+    if reminder_ids:
+        statement = update(Reminder).where(is_any_of(Reminder.id, reminder_ids))
+        session.execute(statement.values(state=state))
+
+
+def insert_reminders(session: Session, keys: Collection[ReminderKey]) -> None:
+    if not keys:
         return
-    for due_date in due_dates:
-        for fire_at in list_upcoming_reminder_times(due_date, lead_days, now):
-            schedule_reminder(document, due_date, fire_at)
-
-
-def list_due_dates(document: Document) -> set[date]:
-    """Include every unpaid installment, because a user may pay one and never tick it."""
-    due_dates = {row.due_date for row in document.installments if not row.paid}
-    if document.deadline is not None:
-        due_dates.add(document.deadline)
-    return due_dates
-
-
-def are_reminders_enabled(document: Document, user: User) -> bool:
-    return (
-        user.notifications_on
-        and document.reminders_on
-        and not document.done
-        and not document.is_suspected_scam
-    )
-
-
-def cancel_reminders(document: Document) -> None:
-    for reminder in document.reminders:
-        if reminder.state is ReminderState.SCHEDULED:
-            reminder.state = ReminderState.CANCELED
-
-
-def schedule_reminder(document: Document, due_date: date, fire_at: datetime) -> None:
-    for reminder in document.reminders:
-        if (reminder.due_date, reminder.fire_at) == (due_date, fire_at):
-            if reminder.state is ReminderState.CANCELED:
-                reminder.state = ReminderState.SCHEDULED
-            return
-    document.reminders.append(
-        Reminder(due_date=due_date, fire_at=fire_at, state=ReminderState.SCHEDULED)
-    )
+    document_ids, due_dates, fire_times = zip(*keys, strict=True)
+    values = {
+        "id": func.gen_random_uuid(),
+        "document_id": func.unnest(bind_array(Reminder.document_id, document_ids)),
+        "due_date": func.unnest(bind_array(Reminder.due_date, due_dates)),
+        "fire_at": func.unnest(bind_array(Reminder.fire_at, fire_times)),
+        "state": literal(ReminderState.SCHEDULED.value),
+    }
+    session.execute(insert(Reminder).from_select(list(values), select(*values.values())))
