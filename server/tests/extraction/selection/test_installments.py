@@ -41,6 +41,14 @@ LIST_WITHOUT_HEADERS = """
     第2回 令和8年8月31日 37,000円
     第3回 令和8年11月2日 36,000円
 """
+SEPARATE_TABLES = """
+    期別 | 第1期 | 第2期 | 第3期
+    納付額 | 37,500円 | 37,000円 | 36,000円
+    各期の期限は次のとおりです。
+    第1期分 | 令和8年6月30日
+    第2期分 | 令和8年8月31日
+    第3期分 | 令和8年11月2日
+"""
 SLIPS = [f"納付額 | {yen:,}円\n納期限 | {day:%Y/%m/%d}" for day, yen in EXPECTED_SCHEDULE]
 
 
@@ -49,7 +57,7 @@ def list_schedule(fields):
 
 
 @pytest.mark.parametrize(
-    "layout", [ROW_TABLE, COLUMN_TABLE, TABLE_IN_TWO_HALVES, LIST_WITHOUT_HEADERS]
+    "layout", [ROW_TABLE, COLUMN_TABLE, TABLE_IN_TWO_HALVES, LIST_WITHOUT_HEADERS, SEPARATE_TABLES]
 )
 def test_reads_a_whole_schedule_without_doubt(layout):
     fields = select_from_layout(layout)

@@ -45,7 +45,9 @@ _DATE_FORMATS = tuple(
 )
 # The text between the two ends of a range: an unreadable weekday or a time, then "~" or から
 # ("from"), then perhaps 同年 ("of the same year") or 翌年 ("of the next year").
-_RANGE_LINK = r"(?:\(.?\))?[ 0-9:時分午前後]{0,9}(?:[~〜\-−–—―ー]|から|より)[ 、]?(?:[同翌]年)?"
+_RANGE_LINK = (
+    r"(?:\(.?\))?[ 0-9:時分午前後]{0,9}(?:[~〜\-−–—―ー]|から|より|(?=同年))[ 、]?(?:[同翌]年)?"
+)
 _RANGE_SEPARATOR = re.compile(_RANGE_LINK)
 # The end of a range within one month (同月): ~30日 or ・30日, but not から30日以内 ("within
 # 30 days").

@@ -9,7 +9,7 @@ from todoku.extraction.selection.context import ValueContext, describe_value
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label
 from todoku.extraction.selection.rules import Kind, Wording
-from todoku.extraction.selection.spelling import list_label_stems
+from todoku.extraction.selection.spelling import canonicalize_text, list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
@@ -32,6 +32,17 @@ class Candidate(Generic[Value_co]):
     def label_stem(self) -> str:
         return next(iter(list_label_stems(self.label.text)), "") if self.label else ""
 
+    @property
+    def period_name(self) -> str | None:
+        """The month or installment after which the value's row or column is named."""
+        markers = load_vocabulary().markers
+        matches = (
+            wording.search(canonicalize_text(label.text))
+            for label in self.context.labels
+            for wording in (markers.installment_name, markers.billing_month)
+        )
+        return next((match["name"] for match in matches if match), None)
+
     def allows_kind(self, kind: Kind) -> bool:
         return not self.kinds or kind in self.kinds
 
@@ -46,12 +57,6 @@ class Candidate(Generic[Value_co]):
 
     def has_label(self, wording: Wording) -> bool:
         return any(wording.occurs_in(label.text) for label in self.context.labels)
-
-    @property
-    def is_named_by_period(self) -> bool:
-        """The value's row or column is named after a month or an installment."""
-        markers = load_vocabulary().markers
-        return self.has_label(markers.installment_name) or self.has_label(markers.billing_month)
 
     def replace_value(self, value: Value) -> "Candidate[Value]":
         return Candidate(value, self.cell, self.context, self.score, self.kinds, self.label)

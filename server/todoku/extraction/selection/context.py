@@ -1,5 +1,6 @@
 """Collect the words around a value, from which rules decide what the value means."""
 
+import re
 from dataclasses import dataclass
 from statistics import median
 
@@ -12,6 +13,9 @@ from todoku.extraction.selection.labels import Label, Link, find_labels
 MAX_HEADING_DISTANCE = 12
 MAX_HEADING_OFFSET = 12
 LARGE_PRINT_RATIO = 1.35
+
+# A full stop, unless it only ends a note in parentheses: (初日を除く。)
+_SENTENCE_END = re.compile(r"。(?!\))")
 
 
 @dataclass(frozen=True)
@@ -36,8 +40,8 @@ def describe_value(value: Cell, grid: Grid) -> ValueContext:
     text_height = median(cell.box.height for cell in page_cells)
     return ValueContext(
         labels=tuple(find_labels(value, grid)),
-        text_before=value.line.text[: value.start].rpartition("。")[2],
-        text_after=value.line.text[value.end :].partition("。")[0],
+        text_before=_SENTENCE_END.split(value.line.text[: value.start])[-1],
+        text_after=_SENTENCE_END.split(value.line.text[value.end :])[0],
         headings=tuple(cell.text for cell in page_cells if _is_heading_of(cell, value)),
         is_large_print=not value.is_in_prose
         and value.box.height >= LARGE_PRINT_RATIO * text_height,

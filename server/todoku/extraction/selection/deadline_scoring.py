@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from todoku.extraction.selection.candidates import Candidate, Value
+from todoku.extraction.selection.context import ValueContext
 from todoku.extraction.selection.legibility import check_weekday
 from todoku.extraction.selection.rules import Kind
 from todoku.extraction.selection.scoring import score_candidate
@@ -15,7 +16,7 @@ def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
     scored = score_candidate(candidate, load_vocabulary().deadline)
     if scored.label is None and scored.score >= 0:
         scored = scored.add_score(_weigh_unlabeled_date(scored))
-    return replace(scored, kinds=scored.kinds or _find_verb_kinds(candidate.context.text_after))
+    return replace(scored, kinds=scored.kinds or _find_verb_kinds(candidate.context))
 
 
 def _weigh_unlabeled_date(candidate: Candidate[object]) -> float:
@@ -23,17 +24,24 @@ def _weigh_unlabeled_date(candidate: Candidate[object]) -> float:
     has_weekday = check_weekday(candidate) is not None
     if candidate.cell.is_in_prose:
         return weights.weekday_in_prose * has_weekday
-    if candidate.is_named_by_period:
+    if candidate.period_name:
         return weights.installment_name
     return weights.weekday * has_weekday + weights.large_print * candidate.context.is_large_print
 
 
-def _find_verb_kinds(text_after: str) -> tuple[Kind, ...]:
-    """Return the kinds of the first verb that follows the date."""
-    text = canonicalize_text(text_after)
+def _find_verb_kinds(context: ValueContext) -> tuple[Kind, ...]:
+    """Return the kinds of the first action named after the date, or else the last one before it."""
+    nearest_first = (
+        _list_verb_kinds(context.text_after) + _list_verb_kinds(context.text_before)[::-1]
+    )
+    return next(iter(nearest_first), ())
+
+
+def _list_verb_kinds(text: str) -> list[tuple[Kind, ...]]:
+    canonical_text = canonicalize_text(text)
     kinds_by_offset = {
         match.start(): rule.kinds
         for rule in load_vocabulary().deadline_verbs.rules
-        if (match := rule.search(text))
+        if (match := rule.search(canonical_text))
     }
-    return kinds_by_offset[min(kinds_by_offset)] if kinds_by_offset else ()
+    return [kinds_by_offset[offset] for offset in sorted(kinds_by_offset)]

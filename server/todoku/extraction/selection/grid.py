@@ -16,8 +16,9 @@ from todoku.extraction.selection.geometry import (
 # Distances are in heights of the cell from which a step starts.
 MAX_ROW_GAP = 55
 MAX_COLUMN_GAP = 6
-# A right-aligned number need not overlap the centered header of its column.
-MAX_COLUMN_OFFSET = 12
+# A value need not overlap the centered header of its column, least of all a right-aligned number.
+MAX_COLUMN_OFFSET = 6
+MAX_RIGHT_ALIGNED_OFFSET = 12
 RIGHT_ALIGNED_GAP_FACTOR = 0.05
 
 
@@ -108,8 +109,11 @@ def _walk_cells(cell: Cell, find_neighbor: Callable[[Cell], Cell | None]) -> Ite
 def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
     """`other` overlaps `cell` horizontally, or is near it with no cell of `row` in between."""
     gap = measure_horizontal_gap(cell.box, other.box)
-    if gap < 0 or gap > MAX_COLUMN_OFFSET * cell.box.height:
-        return gap < 0
+    if gap < 0:
+        return True
+    max_gap = MAX_RIGHT_ALIGNED_OFFSET if _is_right_aligned(cell, other) else MAX_COLUMN_OFFSET
+    if gap > max_gap * cell.box.height:
+        return False
     span = merge_boxes([cell.box, other.box])
     return all(measure_horizontal_gap(sibling.box, span) > 0 for sibling in row)
 
@@ -117,6 +121,10 @@ def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
 def _measure_column_offset(first: Cell, second: Cell) -> float:
     """Numbers are right-aligned, so they belong with the cell to their left, even if further."""
     gap = measure_horizontal_gap(first.box, second.box)
+    return gap * RIGHT_ALIGNED_GAP_FACTOR if gap > 0 and _is_right_aligned(first, second) else gap
+
+
+def _is_right_aligned(first: Cell, second: Cell) -> bool:
+    """The right one of the two cells is a number, or a placeholder for one."""
     right_cell = max(first, second, key=lambda cell: cell.box.center_x)
-    is_number = not right_cell.has_words and not isinstance(right_cell.match, DateMatch)
-    return gap * RIGHT_ALIGNED_GAP_FACTOR if gap > 0 and is_number else gap
+    return not right_cell.has_words and not isinstance(right_cell.match, DateMatch)

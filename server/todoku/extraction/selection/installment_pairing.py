@@ -55,6 +55,9 @@ def _pair_in_table(
         )
 
     row_amounts = [amount for amount in amounts if amount.cell in cells]
+    if not row_amounts and (name := due_date.period_name):
+        # Amounts and dates are in separate tables, which name their rows alike.
+        row_amounts = [amount for amount in amounts if amount.period_name == name]
     payable = _filter_payable(row_amounts, weights.min_table_amount_score)
     if not payable:
         return None

@@ -24,6 +24,7 @@ def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
         amounts.append(
             amount.add_score(
                 _weigh_print(candidate)
+                + weights.named_by_period * bool(amount.period_name and not amount.label)
                 + weights.barcode * (yen in barcode_amounts)
                 + weights.only_amount * (marked_values == {yen})
             )

@@ -9,7 +9,7 @@ from todoku.extraction.selection.weights import load_weights
 def is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
     deadline, amount_kind = selection.deadline, selection.payment.kind
     is_bill = priors.deadline_kind is DeadlineKind.PAY
-    if deadline.candidate:
+    if deadline.candidate or priors.is_suspected_scam:
         return False
     if deadline.arrival_period:
         return is_bill and deadline.arrival_period.kind is not DeadlineKind.PAY
@@ -22,7 +22,7 @@ def is_deadline_missing(selection: ValueSelection, priors: Priors) -> bool:
 
 
 def is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:
-    if selection.payment.candidate:
+    if selection.payment.candidate or priors.is_suspected_scam:
         return False
     is_expected = priors.expects_amount or selection.deadline.kind is DeadlineKind.PAY
     is_usual = priors.amount_kind is not AmountKind.NONE

@@ -14,7 +14,7 @@ from todoku.extraction.selection.vocabulary import load_vocabulary
 MIN_PROSE_LENGTH = 11
 # Distances are in line heights.
 MAX_LINE_GAP = 1.8
-MAX_FRAGMENT_GAP = 3
+MAX_FRAGMENT_GAP = 4.5
 MAX_INDENT = 3
 MAX_HEIGHT_RATIO = 1.7
 

@@ -17,7 +17,7 @@ def prefer_first_debit(
     periodic = [
         amount
         for amount in amounts
-        if amount.is_named_by_period and amount.value >= min_yen and amount.score >= 0
+        if amount.period_name and amount.value >= min_yen and amount.score >= 0
     ]
     run = scheduled_amounts or _select_run(periodic)
     if not run:

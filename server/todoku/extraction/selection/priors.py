@@ -15,6 +15,7 @@ class Priors:
     is_information_only: bool = False
     is_broad: bool = False
     is_recognized: bool = True
+    is_suspected_scam: bool = False
 
 
 def derive_priors(classification: Classification) -> Priors:
@@ -28,4 +29,5 @@ def derive_priors(classification: Classification) -> Priors:
         expects_amount=document_type.expects_amount,
         is_information_only=document_type.is_information_only,
         is_broad=document_type.is_broad,
+        is_suspected_scam=classification.is_suspected_scam,
     )

@@ -7,7 +7,11 @@ from todoku.extraction.selection.candidates import Candidate, Value
 from todoku.extraction.selection.context import ValueContext
 from todoku.extraction.selection.labels import Label, Link
 from todoku.extraction.selection.rules import Kind, LabelRule, Modifier, RuleSet, Scope
-from todoku.extraction.selection.spelling import canonicalize_text, list_label_stems
+from todoku.extraction.selection.spelling import (
+    canonicalize_text,
+    list_label_stems,
+    remove_parentheses,
+)
 from todoku.extraction.selection.weights import load_weights
 
 
@@ -96,5 +100,6 @@ def _weigh_labels(
 
 def _weigh_phrase(context: ValueContext, rule_set: RuleSet) -> list[_Evidence]:
     text = canonicalize_text(context.text_after)
-    rule = next((rule for rule in rule_set.phrases if rule.search(text)), None)
+    variants = text, remove_parentheses(text)
+    rule = next((rule for rule in rule_set.phrases if any(map(rule.search, variants))), None)
     return [_Evidence(rule.weight, rule.kinds)] if rule else []

@@ -37,6 +37,10 @@ def canonicalize_text(text: str) -> str:
     return enlarge_small_kana(canonical_text).replace(" ", "")
 
 
+def remove_parentheses(text: str) -> str:
+    return _PARENTHESIS.sub("", text)
+
+
 def list_label_stems(label_text: str) -> list[str]:
     """Return the stem of a label, then of its other terms and of each parenthesis in it.
 
@@ -44,7 +48,7 @@ def list_label_stems(label_text: str) -> list[str]:
     支払金額. Only a label that is all hiragana keeps them.
     """
     text = canonicalize_text(label_text)
-    main_text = _PARENTHESIS.sub("", text)
+    main_text = remove_parentheses(text)
     parts = [main_text, *_CONJUNCTION.split(main_text)[:-1], *_PARENTHESIS.findall(text)]
     stems = (_LABEL_NOISE.sub("", part) or _NON_HIRAGANA.sub("", part) for part in parts)
     return [stem for stem in stems if stem]

@@ -1,18 +1,16 @@
 """Weigh what a letter says about how its money moves."""
 
-from collections.abc import Sequence
-
-from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import AmountKind
+from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 
-def score_statements(paragraphs: Sequence[TextLine], grid: Grid) -> dict[AmountKind, float]:
+def score_statements(grid: Grid) -> dict[AmountKind, float]:
     """Return the evidence for each amount kind. A rule counts once, however often it matches."""
-    statements = [canonicalize_text(text) for text in _list_statements(paragraphs, grid)]
+    statements = [canonicalize_text(text) for text in _list_statements(grid)]
     rules = [
         rule
         for rule in load_vocabulary().payment_statements.rules
@@ -25,9 +23,15 @@ def score_statements(paragraphs: Sequence[TextLine], grid: Grid) -> dict[AmountK
     }
 
 
-def _list_statements(paragraphs: Sequence[TextLine], grid: Grid) -> list[str]:
-    """Return every sentence, and every table cell after its possible label, as `label:text`."""
-    sentences = [sentence for line in paragraphs for sentence in line.text.split("。")]
+def _list_statements(grid: Grid) -> list[str]:
+    """Return the sentences that apply to every reader, and each table cell as `label:text`."""
+    first_cells = {cell.line: cell for cell in reversed(grid.cells)}.values()
+    sentences = [
+        sentence
+        for cell in first_cells
+        if not _is_for_some_readers(cell, grid)
+        for sentence in cell.line.text.split("。")
+    ]
     table_entries = [
         f"{label.text}:{cell.line.text}"
         for cell in grid.cells
@@ -36,3 +40,11 @@ def _list_statements(paragraphs: Sequence[TextLine], grid: Grid) -> list[str]:
         if label and label.line is not cell.line and label.has_words and not label.is_in_prose
     ]
     return sentences + table_entries
+
+
+def _is_for_some_readers(cell: Cell, grid: Grid) -> bool:
+    """A heading beside or above the paragraph limits whom it applies to."""
+    audience = load_vocabulary().markers.audience_heading
+    neighbors = [*grid.list_row(cell), grid.find_above(cell)] if cell.is_in_prose else []
+    headings = (other.text for other in neighbors if other and other.box.left < cell.box.center_x)
+    return any(map(audience.occurs_in, headings))

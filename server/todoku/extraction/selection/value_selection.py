@@ -58,7 +58,7 @@ def select_values(
     payment = select_payment(
         amounts=prefer_totals(amounts, grid),
         scheduled_amounts=[installment.amount for installment in schedule.unpaid_installments],
-        statement_scores=score_statements(paragraphs, grid),
+        statement_scores=score_statements(grid),
         priors=priors,
     )
     selection = ValueSelection(

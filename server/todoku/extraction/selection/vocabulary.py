@@ -37,6 +37,7 @@ class Markers(DataModel):
     paid_amount_label: Wording
     schedule_total_label: Wording
     current_bill_label: Wording
+    audience_heading: Wording
     contact_details: Wording
 
 

@@ -44,6 +44,7 @@ class AmountWeights(DataModel):
     list_item: float
     min_list_length: int
     large_print: float
+    named_by_period: float
     barcode: float
     only_amount: float
     result_over_operand: float

@@ -105,10 +105,10 @@ labels:
   - meaning: decided amount, sum or monthly amount
     example: 月額
     pattern: 決定金?額|^計|月額
-    weight: 5.5
+    weight: 5.2
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
-    pattern: 料金?等?|代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|額|一?世帯
+    pattern: 料金?等?|(?<![年世])代金?|費用?|家賃等?|[市県民車産得]税|(負担|違反|反則|学納|掛)金|額|一?世帯
     weight: 4
     kinds: [due, direct_debit, paid]
 
@@ -116,23 +116,23 @@ phrases:
   - meaning: please pay this amount
     example: を同封の納付書で納付してください
     pattern: >-
-      ^也?(\(.{0,25}\))?\)?(を|について|につき)[^円]{0,60}(納付|納入|納め|支払|払込|振込|入金|送金|持たせ|持参|お届け|ご用意|封筒に入れ)
+      ^也?\)?(を|について|につき)[^円]{0,60}(納付|納入|納め|支払|払込|振込|入金|送金|持たせ|持参|お届け|ご用意|封筒に入れ)
       .{0,50}(ください|願い|催告|請求)
     weight: 7.5
     kinds: [due]
   - meaning: we bill this amount, or it is unpaid
     example: が未納となっています
-    pattern: ^也?(\(.{0,25}\))?\)?(を.{0,10}(請求|集金|徴収)(いたし|し|させて|申し)|(が|の).{0,12}(未納|未払|滞納|確認でき|確認が))
+    pattern: ^也?\)?(を.{0,10}(請求|集金|徴収)(いたし|し|させて|申し)|(が|の).{0,12}(未納|未払|滞納|確認でき|確認が))
     weight: 6.5
     kinds: [due, direct_debit]
   - meaning: this amount will be debited
     example: をご指定の口座から引き落とします
-    pattern: ^(\(.{0,25}\))?\)?[をはが][^円]{0,40}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?ます
+    pattern: ^\)?[をはが][^円]{0,40}(振替|引落)(し|を行い|され|となり|させていただき)?(いたし)?ます
     weight: 7.5
     kinds: [direct_debit]
   - meaning: this amount will be refunded or granted
     example: を還付します
-    pattern: ^(\(.{0,25}\))?\)?[をはが][^円]{0,40}(還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(いたし|し|され|させていただき)?ま(す|した)
+    pattern: ^\)?[をはが][^円]{0,40}(還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(いたし|し|され|させていただき)?ま(す|した)
     weight: 7
     kinds: [refund]
   - meaning: we received this amount
@@ -142,7 +142,7 @@ phrases:
     kinds: [paid]
   - meaning: it comes to this amount
     example: となります
-    pattern: ^(\(.{0,25}\))?(です|[とに]なります|でございます)
+    pattern: ^(です|[とに]なります|でございます)
     weight: 3.5
   - meaning: the mark that closes a formal sum, so that no digit can be added
     example: 也

@@ -45,7 +45,7 @@ labels:
     kinds: [pay]
   - meaning: time limit for submitting, applying, filing or claiming
     example: ご提出期限
-    pattern: (提出|申請|申告|届出|請求|出願|送付|郵送)(受付)?(期限|期日|締切)日?|(提出|申告|届出|出願|申請(受付)?)期間|必着日?
+    pattern: (提出|申請|申告|届出|請求|出願|送付|郵送)(受付)?(期限|期日|締切)日?|(提出|申告|届出|出願|申請(受付)?)期間|必着日|^必着
     weight: 9
     kinds: [submit]
   - meaning: time limit for sending back
@@ -128,11 +128,11 @@ phrases:
     example: までに納付してください
     pattern: >-
       ^[^、]{0,16}?(まで(に|の間に|、|必着|[おご])|以内に|限り|を期限|が期限).*
-      (ください|願い|いただきますよう|必要があります|必要です|すること|されたい|されるよう|なければなりません|催告|請求(いた)?します|求めます|ましょう)
+      (ください|願い|必要があります|必要です|すること|なければなりません|催告|請求(いた)?します|求めます|ましょう)
     weight: 8
   - meaning: must arrive by, postmarked by, or strictly by this date
     example: 【当日消印有効】
-    pattern: ^[^、]{0,12}(必着|消印|厳守)|^.{0,8}(締切|期限です|期限とな)
+    pattern: ^[^、]{0,12}(必着|消印|厳守)|^.{0,8}(締切(?!分)|期限です|期限とな)
     weight: 7.5
   - meaning: we will keep the item until this date
     example: まで保管いたします
@@ -194,7 +194,7 @@ modifiers:
   - meaning: only for a reader who wants to reschedule, cancel, decline or correct something
     example: 日時の変更をご希望の方のみ、
     pattern: >-
-      (都合|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|間に合わない|困難|難しい|欠席|届かない|返品)
+      (都合|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|覚え|間に合わない|困難|難しい|欠席|届かない|返品)
       .{0,14}(場合|方|とき|際|は)
     scope: before
     weight: -5
@@ -213,6 +213,11 @@ modifiers:
     pattern: (できます|可能です|いただけます|承ります|プレゼント|進呈|割引)\W*$
     scope: after
     weight: -1.5
+  - meaning: an optional request for a reduction, an exemption or more time
+    example: までに減額申請書を提出することができます
+    pattern: (減額|減免|猶予|延納|分割|リボ).*(できます|可能|いただけます)
+    scope: after
+    weight: -4
   - meaning: previous, next or substitute occasion
     example: 次回お支払期限
     pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考

@@ -1,4 +1,4 @@
-# The first of these verbs after a date says what the reader must do by then.
+# The nearest of these verbs, preferably after the date, says what the reader must do by then.
 rules:
   - meaning: pay or transfer
     example: までにお振り込みください

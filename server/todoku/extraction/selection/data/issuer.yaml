@@ -10,9 +10,9 @@ names:
     example: 若葉市長
     pattern: (東京都|北海道|[一-鿿]{2,3}[府県])?([一-鿿]{1,3}郡)?(?P<name>[^\W\d]{1,7}?[市区町村])長(?![0-9町田]|[^\W\d]{1,3}[0-9])
     weight: 9
-  - meaning: a governor or a prefectural tax office, which signs for the prefecture
+  - meaning: a governor, who signs for the prefecture, or a prefectural tax office
     example: 千葉県知事
-    pattern: (?P<name>[^\W\d]{2,4}?[都道府県])(知事|.{0,6}税事務所)
+    pattern: (?P<name>[^\W\d]{2,4}?[都道府県]((?=知事)|.{0,6}税事務所))
     weight: 9
   - meaning: the pension service, the national health insurer, the broadcaster or the post
     example: 日本年金機構
@@ -92,7 +92,7 @@ modifiers:
     example: 御中
     pattern: (様|御中|殿)$
     scope: after
-    weight: -10
+    weight: -8.8
   - meaning: the branch of a bank account
     example: 中央支店普通
     pattern: ^.{0,8}[本支]店|普通|当座
@@ -104,8 +104,8 @@ modifiers:
     scope: sentence
     weight: -10
   - meaning: a license number that a governor granted
-    example: (5)第70912号
-    pattern: ^(免許|許可|登録)?\(.{1,4}\)第?[0-9]
+    example: 知事(5)第70912号
+    pattern: ^知事(免許|許可|登録)?\(.{1,4}\)第?[0-9]
     scope: after
     weight: -12
   - meaning: a general word for any municipality, bank or service desk

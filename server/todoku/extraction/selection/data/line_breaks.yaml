@@ -25,7 +25,7 @@ same_row_joins:
   - &range
     meaning: the two ends of a date range
     example: "令和8年6月1日から\n同年6月30日まで"
-    pattern: '[0-9日)]((から|より|~)\n|\n~)(同年|令和|R)?[0-9]{1,4}[年月./]'
+    pattern: '[0-9日)]((から|より|~)\n|\n~|\n(?=同年))(同年|令和|R)?[0-9]{1,4}[年月./]'
 
 next_row_joins:
   - *value_then_particle

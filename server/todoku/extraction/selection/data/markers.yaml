@@ -2,7 +2,7 @@
 issue_origin:
   meaning: the day on which this letter was issued
   example: 本書発行日
-  pattern: (発行|作成|発送|発付|通知|請求|発した)の?日?$|(本書|本状|通知書?|書面)の?日付$
+  pattern: (発行|作成|発送|発付|通知|請求|発した)の?日?$|日付$
 arrival_origin:
   meaning: the day on which this letter arrived
   example: 本書到着
@@ -14,7 +14,7 @@ issue_month:
 timed_request:
   meaning: a request to submit, answer or come by some time
   example: 下記の期限までに提出してください
-  pattern: (までに|期[限日]内に).*(提出|返送|申請|回答|返信|申込|手続|お越し|来庁|受取).*(ください|願い)
+  pattern: (までに|(期[限日]|期間)内に|[日間月]以内).*(提出|返送|申請|回答|返信|申込|手続|お越し|来庁|受取).*(ください|願い)
   unless:
     meaning: a request that applies only in some case
     example: 転出する場合は前日までに手続きしてください
@@ -22,11 +22,13 @@ timed_request:
 installment_name:
   meaning: the name of an installment, such as "2nd period", "first semester" or "extra period"
   example: 第2期
-  pattern: 第[0-9一二三四五六七八九十]{1,2}[期回]|[0-9]{1,2}(期(?![限日間])|回目|月期|学期)|[前後]期(?!高齢|支援)|[春秋]学?期|随時|初回|最終回
+  pattern: >-
+    (?P<name>(?<=第)[0-9一二三四五六七八九十]{1,2}[期回]|[0-9]{1,2}(期(?![限日間])|回(?=目)|月(?=期)|学期)
+    |[前後]期(?!高齢|支援)|[春秋]学?期|随時|初回|最終回)
 billing_month:
   meaning: the month that a charge is for
   example: 6月分
-  pattern: ^((令和|R)?[0-9]{1,4}年)?[0-9]{1,2}月分?$
+  pattern: ^((令和|R)?[0-9]{1,4}年)?(?P<name>[0-9]{1,2}月)分?$
 paid_mark:
   meaning: paid
   example: 納付済
@@ -43,6 +45,10 @@ current_bill_label:
   meaning: the amount of this bill or this debit, as opposed to a total over several
   example: 今回お支払金額
   pattern: 今回|今月|当月|請求|振替|引落|支払い?金額
+audience_heading:
+  meaning: a heading such as "for those who pay by direct debit"
+  example: 口座振替をご利用の方
+  pattern: ^[^。]{0,20}[のるたい](方|お客様|場合|とき)へ?\W*$
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

@@ -6,7 +6,7 @@ rules:
     example: 同封の納付書で納めてください
     pattern: >-
       (納付|納入|納め|支払い?|払込み?|振込み?|送金)(して|て|んで|って|を|のほど|方)?(お手続きを)?(よろしく)?
-      (ください|お?願い|いただきますよう|いただくか|されるよう)
+      (ください|お?願い|いただくか)
     weight: 3
     kinds: [due]
     unless: &conditional
@@ -35,6 +35,11 @@ rules:
     pattern: (納付|納入|支払い?|徴収|収納)(方法|区分):[^□:]{0,6}(納付書|払込|振込|銀行振込|コンビニ|窓口|現金|自主納付)
     weight: 4
     kinds: [due]
+  - meaning: the box for a direct debit account is filled with asterisks
+    example: 金融機関名:******
+    pattern: (金融機関名?|振替口座):\*{3,}$
+    weight: 2.5
+    kinds: [due]
   - meaning: the digits under a convenience store barcode
     example: (91)900215-0260803177
     pattern: \(91\)9[0-9]{5}
@@ -44,6 +49,11 @@ rules:
     example: 領収日付印
     pattern: (領収|収納|受付局?|^)日[付附]印|払込取扱票|(領収|納入|納付|受託\))済通知書|原符|店舗控|振込依頼書\W|収納印
     weight: 3
+    kinds: [due]
+  - meaning: a fee is to be paid in revenue stamps
+    example: 手数料(収入印紙)
+    pattern: 手数料.*収入(印紙|証紙)|収入(印紙|証紙).*手数料|^[0-9□☑]収入印紙
+    weight: 2
     kinds: [due]
   - meaning: a due date as a label
     example: お支払期限

@@ -17,7 +17,27 @@ words:
   - { meaning: closing date, canonical: 締切, variants: [締め切り, 締切り, 締め切, 〆切, しめきり, しめ切り] }
   - { meaning: time limit, canonical: 期限, variants: [きげん] }
   - { meaning: inquiry, canonical: 問合, variants: [間い合わ, 問い合わ, 問合わ, 問い合] }
-  - { meaning: please, canonical: ください, variants: [下さい] }
+  - meaning: please, in each degree of formality
+    canonical: ください
+    variants:
+      [
+        下さい,
+        くださるよう,
+        下さるよう,
+        いただきますよう,
+        頂きますよう,
+        いただけますよう,
+        いただくよう,
+        いただきたく,
+        いただければ幸い,
+        いただけますと幸い,
+        いただく必要があり,
+        賜りますよう,
+        されますよう,
+        されるよう,
+        されたく,
+        されたい,
+      ]
   - { meaning: humble "receive", canonical: いただ, variants: [頂] }
   - { meaning: humble "do", canonical: いたし, variants: [致し] }
   - { meaning: until, canonical: まで, variants: [迄] }
