@@ -57,6 +57,12 @@ def test_dictionary_words_fill_up_to_three_terms():
     assert terms["花火"].context_en == DICTIONARY_CONTEXT
 
 
+def test_title_word_outside_the_glossary_takes_a_free_place():
+    terms = select_terms("花火 督促状 延滞金 納期限", title="花火")
+
+    assert list(terms)[3:] == ["花火"]
+
+
 def test_longest_printed_term_is_chosen():
     assert list(select_terms("国民健康保険料")) == ["国民健康保険料"]
 

@@ -7,7 +7,9 @@ from todoku.extraction.result import SourceRegion
 
 # Each weight is in steps of an entry's importance, which runs from 1 to 5.
 TITLE_WEIGHT = 0.8
-KEY_TERM_WEIGHT = 1.2
+KEY_TERM_WEIGHT = 2.0
+# Later pages hold the small print.
+FIRST_PAGE_WEIGHT = 0.6
 FIELD_LABEL_WEIGHT = 0.8
 TOPIC_WEIGHT = 0.2
 REPETITION_WEIGHT = 0.4
@@ -25,11 +27,13 @@ def score_candidate(
         for occurrence in candidate.occurrences
         for region in source_regions
     )
+    is_on_first_page = any(occurrence.line.page_index == 0 for occurrence in candidate.occurrences)
     return (
         candidate.entry.importance
         + TITLE_WEIGHT * (spelling in title)
         + KEY_TERM_WEIGHT * is_key_term
         + FIELD_LABEL_WEIGHT * is_field_label
+        + FIRST_PAGE_WEIGHT * is_on_first_page
         + TOPIC_WEIGHT * candidate.is_on_topic
         + REPETITION_WEIGHT * min(len(candidate.occurrences) - 1, MAX_COUNTED_REPETITIONS)
         + LENGTH_WEIGHT * min(len(spelling), MAX_COUNTED_LENGTH)

@@ -16,7 +16,7 @@ from todoku.extraction.selection.selected_fields import SelectedFields
 MIN_TERM_COUNT = 3
 MAX_TERM_COUNT = 8
 # A term with a lower score is shown only to reach MIN_TERM_COUNT.
-MIN_USEFUL_SCORE = 2.5
+MIN_USEFUL_SCORE = 3.0
 DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ in this letter."
 
 # The glossary lists terms without the polite prefixes お and ご.
@@ -55,9 +55,8 @@ def select_glossary(
         for candidate in candidates
     }
     terms = [_create_term(entry, key_contexts) for entry in _choose_entries(scores)]
-    texts = [title, *(line.text for line in lines)]
-    dictionary_terms = _find_dictionary_terms(texts, [term.term_ja for term in terms])
-    return [*terms, *islice(dictionary_terms, max(MIN_TERM_COUNT - len(terms), 0))]
+    terms = _fill_from_dictionary(terms, [title], MAX_TERM_COUNT)
+    return _fill_from_dictionary(terms, (line.text for line in lines), MIN_TERM_COUNT)
 
 
 def find_key_term_entries(key_term: str) -> list[GlossaryEntry]:
@@ -108,6 +107,13 @@ def _choose_context(entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, s
             if (key_entry.headword, key_entry.kana) == (entry.headword, entry.kana):
                 return context
     return entry.context
+
+
+def _fill_from_dictionary(
+    terms: list[ExtractedTerm], texts: Iterable[str], term_count: int
+) -> list[ExtractedTerm]:
+    dictionary_terms = _find_dictionary_terms(texts, [term.term_ja for term in terms])
+    return [*terms, *islice(dictionary_terms, max(term_count - len(terms), 0))]
 
 
 def _find_dictionary_terms(texts: Iterable[str], spellings: list[str]) -> Iterator[ExtractedTerm]:

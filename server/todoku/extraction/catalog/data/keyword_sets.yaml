@@ -256,6 +256,8 @@ arrears_statements:
   振替不能となって: the debit failed
   納められていません: has not been paid
   お支払いいただいておりません: has not been paid
+  お支払いがなかったため: because it was not paid
+  ご入金がなかったため: because it was not paid
 
 # Words that nearly every letter prints.
 letter_labels:
@@ -290,6 +292,8 @@ national_tax:
   税務署長: head of the tax office
   国税局: regional tax bureau
   国税庁: National Tax Agency
+  振替納税: national tax by direct debit
+  延滞税: late charge on national tax
 other_tax:
   自動車税: vehicle tax
   事業税: business tax
@@ -612,3 +616,6 @@ official_sender:
   再配達: redelivery
   お荷物: your parcel
   債権: debt
+  保険料: premium
+  医療費: medical costs
+  支援金: support payment

@@ -3,6 +3,7 @@ this_notice:
   gloss: this notice
   example: この通知書
   pattern: この(通知|はがき|ハガキ|葉書|お知らせ|案内|用紙)|本(票|状|通知|書|はがき)|交付通知書
+  unless: 到着|届いて
 identity_document:
   gloss: ID such as your residence card
   example: 本人確認書類

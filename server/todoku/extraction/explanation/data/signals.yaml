@@ -144,6 +144,7 @@ return_envelope:
   gloss: A reply envelope is enclosed
   example: 同封の返信用封筒
   pattern: 返信用封筒|同封の封筒
+  unless: 書留
 must_arrive:
   gloss: It must arrive by the deadline
   example: 11月20日必着
@@ -224,3 +225,8 @@ tax_not_settled:
   gloss: No year-end adjustment was made
   example: 年末調整未済
   pattern: 年末?調整?未済
+addressee_only:
+  gloss: Only the addressee can receive the item
+  example: 本人限定受取郵便物
+  pattern: 本人限定受取郵便
+  unless: □

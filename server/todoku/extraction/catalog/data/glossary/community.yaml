@@ -85,3 +85,4 @@ terms:
   - 義援金 | ぎえんきん | 4 | relief donation | Money that is collected for disaster victims. Giving is your choice.
   - 協賛 | きょうさん | 2 | sponsorship | Voluntary support for an event.
   - 同窓会 | どうそうかい | 4 | alumni association or reunion | A group or gathering of former students.
+  - 賀詞交歓会 | がし こうかんかい | 4 | New Year reception | A gathering to exchange New Year greetings.

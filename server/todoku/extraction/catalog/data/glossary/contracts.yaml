@@ -42,3 +42,4 @@ terms:
   - 買(い)取(り) | かいとり | 3 | buying from you | A dealer's offer to buy your things.
   - 査定 | さてい | 3 | valuation | An estimate of what something is worth.
   - 自主回収 | じしゅ かいしゅう | 5 | voluntary recall | The maker is taking a product back because of a fault.
+  - 実質無料 | じっしつ むりょう | 4 | effectively free | A charge that is offset by discounts. Check what is left if you leave early.

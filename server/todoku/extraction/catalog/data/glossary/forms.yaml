@@ -145,3 +145,7 @@ terms:
   - 太枠 | ふとわく | 3 | bold frame | Fill in only the boxes inside the thick lines.
   - 不足書類 | ふそく しょるい | 5 | missing documents | Papers that the sender still needs.
   - 異動届 | いどう とどけ | 4 | change report | The form for reporting a move or other change.
+  - 番号確認書類 | ばんごう かくにん しょるい | 4 | proof of your My Number | Your My Number Card, or a residence certificate printed with the number.
+  - 身元確認書類 | みもと かくにん しょるい | 4 | proof of identity | A document such as your residence card.
+  - 受理 | じゅり | 3 | accepted | The office has taken in the form.
+  - 届出人 | とどけでにん | 3 | person who filed | The person who handed in the report.

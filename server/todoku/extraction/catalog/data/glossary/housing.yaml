@@ -46,3 +46,4 @@ terms:
   - 住宅使用料 | じゅうたく しようりょう | 5 | public housing rent | The formal name for rent in public housing.
   - 社宅使用料 | しゃたく しようりょう | 5 | company housing rent | Your share of the cost of a home that your employer provides.
   - 借地借家法 | しゃくち しゃっかほう | 4 | tenancy law | The law on the rights of landlords and tenants.
+  - 求償 | きゅうしょう | 4 | claim for repayment | Someone who covered your debt asks you for the money.

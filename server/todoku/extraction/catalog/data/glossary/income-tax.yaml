@@ -68,3 +68,5 @@ terms:
   - 過不足税額/過不足額 | かふそく ぜいがく/かふそくがく | 4 | amount over or under | The difference between what was paid and what was due.
   - 手続開始年月日 | てつづき かいし ねんがっぴ | 4 | date the transfer was started | The money can take some days more to arrive.
   - 年調未済/年末調整未済 | ねんちょう みさい/ねんまつ ちょうせい みさい | 5 | no year-end adjustment made | This employer has not settled the year's tax, so a new employer or a tax return has to.
+  - 中間申告 | ちゅうかん しんこく | 4 | interim return | Part of the year's tax, dealt with ahead of the final return.
+  - 予定納税基準額 | よてい のうぜい きじゅんがく | 5 | base for advance tax | The figure that the advance tax is worked out from. It is not the bill.

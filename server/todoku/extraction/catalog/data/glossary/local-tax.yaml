@@ -55,3 +55,4 @@ terms:
   - 縦覧 | じゅうらん | 2 | public inspection | A period in which you may look at official records. It asks nothing of you.
   - 賦課決定 | ふか けってい | 4 | assessment | The official decision on how much is charged.
   - 配当計算書 | はいとう けいさんしょ | 5 | statement of seized money | It shows how seized money is applied to the debt.
+  - 事業主控除 | じぎょうぬし こうじょ | 4 | proprietor's deduction | It is taken off business income before this tax is worked out.

@@ -54,7 +54,7 @@ terms:
   - 振込先/振込先口座/振込口座 | ふりこみさき/ふりこみさき こうざ/ふりこみ こうざ | 3 | receiving account | The bank account that the money is sent to.
   - 振込手数料/払込手数料 | ふりこみ てすうりょう/はらいこみ てすうりょう | 3 | transfer fee | The charge for sending money. It usually falls on the payer, on top of the amount.
   - 振込予定日/振込日/支給予定日/支給日 | ふりこみ よていび/ふりこみび/しきゅう よていび/しきゅうび | 4 | transfer date | The day set for the money to be sent to the account.
-  - 振込通知書/支払通知書 | ふりこみ つうちしょ/しはらい つうちしょ | 5 | notice of a payment to you | Tells you that money is being paid out, and how.
+  - 振込通知書/支払通知書 | ふりこみ つうちしょ/しはらい つうちしょ | 5 refund | notice of a payment to you | Tells you that money is being paid out, and how.
   - 口座振込依頼書/振込依頼書 | こうざ ふりこみ いらいしょ/ふりこみ いらいしょ | 4 | bank transfer form | The form that says which account money should be sent to.
   - 口座名義/口座名義人/名義人 | こうざ めいぎ/こうざ めいぎにん/めいぎにん | 2 | account holder's name | It must match the bank's record exactly, usually in katakana.
   - 口座番号 | こうざ ばんごう | 1 | account number | Identifies a bank account, together with the bank and branch.
@@ -138,3 +138,6 @@ terms:
   - 日附印 | ひづけいん | 2 | date stamp | The cashier stamps this box.
   - 月謝 | げっしゃ | 4 | monthly lesson fee | The charge for one month of classes.
   - 教習料金 | きょうしゅう りょうきん | 4 | driving lesson fees | The charge for a driving school course.
+  - 内金 | うちきん | 4 | part payment | Money that was given earlier and is taken off the total.
+  - 翌月末 | よくげつまつ | 4 | end of the next month | Count from the date that the letter names.
+  - 納付目的 | のうふ もくてき | 3 | purpose of payment | It says what the money is for.

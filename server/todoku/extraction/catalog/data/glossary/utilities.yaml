@@ -47,3 +47,6 @@ terms:
   - 分電盤 | ぶんでんばん | 3 | fuse box | The panel with your home's circuit breakers.
   - 量水器 | りょうすいき | 4 | water meter | The formal name for the meter.
   - スマートメーター | すまーと めーたー | 3 | smart meter | A meter that is read remotely.
+  - 単位料金 | たんい りょうきん | 3 | unit rate | The price of each unit that you use.
+  - 設備料金 | せつび りょうきん | 4 | equipment charge | A charge for equipment that the supplier provides.
+  - 中止精算 | ちゅうし せいさん | 5 | final bill | The charge up to the day that the supply ended.

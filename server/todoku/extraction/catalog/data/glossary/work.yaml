@@ -35,3 +35,4 @@ terms:
   - 在職証明書 | ざいしょく しょうめいしょ | 4 | certificate of employment | Proves that you work there. Your employer issues it on request.
   - 認定日 | にんていび | 3 | date of assessment | The day on which an office confirms that you qualify.
   - 労使協定 | ろうし きょうてい | 3 | workplace agreement | An agreement between the employer and its workers' representative.
+  - 請負 | うけおい | 3 | contract work | Work done as a contractor rather than as an employee.

@@ -84,6 +84,25 @@
     個人番号: It stays the same even if you leave Japan and return.
     交付申請書: The form for ordering the card, which is optional.
 
+- id: my_number_request
+  category: other
+  has_variable_category: true
+  match:
+    title: {ご提供のお願い: request to provide, 提供のお願い: request to provide, 提出のお願い: request to submit, お届けのお願い: request to report, 提供について: about providing}
+    subject: {マイナンバー: My Number, 個人番号: My Number}
+    min_subject_evidence: 1.0
+    not_in_title: {在留カード: residence card}
+  deadline_kind: submit
+  title: Request for your My Number
+  summary:
+    - The sender is asking for your My Number.
+    - It may be collected only for the purposes that the law lists.
+  steps:
+    - Check that you really deal with the sender and that the letter states the purpose (利用目的). If in doubt, ask on a number that you already have.
+    - If so, send what it asks for in the way that it describes.
+  guides: [my-number]
+  phrase: ask_documents
+
 - id: benefit_claim
   category: city_hall
   match:
@@ -224,6 +243,7 @@
   category: city_hall
   match:
     title: {転入届: moving-in report, 転出届: moving-out report, 転居届: change of address report, 転出証明書: moving-out certificate, 住民異動届: resident change report, 転入された: to new residents, 転出される: to those moving out}
+    not_in_title: {受理: accepted}
     not_in_text: {日本郵便: Japan Post}
   title: Change of address papers
   summary:
@@ -237,6 +257,20 @@
     転入届: This one has to be made in person.
     転出証明書: Your new city asks for this unless you have a My Number Card.
     異動日: The day that you moved, from which the 14 days count.
+
+- id: report_acceptance_notice
+  category: city_hall
+  match:
+    title: {受理通知: notice of acceptance, 受理のお知らせ: notice of acceptance, 本人通知: notice to the person concerned}
+    subject: municipality
+  is_information_only: true
+  title: City hall has accepted a report
+  summary:
+    - The city confirms that it has accepted a report or request in your name.
+  steps:
+    - Check that you, or someone acting for you, made it. If not, call the city now.
+  guides: [moving-in]
+  phrase: explain
 
 - id: residence_certificate
   category: city_hall

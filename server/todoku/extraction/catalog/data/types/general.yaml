@@ -275,8 +275,8 @@
 - id: personal_invitation
   category: other
   match:
-    title: {招待状: invitation, 披露宴: wedding reception, 同窓会: reunion, 忘年会: year-end party, 新年会: New Year party, 歓送迎会: welcome and farewell party}
-    statements: {結婚式を挙げ: we are getting married, 披露宴を: a wedding reception, 小宴を: a small party}
+    title: {招待状: invitation, 披露宴: wedding reception, 交歓会: reception, 祝賀会: celebration, 懇親会: party, 同窓会: reunion, 忘年会: year-end party, 新年会: New Year party, 歓送迎会: welcome and farewell party}
+    statements: {結婚式を挙げ: we are getting married, 披露宴を: a wedding reception, ご臨席: your presence, 小宴を: a small party}
   deadline_kind: reply
   title: Invitation
   summary:

@@ -26,7 +26,7 @@
 - id: rent_arrears
   category: housing
   match:
-    statements: arrears_statements
+    statements: [arrears_statements, {代位弁済いたしました: the guarantor has paid, 代位弁済しました: the guarantor has paid}]
     title: [demand, failed_debit, {代位弁済: payment by the guarantor, 立替: payment on your behalf, 契約解除: ending the contract}]
     subject: rent
   deadline_kind: pay

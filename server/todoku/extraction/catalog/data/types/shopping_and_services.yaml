@@ -12,8 +12,12 @@
     - when: returned_to_sender
       text: If you do not claim it in time, it goes back to the sender.
   steps:
-    - Ask for redelivery online or by phone, using the tracking or notice number on the slip.
+    - unless: addressee_only
+      text: Ask for redelivery online or by phone, using the tracking or notice number on the slip.
+    - when: addressee_only
+      text: It can be handed only to you. Take this notice and photo ID with your address to the post office, or ask for delivery.
     - when: counter_pickup
+      unless: addressee_only
       text: Or collect it at the office named on the slip.
     - when: due
       text: Have the money ready when you receive the item.

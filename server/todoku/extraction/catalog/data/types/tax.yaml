@@ -253,7 +253,7 @@
   category: tax
   match:
     title: {お尋ね: inquiry, おたずね: inquiry, 見直し: review, 確認について: about a check, 照会: inquiry, 来署: visit to the tax office, 提出について: about submitting, 提出のお願い: request to submit}
-    subject: {税務署: tax office, 国税局: regional tax bureau}
+    subject: {税務署: tax office, 税事務所: prefectural tax office, 国税局: regional tax bureau}
   deadline_kind: submit
   expects_deadline: true
   title: Questions from the tax office
