@@ -198,3 +198,13 @@ def test_row_label_does_not_also_label_the_date_below_it():
     fields = select_from_layout("受取期限 | 2027年1月29日\n2026年11月27日", priors=FORM)
 
     assert (fields.deadline, fields.doubts) == (date(2027, 1, 29), set())
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [("ご在宅をお願いします。", date(2027, 2, 20)), ("ぜひお越しください。", None)],
+)
+def test_event_is_a_deadline_only_if_presence_is_required(sentence, expected):
+    fields = select_from_layout(f"日時 | 2月20日\n{sentence}", priors=NO_PRIORS)
+
+    assert fields.deadline == expected

@@ -16,9 +16,9 @@ from todoku.extraction.selection.geometry import (
 # Distances are in heights of the cell from which a step starts.
 MAX_ROW_GAP = 55
 MAX_COLUMN_GAP = 6
-# A value need not overlap the centered header of its column, least of all a right-aligned number.
-MAX_COLUMN_OFFSET = 6
-MAX_RIGHT_ALIGNED_OFFSET = 12
+# How far text, or a right-aligned value, can lie to the right of another cell of its column.
+MAX_TEXT_OFFSET = 6
+MAX_VALUE_OFFSET = 12
 RIGHT_ALIGNED_GAP_FACTOR = 0.05
 
 
@@ -111,7 +111,7 @@ def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
     gap = measure_horizontal_gap(cell.box, other.box)
     if gap < 0:
         return True
-    max_gap = MAX_RIGHT_ALIGNED_OFFSET if _is_right_aligned(cell, other) else MAX_COLUMN_OFFSET
+    max_gap = MAX_TEXT_OFFSET if _get_right_cell(cell, other).has_words else MAX_VALUE_OFFSET
     if gap > max_gap * cell.box.height:
         return False
     span = merge_boxes([cell.box, other.box])
@@ -121,10 +121,10 @@ def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
 def _measure_column_offset(first: Cell, second: Cell) -> float:
     """Numbers are right-aligned, so they belong with the cell to their left, even if further."""
     gap = measure_horizontal_gap(first.box, second.box)
-    return gap * RIGHT_ALIGNED_GAP_FACTOR if gap > 0 and _is_right_aligned(first, second) else gap
+    right_cell = _get_right_cell(first, second)
+    is_number = not right_cell.has_words and not isinstance(right_cell.match, DateMatch)
+    return gap * RIGHT_ALIGNED_GAP_FACTOR if gap > 0 and is_number else gap
 
 
-def _is_right_aligned(first: Cell, second: Cell) -> bool:
-    """The right one of the two cells is a number, or a placeholder for one."""
-    right_cell = max(first, second, key=lambda cell: cell.box.center_x)
-    return not right_cell.has_words and not isinstance(right_cell.match, DateMatch)
+def _get_right_cell(first: Cell, second: Cell) -> Cell:
+    return max(first, second, key=lambda cell: cell.box.center_x)

@@ -1,9 +1,10 @@
 """What the document type leads selection to expect. The page's own wording can outweigh it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from todoku.extraction.catalog.classification import Classification
 from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.vocabulary import load_vocabulary
 
 
 @dataclass(frozen=True)
@@ -31,3 +32,11 @@ def derive_priors(classification: Classification) -> Priors:
         is_broad=document_type.is_broad,
         is_suspected_scam=classification.is_suspected_scam,
     )
+
+
+def apply_presence_request(priors: Priors, letter_text: str) -> Priors:
+    """The date of an event is a deadline only if the letter needs the reader to be there."""
+    has_usual_action = priors.deadline_kind is not DeadlineKind.NONE
+    if has_usual_action or not load_vocabulary().markers.presence_request.occurs_in(letter_text):
+        return priors
+    return replace(priors, deadline_kind=DeadlineKind.VISIT, is_information_only=False)

@@ -24,7 +24,7 @@ from todoku.extraction.selection.installments import (
 from todoku.extraction.selection.letter_amounts import collect_amounts
 from todoku.extraction.selection.letter_dates import LetterDates, collect_dates
 from todoku.extraction.selection.payment import PaymentChoice, select_payment
-from todoku.extraction.selection.priors import Priors
+from todoku.extraction.selection.priors import Priors, apply_presence_request
 from todoku.extraction.selection.schedule_check import (
     has_later_due_dates,
     is_one_of_several_installments,
@@ -65,7 +65,7 @@ def select_values(
         dates=dates,
         amounts=amounts,
         payment=payment,
-        deadline=select_deadline(dates, payment.kind, priors),
+        deadline=select_deadline(dates, payment.kind, apply_presence_request(priors, letter_text)),
         transfer_date=select_transfer_date(dates, payment.kind),
         unread_values=find_unread_values(grid, letter_text, dates, amounts),
     )

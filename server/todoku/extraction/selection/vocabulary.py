@@ -38,6 +38,7 @@ class Markers(DataModel):
     schedule_total_label: Wording
     current_bill_label: Wording
     audience_heading: Wording
+    presence_request: Wording
     contact_details: Wording
 
 

@@ -49,6 +49,10 @@ audience_heading:
   meaning: a heading such as "for those who pay by direct debit"
   example: 口座振替をご利用の方
   pattern: ^[^。]{0,20}[のるたい](方|お客様|場合|とき)へ?\W*$
+presence_request:
+  meaning: a request to be at home, to be present, or to attend without fail
+  example: ご在宅をお願いします
+  pattern: (在宅|立会|必ず.{0,8}(お越し|受診|出席)).{0,8}(ください|願い|が必要です)
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678
