@@ -99,6 +99,23 @@ def test_ticked_installments_are_kept(client, extractor, reprocess):
     assert (reprocessed["installments"], reprocessed["amountYen"]) == (document["installments"], 2)
 
 
+def test_unticked_installment_stays_unpaid(client, extractor, reprocess):
+    first_row, second_row = build_installments(1, 2)
+    extractor.fields = {"installments": [first_row | {"paid": True}, second_row]}
+    document = scan_document(client)
+    untick = {"id": document["installments"][0]["id"], "paid": False}
+    document = edit_document(client, document, installments=[untick])
+
+    assert reprocess(document, **extractor.fields)["installments"] == document["installments"]
+
+
+def test_edit_during_extraction_is_kept(client, extractor, reprocess):
+    document = scan_document(client)
+    extractor.on_extract = lambda: edit_document(client, document, amountYen=500)
+
+    assert reprocess(document, amountYen=777)["amountYen"] == 500
+
+
 @pytest.mark.parametrize(("fields", "expected"), [({}, True), ({"amountYen": 1}, False)])
 def test_verification_lasts_only_while_the_values_do(client, reprocess, fields, expected):
     document = edit_document(client, scan_document(client), isVerified=True)

@@ -42,7 +42,7 @@ def list_kept_fields(document: Document, extracted: ExtractedDocument) -> set[st
     kept_fields = {to_snake(field) for field in document.edited_fields}
     if any(step.checked for step in document.next_steps):
         kept_fields.add("next_steps")
-    if kept_fields & INSTALLMENT_FIELDS or any(row.paid for row in document.installments):
+    if kept_fields & INSTALLMENT_FIELDS or may_have_ticked_installments(document, extracted):
         kept_fields.add("installments")
         if document.installments:
             kept_fields |= INSTALLMENT_FIELDS
@@ -51,6 +51,15 @@ def list_kept_fields(document: Document, extracted: ExtractedDocument) -> set[st
         if getattr(extracted, value_field) is None and kept_fields & {value_field, kind_field}:
             kept_fields |= {value_field, kind_field}
     return kept_fields
+
+
+def may_have_ticked_installments(document: Document, extracted: ExtractedDocument) -> bool:
+    """A row that is extracted as paid and stored as unpaid may have been unticked by the user."""
+    rows: list[Installment | ExtractedInstallment] = [
+        *document.installments,
+        *extracted.installments,
+    ]
+    return bool(document.installments) and any(row.paid for row in rows)
 
 
 def list_unchanged_lists(document: Document, extracted: ExtractedDocument) -> set[str]:
