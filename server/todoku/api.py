@@ -21,6 +21,7 @@ from todoku.error_handlers import add_error_handlers
 from todoku.errors import ErrorResponse
 from todoku.guides.router import router as guides_router
 from todoku.http_caching import forbid_caching
+from todoku.storage.request_limit import MAX_STORAGE_REQUEST_COUNT
 
 # Higher levels cost more time on a long document list than their smaller output saves.
 GZIP_LEVEL = 3
@@ -32,6 +33,7 @@ def create_api(dependencies: ApiDependencies) -> FastAPI:
     app = declare_api()
     app.state.dependencies = dependencies
     app.state.session_semaphore = asyncio.Semaphore(MAX_CONNECTION_COUNT - SPARE_CONNECTION_COUNT)
+    app.state.storage_semaphore = asyncio.Semaphore(MAX_STORAGE_REQUEST_COUNT)
     app.state.status_listener = StatusListener(dependencies.database_url)
     return app
 

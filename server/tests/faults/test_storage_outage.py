@@ -1,5 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Event
+
 import pytest
 
+from dev.subprocesses import wait_until
 from tests.support.api import (
     get_document,
     get_error,
@@ -8,9 +12,12 @@ from tests.support.api import (
     scan_document,
     upload_pages,
 )
+from tests.support.concurrency import WAIT_TIMEOUT_SECONDS, run_in_parallel
 from tests.support.images import PAGE_JPEG
 from tests.support.state import assert_storage_matches_database, list_stored_paths
+from todoku.database import MAX_CONNECTION_COUNT
 from todoku.documents.recovery import recover_stalled_scans
+from todoku.storage.request_limit import MAX_STORAGE_REQUEST_COUNT
 from todoku.storage.service import STAGING_TIMEOUT, run_due_deletions
 
 
@@ -30,6 +37,24 @@ def test_upload_during_an_outage_is_refused(client, storage):
 
     assert get_error(upload_pages(client)) == (503, "service_unavailable")
     assert list_documents(client) == []
+
+
+def test_unresponsive_storage_does_not_block_the_list(client, storage, monkeypatch):
+    page_paths = [f"/documents/{scan_document(client)['id']}/pages/0"] * MAX_CONNECTION_COUNT
+    requested_paths, list_served = [], Event()
+
+    def get_object_after_list(path):
+        requested_paths.append(path)
+        return b"after the list" if list_served.wait(WAIT_TIMEOUT_SECONDS) else b"timeout"
+
+    monkeypatch.setattr(storage, "get_object", get_object_after_list)
+    with ThreadPoolExecutor() as executor:
+        page_responses = executor.submit(run_in_parallel, client.get, page_paths)
+        wait_until(lambda: len(requested_paths) >= MAX_STORAGE_REQUEST_COUNT)
+        list_documents(client)
+        list_served.set()
+
+    assert {response.content for response in page_responses.result()} == {b"after the list"}
 
 
 def test_half_stored_upload_is_cleaned_up(client, storage, monkeypatch, run_maintenance):

@@ -13,13 +13,16 @@ from todoku.documents.pages import find_page_path
 from todoku.documents.schemas import DocumentEdit, DocumentResponse, PageSize
 from todoku.http_caching import NO_STORE_HEADERS, matches_etag
 from todoku.storage.background import BackgroundDeleter
+from todoku.storage.request_limit import STORAGE_REQUEST_LIMIT
 
 DocumentId = Annotated[UUID, Path(alias="id")]
 
 router = APIRouter(tags=["documents"])
 
 
-@router.post("/documents", status_code=status.HTTP_202_ACCEPTED)
+@router.post(
+    "/documents", status_code=status.HTTP_202_ACCEPTED, dependencies=[STORAGE_REQUEST_LIMIT]
+)
 def upload_document(
     pages: Annotated[list[UploadFile], File(min_length=1)],
     idempotency_key: Annotated[UUID, Header(alias="Idempotency-Key")],
@@ -88,6 +91,7 @@ def delete_document(
 
 @router.get(
     "/documents/{id}/pages/{index}",
+    dependencies=[STORAGE_REQUEST_LIMIT],
     response_class=Response,
     responses={status.HTTP_200_OK: {"content": {"image/jpeg": {}}}},
 )
