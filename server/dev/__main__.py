@@ -12,11 +12,11 @@ from dev.api import create_dev_api
 from dev.databases import create_database, drop_database
 from dev.fakes.storage import DirectoryStorage
 from dev.seeding import TEST_LOGIN_EMAIL, seed_test_login
-from dev.settings import DevSettings
+from dev.settings import GUIDES_DIRECTORY, DevSettings
 from dev.worker import create_dev_worker
 from todoku.broker import QueueName, create_celery_app
 from todoku.database import create_database_engine, create_session_factory
-from todoku.guides.publishing import GUIDES_DIRECTORY, publish_guides
+from todoku.guides.publishing import publish_guides
 from todoku.migrations.runner import migrate_database
 from todoku.processes import run_api, run_beat, run_worker
 from todoku.settings import load_settings

@@ -8,10 +8,10 @@ import sys
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
-from pathlib import Path
 from typing import IO
 
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from dev.settings import SERVER_DIRECTORY
+
 LOOPBACK_HOST = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05

@@ -7,7 +7,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.api import DEV_RATE_LIMITS
-from dev.subprocesses import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY
 from tests.support.api import build_bearer_header, get_token, scan_document
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")

@@ -1,7 +1,7 @@
 import typer
-from sqlalchemy.exc import OperationalError
 
 from todoku.cli import extract, operations, processes
+from todoku.cli.preconditions import exit_on_outage
 from todoku.guides import cli as guides
 
 # Typer's own tracebacks can print local variables, which hold secrets and letter text.
@@ -11,8 +11,12 @@ app.add_typer(operations.app)
 app.add_typer(extract.app)
 app.add_typer(guides.app, name="guides")
 
+
+@app.callback()
+def handle_outages(context: typer.Context) -> None:
+    """Runs and operates Todoku's server. Settings are environment variables."""
+    context.with_resource(exit_on_outage())
+
+
 if __name__ == "__main__":
-    try:
-        app()
-    except OperationalError as error:
-        raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None
+    app()

@@ -41,8 +41,7 @@ def create_celery_app(settings: BrokerSettings) -> Celery:
     )
     if settings.broker_url is None:
         app.conf.update(
-            # Kombu would read the part of a scheme before a plus sign as a transport's name.
-            broker_url=settings.database_url.replace("postgresql+psycopg:", "postgresql:"),
+            broker_url=settings.database_url,
             broker_transport=DATABASE_TRANSPORT,
             broker_transport_options={
                 "pool_pre_ping": True,

@@ -1,13 +1,30 @@
 """Settings read from the environment. Each process requires only those that it uses."""
 
+from contextlib import suppress
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SESSION_SECRET_LENGTH = 32
+POSTGRESQL_SCHEMES = {"postgres", "postgresql", "postgresql+psycopg"}
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgresql(\+psycopg)?://")]
+
+def normalize_database_url(text: str) -> str:
+    """Return `text` with the scheme `postgresql`, which SQLAlchemy, Kombu and psycopg all read."""
+    # The parser's own error can quote the password.
+    with suppress(ArgumentError, ValueError):
+        url = make_url(text)
+        if url.drivername in POSTGRESQL_SCHEMES and "@" not in (url.host or ""):
+            return url.set(drivername="postgresql").render_as_string(hide_password=False)
+    raise ValueError("expected postgresql://user:password@host/name, with the password URL-encoded")
+
+
+DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url)]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+ServiceUrl = Annotated[str, Field(pattern=r"^https?://")]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -19,7 +36,7 @@ class DatabaseSettings(EnvironmentSettings):
 
 
 class BrokerSettings(DatabaseSettings):
-    broker_url: str | None = None
+    broker_url: RedisUrl | None = None
 
 
 class StorageSettings(EnvironmentSettings):
@@ -27,7 +44,7 @@ class StorageSettings(EnvironmentSettings):
     s3_access_key_id: str
     s3_secret_access_key: SecretStr
     s3_region: str = "ap-northeast-1"
-    s3_endpoint_url: str | None = None
+    s3_endpoint_url: ServiceUrl | None = None
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -55,7 +72,7 @@ class WorkerSettings(BrokerSettings, StorageSettings, ExtractorSettings):
 class ApiSettings(BrokerSettings, StorageSettings, SmtpSettings):
     session_secret: SecretStr = Field(min_length=MIN_SESSION_SECRET_LENGTH)
     apple_bundle_id: str
-    apple_keys_url: str = "https://appleid.apple.com/auth/keys"
+    apple_keys_url: ServiceUrl = "https://appleid.apple.com/auth/keys"
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -54,6 +54,14 @@ def test_failure_is_printed_as_its_reason(run_command, letter_directory, extract
     ]
 
 
+def test_undecodable_file_is_named(run_command, letter_directory, extractor):
+    extractor.error = ExtractionError(FailureCode.NOT_AN_IMAGE, page_index=1)
+
+    result = run_command("extract", letter_directory)
+
+    assert "page-2.PNG cannot be decoded as JPEG" in result.stderr
+
+
 def test_directory_without_images_does_not_stop_the_rest(run_command, letter_directory, tmp_path):
     result = run_command("extract", tmp_path, letter_directory)
 

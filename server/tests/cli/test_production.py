@@ -2,6 +2,7 @@
 
 import pytest
 
+from dev.databases import create_temporary_database
 from dev.fakes.apple import create_identity_token
 from tests.support.api import (
     EMAIL,
@@ -50,11 +51,59 @@ def test_command_refuses_to_start_without_a_setting(
     assert f"{variable}: Field required" in result.output
 
 
-def test_short_secret_is_refused_without_being_printed(run_command, production_environment):
-    result = run_command("serve", environment=production_environment | {"SESSION_SECRET": "s3cr3t"})
+@pytest.mark.parametrize(
+    ("variable", "value"),
+    [
+        ("SESSION_SECRET", "s3cr3t"),
+        ("DATABASE_URL", "mysql://user:s3cr3t@127.0.0.1/todoku"),
+        ("DATABASE_URL", "postgresql://user:s3cr3t/todoku"),
+        ("BROKER_URL", ":s3cr3t@127.0.0.1"),
+        ("S3_ENDPOINT_URL", "127.0.0.1"),
+    ],
+)
+def test_invalid_setting_is_named_without_being_printed(
+    run_command, production_environment, variable, value
+):
+    result = run_command("serve", environment=production_environment | {variable: value})
 
-    assert "SESSION_SECRET" in result.output
+    assert f"{variable}: " in result.output
     assert "s3cr3t" not in result.output
+
+
+@pytest.mark.parametrize("scheme", ["postgres", "postgresql+psycopg"])
+def test_database_url_may_have_another_postgresql_scheme(run_command, database_url, scheme):
+    environment = {"DATABASE_URL": database_url.replace("postgresql", scheme, 1)}
+
+    assert run_command("migrate", environment=environment).exit_code == 0
+
+
+def test_missing_database_is_named_as_the_cause(run_command, database_url):
+    result = run_command("guides", "check", environment={"DATABASE_URL": f"{database_url}_missing"})
+
+    assert result.exit_code == 1
+    assert result.output.startswith("Cannot use the database at DATABASE_URL:")
+
+
+@pytest.mark.parametrize(
+    "command", ["serve", "worker scans", "reprocess --all", "check-storage", "guides publish"]
+)
+def test_command_refuses_an_unmigrated_database(run_command, production_environment, command):
+    with create_temporary_database() as database_url:
+        environment = production_environment | {"DATABASE_URL": database_url}
+        result = run_command(*command.split(), environment=environment)
+
+    assert result.exit_code == 1
+    assert "python -m todoku migrate" in result.output
+
+
+@pytest.mark.parametrize("command", ["reprocess --all", "check-storage"])
+def test_missing_bucket_is_named_as_the_cause(run_command, production_environment, client, command):
+    scan_document(client)
+    environment = production_environment | {"S3_BUCKET": "absent"}
+
+    result = run_command(*command.split(), environment=environment)
+
+    assert (result.exit_code, result.output) == (1, "S3 refused the request: code=NoSuchBucket\n")
 
 
 def test_production_refuses_the_dev_receipt(production_client):

@@ -21,6 +21,14 @@ def test_publish_prints_what_changed(run_command, guide_directory):
     assert result.stdout == "pension: created\n1 created, 0 updated, 0 unchanged, 0 withdrawn\n"
 
 
+def test_publish_defaults_to_guides_in_the_working_directory(run_command, tmp_path, monkeypatch):
+    (tmp_path / "guides").mkdir()
+    write_guide(tmp_path / "guides")
+    monkeypatch.chdir(tmp_path)
+
+    assert run_command("publish").stdout.startswith("pension: created\n1 created")
+
+
 def test_publish_fails_with_the_file_and_field(run_command, guide_directory):
     write_guide(guide_directory, title=None)
 
@@ -45,10 +53,3 @@ def test_check_fails_with_a_line_for_each_finding(run_command, publish_guide, so
     result = run_command("check")
 
     assert (result.exit_code, result.stdout) == (1, f"pension: source gone: {url} (HTTP 404)\n")
-
-
-def test_missing_database_is_named_as_the_cause(database_url):
-    result = CliRunner(env={"DATABASE_URL": f"{database_url}_missing"}).invoke(app, ["check"])
-
-    assert result.exit_code == 1
-    assert result.output.startswith("Cannot use the database at DATABASE_URL:")

@@ -4,9 +4,10 @@ from urllib.parse import urlsplit
 
 import pytest
 
+from dev.settings import GUIDES_DIRECTORY
 from todoku.extraction.catalog.document_types import load_document_types
 from todoku.guides.guide_files import load_guide_files
-from todoku.guides.publishing import GUIDES_DIRECTORY, publish_guides
+from todoku.guides.publishing import publish_guides
 from todoku.guides.schemas import GuideTopic
 from todoku.guides.service import search_guides
 

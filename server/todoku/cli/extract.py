@@ -41,14 +41,19 @@ def extract_directories(
 
 def extract_directory(extractor: Extractor, directory: Path, scan_date: date) -> dict[str, Any]:
     letter_id = directory.absolute().name
+    page_files = list_page_files(directory)
     try:
-        page_images = [path.read_bytes() for path in list_page_files(directory)]
-        if not page_images:
+        if not page_files:
             typer.echo(f"directory={directory} holds no image file", err=True)
             raise ExtractionError(FailureCode.NOT_AN_IMAGE)
+        page_images = [path.read_bytes() for path in page_files]
         document = extractor.extract_document(page_images, scan_date).document
     except Exception as error:
-        return {"id": letter_id, "failureReason": report_failure(letter_id, error).model_dump()}
+        reason = report_failure(letter_id, error)
+        if reason.code is FailureCode.NOT_AN_IMAGE and reason.page_index is not None:
+            path = page_files[reason.page_index]
+            typer.echo(f"path={path} cannot be decoded as JPEG, PNG or WebP", err=True)
+        return {"id": letter_id, "failureReason": reason.model_dump()}
     return {"id": letter_id, **withhold_scam_values(document).model_dump(mode="json")}
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 import typer
 
+from todoku.cli.preconditions import require_migrated_database
 from todoku.database import create_database_engine, create_session_factory
 from todoku.errors import NotFoundError
 from todoku.logs import configure_logging
@@ -34,6 +35,7 @@ def reprocess_documents(
     if all_documents == bool(document_ids):
         raise typer.BadParameter("pass either document IDs or --all")
     settings = load_settings(WorkerSettings)
+    require_migrated_database(settings.database_url)
 
     from todoku.documents.reprocessing import list_ready_document_ids, reprocess_document
     from todoku.extractor_setup import create_extractor
@@ -59,6 +61,7 @@ def reprocess_documents(
 def check_storage() -> None:
     """Check that storage and the database agree, and exit with 1 if they do not."""
     settings = load_settings(WorkerSettings)
+    require_migrated_database(settings.database_url)
 
     from todoku.integrations.object_storage import S3Storage
     from todoku.storage.consistency import check_consistency

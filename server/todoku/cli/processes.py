@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 
+from todoku.cli.preconditions import require_migrated_database
 from todoku.settings import ApiSettings, BrokerSettings, WorkerSettings, load_settings
 
 # With two, a slow maintenance task does not delay reminders.
@@ -23,6 +24,7 @@ class WorkerRole(StrEnum):
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API."""
     settings = load_settings(ApiSettings)
+    require_migrated_database(settings.database_url)
 
     from todoku.api import create_api
     from todoku.processes import run_api
@@ -40,6 +42,7 @@ def start_worker(
 ) -> None:
     """Run tasks. A deployment needs both roles, so that reminders never wait behind scans."""
     settings = load_settings(WorkerSettings)
+    require_migrated_database(settings.database_url)
 
     from todoku.broker import QueueName, create_celery_app
     from todoku.extractor_setup import create_extractor

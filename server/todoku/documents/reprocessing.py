@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 
 from todoku.accounts.locking import AccountDeletedError
 from todoku.database import SessionFactory
@@ -12,6 +13,7 @@ from todoku.documents.models import Document
 from todoku.documents.queries import DocumentNotFoundError
 from todoku.documents.scans import describe_scan, extract_scan, save_extraction
 from todoku.documents.schemas import DocumentStatus, FailureReason
+from todoku.errors import ServiceUnavailableError
 
 
 def list_ready_document_ids(session_factory: SessionFactory) -> list[UUID]:
@@ -25,6 +27,7 @@ def reprocess_document(dependencies: WorkerDependencies, document_id: UUID) -> F
 
     Raises:
         DocumentNotFoundError: No ready document has this ID.
+        OperationalError, ServiceUnavailableError: The database or storage is down.
     """
     with dependencies.session_factory() as session:
         document = session.get(Document, document_id)
@@ -36,6 +39,8 @@ def reprocess_document(dependencies: WorkerDependencies, document_id: UUID) -> F
             save_extraction(session, dependencies.storage, scan, extract_scan(dependencies, scan))
     except AccountDeletedError as error:
         raise DocumentNotFoundError(document_id) from error
+    except (OperationalError, ServiceUnavailableError):
+        raise
     except Exception as error:
         return report_failure(document_id, error)
     return None

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import func, make_url, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from todoku.database import CONNECT_TIMEOUT_SECONDS
@@ -27,7 +27,7 @@ class StatusListener:
     """Shares one database connection among all WebSocket clients of a process."""
 
     def __init__(self, database_url: str) -> None:
-        self._database_url = make_url(database_url).set(drivername="postgresql")
+        self._database_url = database_url
         self._events_by_document_id: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
@@ -53,7 +53,7 @@ class StatusListener:
 
     async def _forward_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._database_url.render_as_string(hide_password=False),
+            self._database_url,
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
         ) as connection:

@@ -9,21 +9,17 @@ from typing import Annotated
 
 import httpx
 import typer
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
+from todoku.cli.preconditions import require_migrated_database
 from todoku.database import create_database_engine, create_session_factory
 from todoku.guides.freshness import check_guides
 from todoku.guides.guide_files import InvalidGuidesError
-from todoku.guides.publishing import (
-    DEFAULT_MAX_WITHDRAWALS,
-    GUIDES_DIRECTORY,
-    PublishOutcome,
-    publish_guides,
-)
+from todoku.guides.publishing import DEFAULT_MAX_WITHDRAWALS, PublishOutcome, publish_guides
 from todoku.japan_time import get_japan_date
 from todoku.settings import DatabaseSettings, load_settings
 
+DEFAULT_GUIDES_DIRECTORY = Path("guides")
 SOURCE_TIMEOUT_SECONDS = 20
 USER_AGENT = "Todoku guide checker"
 
@@ -33,8 +29,8 @@ app = typer.Typer(help="Publish the guides and check their sources.", no_args_is
 @app.command("publish")
 def run_publish(
     directory: Annotated[
-        Path, typer.Argument(help="Holds one <slug>.md for each guide.", show_default="guides/")
-    ] = GUIDES_DIRECTORY,
+        Path, typer.Argument(help="Holds one <slug>.md for each guide.")
+    ] = DEFAULT_GUIDES_DIRECTORY,
     max_withdrawals: Annotated[
         int, typer.Option(min=0, help="Refuse to withdraw more guides than this.")
     ] = DEFAULT_MAX_WITHDRAWALS,
@@ -70,11 +66,11 @@ def run_check() -> None:
 
 @contextmanager
 def _open_session() -> Iterator[Session]:
-    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
+    settings = load_settings(DatabaseSettings)
+    require_migrated_database(settings.database_url)
+    engine = create_database_engine(settings.database_url)
     try:
         with create_session_factory(engine)() as session:
             yield session
-    except OperationalError as error:
-        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from error
     finally:
         engine.dispose()

@@ -12,7 +12,6 @@ from todoku.guides.models import Guide
 from todoku.guides.schemas import GuideResponse
 from todoku.japan_time import get_japan_date
 
-GUIDES_DIRECTORY = Path(__file__).parents[2] / "guides"
 # More missing files than this suggest the wrong directory rather than an edit.
 DEFAULT_MAX_WITHDRAWALS = 2
 
