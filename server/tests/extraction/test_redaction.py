@@ -3,7 +3,7 @@ import re
 import numpy as np
 import pytest
 
-from tests.support.photos import load_page, project_page
+from tests.support.photos import curl_page, load_page, project_page
 from tests.support.text_lines import create_text_line, find_line, get_texts
 from todoku.extraction.ocr.glyphs import create_line, get_glyphs, transpose_line
 from todoku.extraction.ocr.page import OcrPage
@@ -30,6 +30,7 @@ LABELED_LAYOUTS = {
     ],
     "shared field": [("個人番号又は法人番号", 0, 0), ("123456789018", 300, 0)],
     "misread label": [("個人番弓", 0, 0), ("123456789018", 200, 0)],
+    "truncated label": [("人番号123456789018", 0, 0)],
     "dropped digit": [("個人番号1234 567 9018", 0, 0)],
     "misread digit": [("個人番号1234 5678 9O18", 0, 0)],
     "English": [("Individual Number 1234 5678 9018", 0, 0)],
@@ -57,11 +58,10 @@ def get_digits(page):
     return re.sub(r"\D", "", "".join(get_texts(page.lines)))
 
 
-@pytest.fixture(scope="module")
-def photographed_page(read_photo):
-    return read_photo(
-        project_page(load_page("my-number"), [(60, 200), (950, 230), (970, 980), (30, 960)])
-    )
+@pytest.fixture(scope="module", params=[0, 30], ids=["flat", "curled"])
+def photographed_page(request, read_photo):
+    page = curl_page(load_page("my-number"), amplitude=request.param)
+    return read_photo(project_page(page, [(60, 200), (950, 230), (970, 980), (30, 960)]))
 
 
 @pytest.mark.parametrize("layout", LABELED_LAYOUTS.values(), ids=LABELED_LAYOUTS)

@@ -13,7 +13,7 @@ from todoku.extraction.ocr.page import OcrPage
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 
 # In text heights. Glyph boxes are tight, and no sliver of a digit may stay visible.
-BLACKOUT_MARGIN = 0.3
+BLACKOUT_MARGIN = 0.35
 
 
 def redact_pages(pages: Sequence[OcrPage]) -> list[OcrPage]:

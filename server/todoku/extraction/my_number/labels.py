@@ -16,9 +16,11 @@ SENTENCE = re.compile("。|です|ま[すせし]|ください|ついて|お知�
 MAX_SENTENCE_DISTANCE = 5.0
 MAX_ROW_LABEL_OFFSET = 3.5
 
-# 個人番号 (individual number), tolerating one misread character; マイナンバー (My Number); English.
+# 個人番号 (individual number), tolerating one misread or lost character;
+# マイナンバー (My Number); English.
 MY_NUMBER_LABEL = (
-    r"個人.号|個.番号|[個固]人番|マイナン[バパハ]ー?|(?i:my ?number|individual ?number)"
+    r"個人.?号|個.?番号|[個固]人番|^人番号|マイナン[バパハ]ー?"
+    r"|(?i:my ?number|individual ?number)"
 )
 # The name of the card (カード), the scheme (制度) or the insurance card (保険証) is no label.
 # Other numbers' labels end in 番号 (number), コード (code), ID or No, or mean telephone. The

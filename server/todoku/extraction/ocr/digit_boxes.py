@@ -19,7 +19,7 @@ from todoku.extraction.ocr.glyphs import (
 from todoku.extraction.ocr.images import (
     Image,
 )
-from todoku.extraction.ocr.row_marks import MAX_GLYPH_WIDTH, find_marks, read_marks
+from todoku.extraction.ocr.row_marks import MAX_GLYPH_WIDTH, find_marks, fit_mark_rows, read_marks
 from todoku.extraction.ocr.table_rules import find_column_rules
 from todoku.extraction.ocr.text_line import Box, TextLine
 
@@ -47,8 +47,8 @@ def merge_digit_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine])
         boxes = _select_evenly_spaced(find_marks(gray, seed), seed)
         number = _read_number(engine, gray, boxes, line.page_index)
         if number and not _covers_dotted_date(number.box, lines):
-            numbers.append(number)
             remaining_lines = remove_glyphs(remaining_lines, number.box)
+            numbers = _add_number(numbers, number)
     return remaining_lines + numbers
 
 
@@ -66,6 +66,21 @@ def merge_date_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine]) 
             number = create_line(glyphs, line.page_index)
             merged_lines = [*remove_glyphs(merged_lines, number.box), number]
     return merged_lines
+
+
+def _add_number(numbers: Sequence[TextLine], number: TextLine) -> list[TextLine]:
+    """Add `number`. A bent row is found in overlapping parts, which become one number."""
+    overlapping = [
+        other for other in numbers if any(map(other.box.contains_center, number.character_boxes))
+    ]
+    parts = [*remove_glyphs(overlapping, number.box), number]
+    glyphs = sorted(
+        (glyph for part in parts for glyph in get_glyphs(part)), key=lambda glyph: glyph.box.left
+    )
+    return [
+        *(other for other in numbers if other not in overlapping),
+        create_line(glyphs, number.page_index),
+    ]
 
 
 def _select_evenly_spaced(marks: Sequence[Box], seed: Box) -> list[Box]:
@@ -102,7 +117,7 @@ def _read_number(
 ) -> TextLine | None:
     if len(boxes) < MIN_GLYPH_COUNT:
         return None
-    glyphs = read_marks(engine, gray, boxes)
+    glyphs = read_marks(engine, gray, [fit_mark_rows(gray, box) for box in boxes])
     match = BOXED_NUMBER.search("".join(glyph.text for glyph in glyphs))
     return create_line(glyphs[match.start() : match.end()], page_index) if match else None
 

@@ -96,6 +96,10 @@ contexts:
   - pattern: "(?<![第十])二(?=案内|挨拶|利用|請求|注意|確認|連絡|協力|使用)"
     misread: 二
     printed: ご
+  # Hiragana こ between hiragana: む二たま -> むこたま. 二つ (two) and 二の (of two) are real.
+  - pattern: "(?<=[ぁ-ゖ])二(?=[とたまちれ])"
+    misread: 二
+    printed: こ
   # The postal mark: T100-0001 -> 〒100-0001.
   - pattern: "^[T干](?=\\d{3}-\\d{4}(?![\\d-]))"
     misread: T干

@@ -23,8 +23,9 @@ from todoku.extraction.ocr.text_line import TextLine
 # Barcodes, logos and pictures are read as text with lower scores than this.
 MIN_LINE_SCORE = 0.6
 MIN_SEAL_LINE_SCORE = 0.8
-# A digit or hiragana, or: settled, receipt, payment, deadline, amount, demand, urgent, important.
-STATUS_STAMP_TEXT = re.compile(r"[\dぁ-ゖ]|済|領収|納|期限|額|督促|至急|重要")
+# A digit or hiragana, or: settled, receipt, payment, deadline, amount, demand, final notice,
+# seizure, urgent or important.
+STATUS_STAMP_TEXT = re.compile(r"[\dぁ-ゖ]|済|領収|納|期限|額|督促|催告|差押|至急|重要")
 # One Japanese letter, except those that fill a table's column: yen, year, month, day, Mr or Ms.
 LONE_LETTER = re.compile("(?![円年月日様])[ぁ-ヺ一-鿿]")
 
@@ -45,7 +46,8 @@ def read_page_text(
     quads = engine.detect_text(clean_page, detection_scale)
     readings = [read_line(engine, clean_page, quad, page_index) for quad in quads]
     lines = [line for line in readings if line and get_line_score(line) >= MIN_LINE_SCORE]
-    lines += [line for seal in seals for line in _read_seal(engine, seal, page_index)]
+    for seal in seals:
+        lines = _apply_seal(engine, seal, lines, page_index)
     return PageText(_assemble_lines(engine, clean_page, lines), _get_legible_share(quads, readings))
 
 
@@ -72,16 +74,29 @@ def _assemble_lines(
     return sort_lines([replace(line, text=correct_look_alikes(line.text)) for line in lines])
 
 
-def _read_seal(engine: OcrEngine, seal: Seal, page_index: int) -> list[TextLine]:
-    """Return the text of a status stamp. A name seal only repeats the sender, out of order."""
-    quads = engine.detect_text(seal.image, scale=1)
-    readings = [read_line(engine, seal.image, quad, page_index) for quad in quads]
-    lines = [
+def _apply_seal(
+    engine: OcrEngine, seal: Seal, lines: list[TextLine], page_index: int
+) -> list[TextLine]:
+    """Keep the text of a status stamp. A name seal only repeats the sender, out of order."""
+    if seal.erased_ink is None:
+        seal_lines = [
+            line for line in lines if all(map(seal.box.contains_center, line.character_boxes))
+        ]
+        # A single line can be one large glyph of a red title.
+        is_name_seal = len(seal_lines) > 1 and not _is_status_stamp(seal_lines)
+        return [line for line in lines if line not in seal_lines] if is_name_seal else lines
+    quads = engine.detect_text(seal.erased_ink, scale=1)
+    readings = [read_line(engine, seal.erased_ink, quad, page_index) for quad in quads]
+    seal_lines = [
         translate_line(line, seal.box.left, seal.box.top)
         for line in readings
         if line and get_line_score(line) >= MIN_SEAL_LINE_SCORE
     ]
-    return lines if any(STATUS_STAMP_TEXT.search(line.text) for line in lines) else []
+    return lines + seal_lines if _is_status_stamp(seal_lines) else lines
+
+
+def _is_status_stamp(lines: Sequence[TextLine]) -> bool:
+    return any(STATUS_STAMP_TEXT.search(line.text) for line in lines)
 
 
 def _join_rows(gray: Image, lines: Sequence[TextLine]) -> list[TextLine]:

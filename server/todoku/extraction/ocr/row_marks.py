@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 import cv2
+import numpy as np
 
 from todoku.extraction.ocr.engine import OcrEngine
 from todoku.extraction.ocr.glyphs import Glyph
@@ -20,6 +21,7 @@ from todoku.extraction.ocr.text_line import Box
 
 MIN_GLYPH_WIDTH, MAX_GLYPH_WIDTH = 0.2, 1.1
 MIN_GLYPH_GAP = 0.25
+MAX_ROW_DRIFT = 0.7
 MAX_DASH_COVERAGE = 0.85
 # A comma lies below this part of the row.
 COMMA_TOP = 0.7
@@ -48,6 +50,15 @@ def find_marks(gray: Image, seed: Box) -> list[Box]:
         is_attached = marks and left - marks[-1].right < MIN_GLYPH_GAP * height
         marks.append(Box(marks.pop().left if is_attached else left, seed.top, right, seed.bottom))
     return marks
+
+
+def fit_mark_rows(gray: Image, mark: Box) -> Box:
+    """Move `mark` up or down onto its ink, for a row that is not quite level."""
+    rows, columns = get_box_slices(mark.add_margin(0, mark.height * MAX_ROW_DRIFT))
+    height = round(mark.height)
+    darkness = measure_darkness(gray[rows], round(1.5 * height), 1)[:, columns]
+    top = rows.start + int(np.convolve(darkness.max(axis=1), np.ones(height), "valid").argmax())
+    return Box(mark.left, top, mark.right, top + height)
 
 
 def read_marks(engine: OcrEngine, gray: Image, marks: Sequence[Box]) -> list[Glyph]:

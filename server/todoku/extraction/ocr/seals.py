@@ -24,10 +24,9 @@ MIN_COVERED_INK_SHARE = 0.002
 
 @dataclass(frozen=True)
 class Seal:
-    """`image` is the red ink inside `box` alone. It can hold words such as 領収済 (paid)."""
-
     box: Box
-    image: Image
+    erased_ink: Image | None
+    """The red ink inside `box` alone, or None if it covers no text and was left on the page."""
 
 
 def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
@@ -40,7 +39,11 @@ def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
         _, green, red = cv2.split(cv2.divide(region, paper, scale=255))
         redness = cv2.subtract(red, green)
         is_red = redness > MIN_REDNESS
-        if not _is_seal_over_text(paper, is_red, is_dark=(red < MAX_DARK_INK_LEVEL) & ~is_red):
+        if not _is_stamped_ink(paper, is_red):
+            continue
+        is_near_red = cv2.dilate(is_red.astype(np.uint8), np.ones((7, 7), np.uint8)) > 0
+        if np.mean((red < MAX_DARK_INK_LEVEL) & ~is_red & is_near_red) < MIN_COVERED_INK_SHARE:
+            seals.append(Seal(box, erased_ink=None))
             continue
         # Red ink is nearly as bright as paper in the red channel, while black ink stays dark.
         seal_level = max(MAX_DARK_INK_LEVEL, float(np.percentile(red[is_red], 25)))
@@ -51,15 +54,11 @@ def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
     return clean_page, seals
 
 
-def _is_seal_over_text(paper: Image, is_red: NDArray[np.bool_], is_dark: NDArray[np.bool_]) -> bool:
-    """Tell a seal from a red frame, a solid badge, a picture, or red text beside black text."""
+def _is_stamped_ink(paper: Image, is_red: NDArray[np.bool_]) -> bool:
+    """Tell a seal from a red frame, a solid badge or a picture."""
     paper_color = cv2.mean(paper)[:3]
-    is_near_red = cv2.dilate(is_red.astype(np.uint8), np.ones((7, 7), np.uint8)) > 0
-    return bool(
-        MIN_RED_SHARE < is_red.mean() < MAX_RED_SHARE
-        and min(paper_color) > MIN_PAPER_NEUTRALITY * max(paper_color)
-        and np.mean(is_dark & is_near_red) >= MIN_COVERED_INK_SHARE
-    )
+    is_on_paper = min(paper_color) > MIN_PAPER_NEUTRALITY * max(paper_color)
+    return is_on_paper and MIN_RED_SHARE < float(is_red.mean()) < MAX_RED_SHARE
 
 
 def _find_seal_boxes(page: Image) -> list[Box]:

@@ -37,7 +37,7 @@ MAX_SEGMENT_PIXELS = 250
 TEXT_DEGREES = (3, 3)
 RULE_DEGREES = (1, 1)
 # In pixels: the precision of a segment's end points.
-MIN_DRIFT = 0.5
+MIN_DRIFT = 1.0
 FIT_ITERATION_COUNT = 8
 RIDGE_WEIGHT = 0.001
 # In text heights.
@@ -132,7 +132,7 @@ def _fit_field(
     lengths, drifts = (segments[:, 1] - segments[:, 0]).T
     is_along_axis = np.abs(drifts) < MAX_SLOPE * np.abs(lengths)
     drifts = drifts[is_along_axis]
-    if len(drifts) < MIN_SEGMENT_COUNT or np.median(np.abs(drifts)) < MIN_DRIFT:
+    if len(drifts) < MIN_SEGMENT_COUNT or _measure_drift(drifts) < MIN_DRIFT:
         return zero_field
 
     points = np.clip((segments[is_along_axis] - center) / radius, -1.1, 1.1)
@@ -144,11 +144,16 @@ def _fit_field(
     ridge = RIDGE_WEIGHT * np.diag(3.0 ** np.indices(shape).sum(axis=0).ravel())
     residuals = drifts
     for _ in range(FIT_ITERATION_COUNT):
-        tolerance = max(MIN_DRIFT, 2 * float(np.median(np.abs(residuals))))
+        tolerance = max(MIN_DRIFT, _measure_drift(residuals))
         weighted = design.T / (1 + (residuals / tolerance) ** 2)
         normal_matrix = weighted @ design + ridge
         coefficients = np.linalg.solve(normal_matrix, weighted @ drifts)
         residuals = drifts - design @ coefficients
-    if np.median(np.abs(residuals)) >= (1 - MIN_EXPLAINED_SHARE) * np.median(np.abs(drifts)):
+    if _measure_drift(residuals) >= (1 - MIN_EXPLAINED_SHARE) * _measure_drift(drifts):
         return zero_field
     return DisplacementField(coefficients.reshape(shape), center, radius)
+
+
+def _measure_drift(drifts: FloatArray) -> float:
+    """Return a high percentile: curl often bends only one side, which a median would miss."""
+    return float(np.percentile(np.abs(drifts), 80))
