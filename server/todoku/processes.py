@@ -1,6 +1,7 @@
 """Runs the server's three kinds of process, with the dependencies that an entry point chose."""
 
 import gc
+import logging
 from collections.abc import Callable, Sequence
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -19,11 +20,14 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
 MODEL_LOADING_TIMEOUT_SECONDS = 120
 
+logger = logging.getLogger(__name__)
+
 
 def run_api(app: FastAPI, host: str, port: int) -> None:
     configure_logging()
-    # A long document list triggers full collections, which would rescan every imported object.
+    # Full garbage collections would otherwise rescan every imported object.
     gc.freeze()
+    logger.info("Starting the API: host=%s, port=%d", host, port)
     uvicorn.run(
         app,
         host=host,
@@ -31,6 +35,8 @@ def run_api(app: FastAPI, host: str, port: int) -> None:
         log_config=None,
         # An access log would hold IP addresses and the words that users search the guides for.
         access_log=False,
+        # Below this level, Uvicorn logs the IP address and document ID of every WebSocket.
+        log_level=logging.WARNING,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
