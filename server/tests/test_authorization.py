@@ -40,3 +40,10 @@ def test_route_refuses_another_users_document(client, other_client, method, path
 
     assert get_error(response) == (404, "not_found")
     assert get_document(client, document) == document
+
+
+@pytest.mark.parametrize(("method", "path"), PRIVATE_ROUTES)
+def test_response_stays_out_of_http_caches(client, method, path):
+    url = path.format(id=scan_document(client)["id"], idempotencyKey=uuid4(), index=0)
+
+    assert client.request(method, url, json={}).headers["Cache-Control"] == "no-store"

@@ -19,6 +19,7 @@ from todoku.errors import (
     ServiceUnavailableError,
     ValidationFailedError,
 )
+from todoku.http_caching import NO_STORE_HEADERS
 from todoku.logs import log_exception
 
 MAX_REPORTED_ISSUE_COUNT = 5
@@ -63,7 +64,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
-    headers = {}
+    headers = NO_STORE_HEADERS.copy()
     if error.retry_after_seconds is not None:
         headers["Retry-After"] = str(error.retry_after_seconds)
     if error.status_code == status.HTTP_401_UNAUTHORIZED:
