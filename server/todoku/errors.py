@@ -9,6 +9,7 @@ from todoku.camel_model import CamelModel
 class ErrorCode(StrEnum):
     VALIDATION_FAILED = "validation_failed"
     UNAUTHORIZED = "unauthorized"
+    ACCOUNT_DELETED = "account_deleted"
     NOT_FOUND = "not_found"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     RATE_LIMITED = "rate_limited"

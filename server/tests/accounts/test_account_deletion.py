@@ -1,14 +1,19 @@
+from datetime import timedelta
 from uuid import uuid4
+
+import pytest
 
 from tests.support.api import (
     EMAIL,
     create_signed_in_client,
+    get_error,
     list_documents,
     request_code,
     scan_document,
     submit_receipt,
 )
 from tests.support.state import list_stored_paths, list_tables_with_rows
+from todoku.auth.sessions import SESSION_LIFETIME
 from todoku.rate_limits.service import delete_counters
 
 
@@ -40,6 +45,15 @@ def test_deletion_ends_the_sessions_of_all_phones(app, client):
     client.delete("/account")
 
     assert [phone.get("/me").status_code for phone in (client, second_phone)] == [401, 401]
+
+
+@pytest.mark.parametrize("token_age", [timedelta(), SESSION_LIFETIME], ids=["valid", "expired"])
+def test_token_of_a_deleted_account_gets_its_own_error_code(client, clock, token_age):
+    client.delete("/account")
+
+    clock.shift(token_age)
+
+    assert get_error(client.get("/me")) == (401, "account_deleted")
 
 
 def test_signing_in_again_gives_an_empty_account(app, client):

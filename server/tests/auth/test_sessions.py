@@ -49,13 +49,22 @@ def test_previous_token_survives_a_refresh(client, clock):
     assert client.get("/me").status_code == 200
 
 
+def test_previous_token_keeps_its_own_expiry(client, clock):
+    clock.shift(timedelta(days=30))
+    client.post("/auth/refresh")
+
+    clock.shift(SESSION_LIFETIME - timedelta(days=30))
+
+    assert get_error(client.get("/me")) == (401, "unauthorized")
+
+
 def test_sign_out_revokes_every_token_of_the_session(client, clock):
     clock.shift(timedelta(days=1))
     token = client.post("/auth/refresh").json()["token"]
 
     client.post("/auth/sign-out")
 
-    assert client.get("/me").status_code == 401
+    assert get_error(client.get("/me")) == (401, "unauthorized")
     assert client.get("/me", headers=build_bearer_header(token)).status_code == 401
 
 

@@ -6,11 +6,16 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from todoku.accounts.models import User
-from todoku.errors import UnauthorizedError
+from todoku.errors import ErrorCode, UnauthorizedError
 
 
 class AccountDeletedError(UnauthorizedError):
-    """The account was deleted while a request or task was working for it."""
+    """The account that a token, request or task names no longer exists."""
+
+    code = ErrorCode.ACCOUNT_DELETED
+
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"user_id={user_id} was deleted")
 
 
 def lock_account(session: Session, user_id: UUID) -> User:
@@ -24,5 +29,5 @@ def lock_account(session: Session, user_id: UUID) -> User:
         execution_options={"populate_existing": True},
     )
     if user is None:
-        raise AccountDeletedError(f"user_id={user_id} was deleted")
+        raise AccountDeletedError(user_id)
     return user

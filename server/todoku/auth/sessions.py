@@ -7,7 +7,7 @@ import jwt
 from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
-from todoku.accounts.locking import lock_account
+from todoku.accounts.locking import AccountDeletedError, lock_account
 from todoku.accounts.models import User
 from todoku.accounts.service import load_account
 from todoku.auth.models import AuthSession
@@ -49,13 +49,17 @@ def authenticate_token(session: Session, token: str, secret: str) -> AuthSession
             token,
             load_signing_key(secret),
             algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["exp", "sid"]},
+            # Expiry is checked below, so that a long-unused phone still learns of a deletion.
+            options={"require": ["exp", "sid", "sub"], "verify_exp": False},
         )
     except jwt.PyJWTError as error:
-        raise UnauthorizedError("token is invalid or expired") from error
+        raise UnauthorizedError("token is invalid") from error
     auth_session = session.get(AuthSession, UUID(claims["sid"]))
-    if auth_session is None or auth_session.expires_at <= datetime.now(UTC):
-        raise UnauthorizedError("token belongs to a session that has ended")
+    if auth_session is None and session.get(User, user_id := UUID(claims["sub"])) is None:
+        raise AccountDeletedError(user_id)
+    now = datetime.now(UTC)
+    if auth_session is None or auth_session.expires_at <= now or claims["exp"] <= now.timestamp():
+        raise UnauthorizedError("token has expired, or its session has ended")
     return auth_session
 
 
@@ -66,7 +70,11 @@ def load_signing_key(secret: str) -> jwt.Key:
 def build_session_response(
     session: Session, auth_session: AuthSession, secret: str
 ) -> SessionResponse:
-    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "exp": auth_session.expires_at,
+    }
     return SessionResponse(
         token=jwt.encode(claims, load_signing_key(secret), algorithm=TOKEN_ALGORITHM),
         expires_at=auth_session.expires_at,
