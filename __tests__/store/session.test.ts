@@ -122,6 +122,16 @@ test('deleting a premium account leaves the subscription notice', async () => {
   expect(selectSessionNotice(store.getState())).toBe('premiumAccountDeleted');
 });
 
+test('an account deleted on another phone leaves this phone', async () => {
+  const { store, server } = await startSignedInStore([bill]);
+  server.handlers['GET /me'] = () => createErrorReply(401, 'account_deleted');
+
+  await store.dispatch(syncAll());
+
+  expect(selectDocuments(store.getState())).toEqual([]);
+  expect(selectSessionNotice(store.getState())).toBe('accountDeleted');
+});
+
 test('a failed account deletion keeps the session', async () => {
   const { store, server } = await startSignedInStore();
   server.handlers['DELETE /account'] = () => 'disconnect';

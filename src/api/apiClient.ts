@@ -14,6 +14,11 @@ export interface Versioned<Data> {
   etag: string | null;
 }
 
+export interface SessionListener {
+  onSessionExpired(): void;
+  onAccountDeleted(): void;
+}
+
 /** Sends requests with the session token. Failed requests reject with `ApiError`. */
 export class ApiClient {
   private readonly http: AxiosInstance;
@@ -22,7 +27,7 @@ export class ApiClient {
 
   constructor(
     readonly baseUrl: string,
-    private readonly onUnauthorized: () => void,
+    private readonly sessionListener: SessionListener,
   ) {
     this.http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
   }
@@ -77,7 +82,9 @@ export class ApiClient {
     } catch (requestError) {
       const error = convertRequestError(requestError);
       if (hasErrorCode(error, 'unauthorized')) {
-        this.onUnauthorized();
+        this.sessionListener.onSessionExpired();
+      } else if (hasErrorCode(error, 'account_deleted')) {
+        this.sessionListener.onAccountDeleted();
       }
       throw error;
     }

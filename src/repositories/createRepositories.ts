@@ -1,4 +1,4 @@
-import { ApiClient } from '../api/apiClient';
+import { ApiClient, type SessionListener } from '../api/apiClient';
 import type { PlatformServices } from '../platform';
 import { AccountRepository } from './accountRepository';
 import { DocumentRepository } from './documentRepository';
@@ -17,9 +17,9 @@ export interface Repositories {
 export function createRepositories(
   apiUrl: string,
   platform: PlatformServices,
-  onUnauthorized: () => void,
+  sessionListener: SessionListener,
 ): Repositories {
-  const client = new ApiClient(apiUrl, onUnauthorized);
+  const client = new ApiClient(apiUrl, sessionListener);
   return {
     account: new AccountRepository(client),
     documents: new DocumentRepository(client, platform.multipart),

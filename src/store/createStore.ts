@@ -14,7 +14,7 @@ import { guidesSlice } from './slices/guidesSlice';
 import { scanDraftSlice } from './slices/scanDraftSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
-import { expireSession } from './thunks/sessionThunks';
+import { clearDeletedAccount, expireSession } from './thunks/sessionThunks';
 import type { AppStore, ThunkDependencies } from './types';
 
 export function createStore(
@@ -24,9 +24,10 @@ export function createStore(
 ): AppStore {
   const dependencies: ThunkDependencies = {
     platform,
-    repositories: createRepositories(config.apiUrl, platform, () =>
-      store.dispatch(expireSession()),
-    ),
+    repositories: createRepositories(config.apiUrl, platform, {
+      onSessionExpired: () => store.dispatch(expireSession()),
+      onAccountDeleted: () => store.dispatch(clearDeletedAccount()),
+    }),
     runSerially: createSerialRunner(),
     showMessage,
   };

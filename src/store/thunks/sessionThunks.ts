@@ -97,18 +97,24 @@ export function signOut(): AppThunk {
   };
 }
 
-/** Rejects with `ApiError`, leaving the account and the phone unchanged. */
-export function deleteAccount(): AppThunk {
-  return async (dispatch, getState, { repositories, runSerially }) => {
+/** Clears the phone once the account is deleted, here or on another phone. */
+export function clearDeletedAccount(): AppThunk {
+  return async (dispatch, getState) => {
     const isPremium = getState().account.confirmed?.plan === 'premium';
     const notice = isPremium ? 'premiumAccountDeleted' : 'accountDeleted';
-    // A concurrent sync would get a 401 and end the session as expired, which keeps the cache.
-    await runSerially(async () => {
-      await repositories.account.deleteAccount();
-      await Promise.all([
-        dispatch(endSession(notice)),
-        dispatch(clearUserData()),
-      ]);
-    });
+    await Promise.all([
+      dispatch(endSession(notice)),
+      dispatch(clearUserData()),
+    ]);
   };
+}
+
+/** Rejects with `ApiError`, leaving the account and the phone unchanged. */
+export function deleteAccount(): AppThunk {
+  // A concurrent sync could end the session first, which would cancel this request.
+  return (dispatch, _getState, { repositories, runSerially }) =>
+    runSerially(async () => {
+      await repositories.account.deleteAccount();
+      await dispatch(clearDeletedAccount());
+    });
 }
