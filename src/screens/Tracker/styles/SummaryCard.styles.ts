@@ -1,5 +1,8 @@
 import { createThemedStyles, spacing } from '../../../theme';
 
+const DIVIDER_WIDTH = 1;
+const COUNT_INSET = DIVIDER_WIDTH + spacing.rowPadding;
+
 export const useStyles = createThemedStyles(({ colors }) => ({
   figures: {
     flexDirection: 'row',
@@ -7,16 +10,22 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     rowGap: spacing.rowPadding,
-    columnGap: spacing.xs,
-    padding: spacing.md,
+    columnGap: spacing.xs + COUNT_INSET,
+    margin: spacing.md,
+    overflow: 'hidden',
   },
   total: { maxWidth: '100%' },
   totalLabel: { marginBottom: spacing.xs },
-  counts: { flexDirection: 'row', gap: spacing.rowPadding },
+  // When the counts wrap below the total, the negative margin clips their first divider.
+  counts: {
+    flexDirection: 'row',
+    gap: spacing.rowPadding,
+    marginLeft: -COUNT_INSET,
+  },
   count: {
     gap: spacing.xxs,
     paddingLeft: spacing.rowPadding,
-    borderLeftWidth: 1,
+    borderLeftWidth: DIVIDER_WIDTH,
     borderLeftColor: colors.border,
   },
 }));
