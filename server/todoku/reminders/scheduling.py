@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, any_, delete, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from todoku.accounts.models import User
@@ -93,9 +93,10 @@ def load_reminders(
     session: Session, document_filter: ColumnElement[bool]
 ) -> list[tuple[UUID, ReminderState, ReminderKey]]:
     key_columns = (Reminder.document_id, Reminder.due_date, Reminder.fire_at)
-    rows = session.execute(
-        select(Reminder.id, Reminder.state, *key_columns).join(Document).where(document_filter)
-    )
+    # With a join, PostgreSQL would scan every account's reminders for a large account.
+    document_ids = func.array(select(Document.id).where(document_filter).scalar_subquery())
+    statement = select(Reminder.id, Reminder.state, *key_columns)
+    rows = session.execute(statement.where(Reminder.document_id == any_(document_ids)))
     return [(reminder_id, state, ReminderKey._make(key)) for reminder_id, state, *key in rows]
 
 
