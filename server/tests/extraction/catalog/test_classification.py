@@ -86,6 +86,12 @@ def test_blank_form_about_a_fee_is_not_a_bill():
     assert get_type_id("# 学費延納願\n氏名 | 学籍番号\n納付できない理由") == "application_form"
 
 
+def test_request_for_payment_is_not_an_information_type_on_the_same_topic():
+    layout = "# 塗装工事代金のお支払いについて\n下記の口座へお振り込みください。"
+
+    assert get_type_id(layout) == "invoice"
+
+
 def test_claim_form_is_not_an_invoice():
     assert get_type_id("# 戸籍証明書等交付請求書\n氏名 | 住所\n手数料合計") == "application_form"
 

@@ -8,6 +8,7 @@ from statistics import fmean, median
 
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 from todoku.extraction.selection.geometry import is_same_row
+from todoku.extraction.selection.paragraphs import is_prose
 
 # Two kanji or kana in a row: 通知
 JAPANESE_WORD = re.compile(r"[一-鿿ぁ-んァ-ヶ]{2}")
@@ -32,6 +33,7 @@ STAMP = re.compile(
 )
 
 MIN_TITLE_LENGTH = 4
+MAX_SLOGAN_LENGTH = 26
 MIN_MEAN_CHARACTER_SCORE = 0.75
 MAX_TITLE_LENGTH = 60
 # A line this many times the size of the body text gets the full size score.
@@ -126,6 +128,9 @@ def _score_line(line: TextLine, body_size: float, text_area: Box) -> float:
 def _has_title_form(line: TextLine) -> bool:
     # A seal is read as a few large, uncertain characters.
     is_fragment = len(line.text) < MIN_TITLE_LENGTH and not TITLE_ENDING.search(line.text)
+    is_sentence = is_prose(line.text) and len(line.text) > MAX_SLOGAN_LENGTH
+    if is_sentence and not TITLE_ENDING.search(line.text):
+        return False
     if is_fragment or fmean(line.character_scores) < MIN_MEAN_CHARACTER_SCORE:
         return False
     return not any(pattern.search(line.text) for pattern in (NOT_A_TITLE, BODY_TEXT, STAMP))

@@ -9,6 +9,7 @@ from todoku.extraction.catalog.keyword_matching import (
     measure_subject_evidence,
     measure_title_evidence,
 )
+from todoku.extraction.catalog.keywords import load_keyword_sets
 from todoku.extraction.catalog.letter_text import LetterText
 
 TITLE_WEIGHT = 5.0
@@ -17,6 +18,8 @@ MAX_TERM_COUNT = 4
 # A broad type wins only if it has the main title and the specific one has a lesser heading.
 BROAD_TYPE_PENALTY = 1.5
 LAST_RESORT_PENALTY = 1.0
+UNCORROBORATED_PENALTY = 0.5
+CONTRADICTION_PENALTY = 3.0
 CERTAIN_POINTS = 7.0
 
 MIN_LABEL_COUNT = 3
@@ -24,6 +27,7 @@ LABELS_AS_TITLE_EVIDENCE = 0.65
 STATEMENT_AS_TITLE_EVIDENCE = 0.8
 # A title that needs no subject, such as 源泉徴収票 (withholding slip), names the subject itself.
 IMPLIED_SUBJECT_EVIDENCE = 1.2
+SINGLE_MENTION_EVIDENCE = 0.3
 MIN_VETO_PROMINENCE = 0.8
 
 
@@ -59,14 +63,29 @@ def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | 
     if subject_evidence < rule.min_subject_evidence:
         return None
 
+    term_count = min(count_keywords(letter, document_type.terms), MAX_TERM_COUNT)
+    # One passing mention, such as "paid by card" on a receipt, must not beat a broad type.
+    is_uncorroborated = subject_evidence <= SINGLE_MENTION_EVIDENCE and term_count == 0
+    is_contradicted = document_type.is_information_only and _demands_payment(letter)
     points = (
         TITLE_WEIGHT * title_evidence
         + subject_evidence
-        + TERM_WEIGHT * min(count_keywords(letter, document_type.terms), MAX_TERM_COUNT)
+        + TERM_WEIGHT * term_count
+        - UNCORROBORATED_PENALTY * is_uncorroborated
+        - CONTRADICTION_PENALTY * is_contradicted
         - BROAD_TYPE_PENALTY * document_type.is_broad
         - LAST_RESORT_PENALTY * rule.is_last_resort
     )
     return TypeMatch(document_type, points)
+
+
+def _demands_payment(letter: LetterText) -> bool:
+    keyword_sets = load_keyword_sets()
+    bill_titles = [*keyword_sets["bill"], *keyword_sets["payment_request"]]
+    return (
+        count_keywords(letter, [*keyword_sets["due_labels"], *keyword_sets["payment_orders"]]) > 0
+        and measure_title_evidence(letter, bill_titles) >= MIN_VETO_PROMINENCE
+    )
 
 
 def _is_vetoed(letter: LetterText, rule: MatchRule) -> bool:

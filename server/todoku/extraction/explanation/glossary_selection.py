@@ -21,6 +21,8 @@ DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ
 
 # The glossary lists terms without the polite prefixes お and ご.
 _POLITE_PREFIX = re.compile("^[おご]")
+# Two or more kanji or katakana that do not start with a numeral, as 十月 (October) does.
+_NOUN = re.compile("(?![〇一二三四五六七八九十])[一-龯ァ-ヶー]{2,}")
 # Endings that add little meaning: amount, document and day. 未納額 is 未納 (unpaid) plus 額.
 _WEAK_SUFFIX = re.compile("(?<=..)(?:金額|額|書|日)$")
 
@@ -121,7 +123,7 @@ def _find_dictionary_terms(texts: Iterable[str], spellings: list[str]) -> Iterat
     seen_spellings = set(spellings)
     for text in texts:
         for word in find_dictionary_words(text):
-            if len(word.text) > 1 and not any(word.text in seen for seen in seen_spellings):
+            if _NOUN.fullmatch(word.text) and not any(word.text in seen for seen in seen_spellings):
                 seen_spellings.add(word.text)
                 yield ExtractedTerm(
                     term_ja=word.text,

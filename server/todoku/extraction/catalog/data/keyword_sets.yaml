@@ -94,6 +94,7 @@ refund:
   二重払い: double payment
   過入金: overpayment
   二重納付: double payment
+  返戻金: money returned
 debit_notice:
   口座振替のお知らせ: direct debit notice
   口座振替のご案内: direct debit notice
@@ -139,6 +140,7 @@ receipt:
   支払い完了: payment completed
   支払完了: payment completed
   入金確認のお知らせ: payment confirmed
+  振替済通知書: notice of a completed debit
 form:
   申請書: application form
   申込書: application form
@@ -219,6 +221,13 @@ due_labels:
   指定期限: set due date
   済通知書: the payee's part of a payment slip
   払込取扱票: postal payment slip
+payment_orders:
+  振り込みください: please transfer
+  振込みください: please transfer
+  支払いください: please pay
+  納めてください: please pay
+  納付してください: please pay
+  納入してください: please pay
 amount_labels:
   請求金額: billed amount
   請求額: billed amount
@@ -258,6 +267,9 @@ arrears_statements:
   お支払いいただいておりません: has not been paid
   お支払いがなかったため: because it was not paid
   ご入金がなかったため: because it was not paid
+  期日を過ぎております: is past its due date
+  期限を過ぎております: is past its due date
+  お支払いはお済み: have you paid
 
 # Words that nearly every letter prints.
 letter_labels:
@@ -269,6 +281,9 @@ letter_labels:
   お願い: request
   いたします: polite sentence ending
   下記: as follows
+  拝啓: opening greeting
+  敬具: closing greeting
+  さて: now then
 
 # Subjects.
 resident_tax:
@@ -491,9 +506,10 @@ building:
   各戸: each flat
   住戸: flat
   お部屋: your flat
+  全室: all flats
 credit_card:
   カードご利用: card use
-  カード利用: card use
+  カード利用代金: card charges
   カードのご利用: card use
   カードをご利用: card use
   ご利用代金: card charges

@@ -31,6 +31,7 @@ summary_details:
     - when: direct_debit
       text: The money is collected automatically.
     - when: [refund, to_submit]
+      unless: no_action_needed
       text: You have to apply to receive the money.
     - when: [refund, bank_refund]
       text: The money goes to your bank account.

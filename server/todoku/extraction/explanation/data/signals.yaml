@@ -31,7 +31,7 @@ asks_call:
 no_action_needed:
   gloss: Says that no procedure is needed
   example: お手続きは不要です
-  pattern: 手続き?(は|の必要[はも]?)(不要|ありません|ございません|必要ありません)
+  pattern: 手続き?(は|の必要[はも]?)(不要|ありません|ございません|必要ありません)|申請(は)?不要
   unless: 方は|済み|以外
 late_charge:
   gloss: A late charge or interest is added

@@ -67,3 +67,11 @@ terms:
   - 適用金利 | てきよう きんり | 4 | interest rate applied | The rate that counts for your loan or deposit.
   - 変動金利 | へんどう きんり | 4 | variable interest rate | It can go up or down during the loan.
   - 配当金 | はいとうきん | 4 | dividend | A share of profits that is sent to you.
+  - 店舗統合 | てんぽ とうごう | 4 | branch merger | Check whether your branch name or number changes.
+  - 適用利率 | てきよう りりつ | 4 | interest rate applied | The rate that counts for your loan or deposit.
+  - 約定返済日/約定支払日 | やくじょう へんさいび/やくじょう しはらいび | 4 | contractual payment day | The regular day set by your contract. A reminder may give a new one.
+  - 極度額 | きょくど がく | 3 | borrowing or guarantee limit | The most that the contract allows. It is not what is owed.
+  - 元利均等 | がんり きんとう | 3 | level repayments | Each repayment of capital and interest together is the same.
+  - 団体信用生命保険 | だんたい しんよう せいめい ほけん | 3 | loan life insurance | It settles the loan if the borrower dies.
+  - 組戻し | くみもどし | 4 | recall of a transfer | Asking for a transfer to be sent back.
+  - 出資金 | しゅっしきん | 3 | member's share | The stake that you put in on joining a co-operative.

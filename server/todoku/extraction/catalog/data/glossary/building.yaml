@@ -41,3 +41,7 @@ terms:
   - 無断駐車 | むだん ちゅうしゃ | 4 | parking without permission | Using a space without a contract.
   - 全戸 | ぜんこ | 3 | all homes | It concerns every flat or household.
   - 喫煙 | きつえん | 3 | smoking | Check where it is and is not allowed.
+  - 区分所有者 | くぶん しょゆうしゃ | 4 | flat owner | The owner of one flat in the building, rather than a tenant.
+  - 修繕積立一時金 | しゅうぜん つみたて いちじきん | 5 | one-off repair levy | An extra charge on owners for major repairs.
+  - 管理規約 | かんり きやく | 3 | building rules | The rules that bind owners and residents.
+  - 理事会 | りじかい | 3 | board | The committee that runs the association.

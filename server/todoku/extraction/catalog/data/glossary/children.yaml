@@ -42,3 +42,11 @@ terms:
   - フッ素塗布/フッ化物塗布 | フッそ とふ/フッかぶつ とふ | 3 | fluoride treatment | An optional coating that protects teeth.
   - 歯科健診/歯科検診 | しか けんしん | 3 | dental check | A routine look at teeth and gums.
   - 育成料 | いくせい りょう | 4 | after-school club fee | The charge for your child's place at the club.
+  - 継続利用 | けいぞく りよう | 4 | keeping your place | Check whether you have to apply again to carry on.
+  - 産後ケア | さんご けあ | 4 | postnatal care | Support for mother and baby after the birth.
+  - 新生児訪問 | しんせいじ ほうもん | 4 | newborn home visit | A nurse or midwife visits you and your baby.
+  - 一時預かり | いちじ あずかり | 4 | occasional childcare | Care for a few hours or days at a time.
+  - 病児保育 | びょうじ ほいく | 4 | care for sick children | Childcare for days when your child is unwell.
+  - 慣らし保育 | ならし ほいく | 4 | settling-in period | The first days at nursery are shorter.
+  - 無償化 | むしょうか | 4 | made free of charge | Check whether meals and extras are still charged.
+  - 施設等利用給付 | しせつ とう りよう きゅうふ | 5 | childcare fee benefit | Public help with the fees of some kindergartens and childcare.

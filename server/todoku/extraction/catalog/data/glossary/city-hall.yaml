@@ -67,3 +67,8 @@ terms:
   - 都市計画道路 | とし けいかく どうろ | 3 | planned road | A road that is built under the city plan.
   - 実績報告書 | じっせき ほうこくしょ | 4 | completion report | For a subsidy, the form that shows what was done and spent.
   - 補助率 | ほじょ りつ | 4 | subsidy rate | The share of the cost that is covered.
+  - 申請不要 | しんせい ふよう | 4 | no application needed | Check which people this applies to.
+  - 受給拒否 | じゅきゅう きょひ | 4 | declining a benefit | This matters only if you do not want the money.
+  - 支給対象 | しきゅう たいしょう | 4 | who qualifies | The people or costs that the benefit covers.
+  - 助成額 | じょせい がく | 4 | subsidy amount | The part of the cost that the scheme covers.
+  - 所得上限 | しょとく じょうげん | 4 | income ceiling | Above this income the benefit does not apply.

@@ -86,3 +86,5 @@ terms:
   - 協賛 | きょうさん | 2 | sponsorship | Voluntary support for an event.
   - 同窓会 | どうそうかい | 4 | alumni association or reunion | A group or gathering of former students.
   - 賀詞交歓会 | がし こうかんかい | 4 | New Year reception | A gathering to exchange New Year greetings.
+  - 防犯灯 | ぼうはんとう | 3 | street lights | Local lights that the association may look after.
+  - 出席票 | しゅっせき ひょう | 4 | attendance slip | The slip on which you say whether you will come.

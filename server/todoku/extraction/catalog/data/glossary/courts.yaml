@@ -37,3 +37,7 @@ terms:
   - 詐欺/特殊詐欺/振り込め詐欺 | さぎ/とくしゅ さぎ/ふりこめ さぎ | 3 | fraud | Real offices never ask for your PIN or for payment in gift cards.
   - 還付金詐欺 | かんぷきん さぎ | 3 | refund fraud | Callers promise a refund and send you to an ATM. No real refund works that way.
   - 原債権者 | げんさいけんしゃ | 4 | original creditor | The company that first billed you. It can confirm that the debt is real.
+  - 仮差押(え) | かりさしおさえ | 5 | provisional seizure | A court freezes property before a case is decided.
+  - 訴訟費用 | そしょう ひよう | 4 | court costs | The costs of the case, apart from the claim itself.
+  - 消滅時効 | しょうめつ じこう | 4 | time bar | The time after which a claim can lapse. Get advice before you rely on it.
+  - 任意整理 | にんい せいり | 4 | negotiated debt settlement | Agreeing new terms with lenders outside court.

@@ -24,3 +24,6 @@ terms:
   - 通関/通関手続(き)/通関料 | つうかん/つうかん てつづき/つうかんりょう | 4 | customs clearance | The check before an item may enter Japan. Proof of its price can be needed.
   - 冷蔵 | れいぞう | 1 | chilled | Needs to be kept cold, so a carrier holds it for only a short time.
   - 冷凍 | れいとう | 1 | frozen | Needs to be kept frozen, so a carrier holds it for only a short time.
+  - 料金不足 | りょうきん ぶそく | 4 | not enough postage | The missing postage is collected or the item is returned.
+  - 配達証明 | はいたつ しょうめい | 4 | proof of delivery | The sender gets a record of the day that you received it.
+  - 輸入消費税 | ゆにゅう しょうひぜい | 4 | import consumption tax | Consumption tax on goods from abroad.

@@ -149,3 +149,4 @@ terms:
   - 身元確認書類 | みもと かくにん しょるい | 4 | proof of identity | A document such as your residence card.
   - 受理 | じゅり | 3 | accepted | The office has taken in the form.
   - 届出人 | とどけでにん | 3 | person who filed | The person who handed in the report.
+  - 誓約 | せいやく | 4 | pledge | A written promise.

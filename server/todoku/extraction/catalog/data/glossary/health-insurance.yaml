@@ -59,3 +59,9 @@ terms:
   - 所得段階/保険料段階 | しょとく だんかい/ほけんりょう だんかい | 3 | premium band | The band, based on household income, that sets the premium.
   - 軽減/軽減額 | けいげん/けいげんがく | 3 topic | reduction | A lower charge. Reductions for low income apply only if your income has been declared.
   - 負傷原因 | ふしょう げんいん | 4 | cause of the injury | The insurer asks because injuries at work, or caused by others, are paid for differently.
+  - 定時決定 | ていじ けってい | 4 | yearly premium review | The regular resetting of the salary figure behind your premiums.
+  - 随時改定 | ずいじ かいてい | 4 | mid-year premium review | A resetting of your premiums after a large change in salary.
+  - 本算定 | ほんさんてい | 4 | final calculation | The premium as worked out once income is known.
+  - 擬制世帯主 | ぎせい せたいぬし | 4 | head of household who is not insured | This person still gets the bill for the members who are.
+  - 海外療養費 | かいがい りょうようひ | 5 | refund for treatment abroad | A claim for part of what treatment outside Japan cost.
+  - 付加給付 | ふか きゅうふ | 4 | extra benefit | What some insurers add to the legal benefit.

@@ -47,3 +47,13 @@ terms:
   - 社宅使用料 | しゃたく しようりょう | 5 | company housing rent | Your share of the cost of a home that your employer provides.
   - 借地借家法 | しゃくち しゃっかほう | 4 | tenancy law | The law on the rights of landlords and tenants.
   - 求償 | きゅうしょう | 4 | claim for repayment | Someone who covered your debt asks you for the money.
+  - 媒介契約 | ばいかい けいやく | 4 | agency agreement | The contract with an estate agent to sell or let a home.
+  - 前家賃 | まえやちん | 4 | rent in advance | Rent for a month that has not started yet.
+  - 短期解約 | たんき かいやく | 4 | ending a contract early | Check your contract for a fee.
+  - 退去立(ち)会(い) | たいきょ たちあい | 4 | move-out inspection | The check of the empty home, together with the agent.
+  - 残置物 | ざんちぶつ | 4 | things left behind | Removing them may be charged for.
+  - 善管注意義務 | ぜんかん ちゅうい ぎむ | 4 | duty of care | A tenant's duty to look after the home.
+  - 法定更新 | ほうてい こうしん | 4 | renewal by law | A lease carrying on without a new agreement.
+  - 再契約 | さいけいやく | 4 | new contract | Signing again after a fixed term ends.
+  - 立(ち)退(き)料 | たちのきりょう | 5 | compensation for moving out | Money that a landlord offers when asking a tenant to leave.
+  - 駐車場使用料 | ちゅうしゃじょう しようりょう | 4 | parking fee | The charge for your parking space.

@@ -45,3 +45,6 @@ terms:
   - 通訳 | つうやく | 2 | interpreter | Ask in advance whether one is available in your language.
   - 帰化 | きか | 3 | naturalisation | Becoming a Japanese citizen.
   - 意見聴取 | いけん ちょうしゅ | 5 | hearing | Your chance to give your side before a decision is made.
+  - みなし再入国 | みなし さいにゅうこく | 4 | special re-entry | Leaving and coming back without an advance permit.
+  - 出国準備 | しゅっこく じゅんび | 5 | preparing to leave Japan | Ask immigration how long you may stay and what you may do.
+  - 指定書 | していしょ | 4 | designation slip | The paper in your passport that says what you may do.

@@ -70,3 +70,4 @@ terms:
   - 年調未済/年末調整未済 | ねんちょう みさい/ねんまつ ちょうせい みさい | 5 | no year-end adjustment made | This employer has not settled the year's tax, so a new employer or a tax return has to.
   - 中間申告 | ちゅうかん しんこく | 4 | interim return | Part of the year's tax, dealt with ahead of the final return.
   - 予定納税基準額 | よてい のうぜい きじゅんがく | 5 | base for advance tax | The figure that the advance tax is worked out from. It is not the bill.
+  - 開業届 | かいぎょう とどけ | 4 | business start-up report | The form that tells the tax office about a new business.

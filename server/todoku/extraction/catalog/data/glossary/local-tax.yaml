@@ -56,3 +56,7 @@ terms:
   - 賦課決定 | ふか けってい | 4 | assessment | The official decision on how much is charged.
   - 配当計算書 | はいとう けいさんしょ | 5 | statement of seized money | It shows how seized money is applied to the debt.
   - 事業主控除 | じぎょうぬし こうじょ | 4 | proprietor's deduction | It is taken off business income before this tax is worked out.
+  - 分納誓約 | ぶんのう せいやく | 5 | instalment pledge | Your written promise to settle in parts.
+  - 給与照会 | きゅうよ しょうかい | 5 | enquiry to your employer | A question to your employer about your wages, which can come before seizure.
+  - 公示送達 | こうじ そうたつ | 4 | service by public notice | A letter can count as delivered even if your address is unknown.
+  - 随時課税 | ずいじ かぜい | 4 | tax charged out of cycle | It is billed outside the usual instalments.

@@ -48,3 +48,5 @@ terms:
   - 文書料 | ぶんしょりょう | 2 | document fee | The charge for certificates, which insurance does not cover.
   - 柔道整復/整骨院/接骨院 | じゅうどう せいふく/せいこついん/せっこついん | 3 | bone and joint therapy | Insurance covers it only for certain injuries, not for general aches.
   - 入院保証金 | にゅういん ほしょうきん | 4 | hospital deposit | Money left on admission, which is set against the bill.
+  - 直接支払制度 | ちょくせつ しはらい せいど | 4 | direct payment scheme | Your insurer sends the childbirth lump sum straight to the hospital.
+  - 自由診療 | じゆう しんりょう | 4 | private treatment | Treatment that health insurance does not cover.

@@ -141,3 +141,13 @@ terms:
   - 内金 | うちきん | 4 | part payment | Money that was given earlier and is taken off the total.
   - 翌月末 | よくげつまつ | 4 | end of the next month | Count from the date that the letter names.
   - 納付目的 | のうふ もくてき | 3 | purpose of payment | It says what the money is for.
+  - 支払(い)期間 | しはらい きかん | 3 | payment period | Either the months that the charge covers or the days on which it is accepted.
+  - 納入指定日/入金指定日 | のうにゅう していび/にゅうきん していび | 4 | set payment date | The day that the sender has set for the money to arrive.
+  - 負担金 | ふたんきん | 3 | share of the cost | The part of a cost that falls to one party.
+  - 預(か)り金 | あずかりきん | 3 | money held for you | It was handed over earlier and is set against the charges.
+  - 減額 | げんがく | 3 | reduction | Check whether it has been applied or has to be requested.
+  - 期割 | きわり | 3 | split by instalment | How the year's total is divided.
+  - 月割(り) | つきわり | 3 | worked out by the month | Only the months concerned are counted.
+  - 暫定 | ざんてい | 3 | provisional | The figure may be corrected later.
+  - 償還払(い) | しょうかん ばらい | 4 | reimbursement | The cost is covered first and claimed back afterwards.
+  - 振込人名義 | ふりこみにん めいぎ | 3 | sender name on a transfer | Enter it as the letter asks, so that the money can be matched to you.

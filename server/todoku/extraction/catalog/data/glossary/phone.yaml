@@ -22,3 +22,6 @@ terms:
   - 通話料 | つうわりょう | 3 | call charge | The cost of phone calls.
   - 通信料/データ通信料 | つうしんりょう/データ つうしんりょう | 2 | data charge | The cost of using the network.
   - 開通 | かいつう | 3 | line activation | When the service starts working.
+  - 回線使用料 | かいせん しようりょう | 3 | line rental | The fixed charge for the line.
+  - 撤去工事 | てっきょ こうじ | 4 | removal work | Taking out a line or equipment.
+  - 未返却 | みへんきゃく | 4 | not returned | Something that was lent has not come back.

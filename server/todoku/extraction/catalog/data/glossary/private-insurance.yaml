@@ -22,3 +22,10 @@ terms:
   - 初回保険料 | しょかい ほけんりょう | 4 | first premium | The first charge for this period of cover.
   - 共済 | きょうさい | 3 | mutual insurance | Insurance that is run by a co-operative.
   - 掛(け)金 | かけきん | 4 | contribution | The regular sum that goes into a mutual insurance or savings plan.
+  - 返戻金 | へんれいきん | 5 | money returned | Money that an insurer gives back, for example when a policy ends.
+  - 割戻金 | わりもどしきん | 4 | member's rebate | A share of a mutual insurer's surplus.
+  - 車両保険 | しゃりょう ほけん | 4 | own-vehicle cover | Cover for damage to your own car.
+  - 人身傷害 | じんしん しょうがい | 3 | personal injury cover | Cover for injuries to you and your passengers.
+  - 契約者貸付 | けいやくしゃ かしつけ | 4 | policy loan | Borrowing against the value of your policy.
+  - 満期保険金 | まんき ほけんきん | 5 | maturity benefit | What the policy gives you at the end of its term.
+  - 払込猶予 | はらいこみ ゆうよ | 5 | grace period | The policy can lapse if the premium has not arrived when this ends.

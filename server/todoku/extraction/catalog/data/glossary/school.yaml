@@ -46,3 +46,10 @@ terms:
   - 休園 | きゅうえん | 4 | nursery closure or leave | Days on which your child does not attend.
   - 学年閉鎖 | がくねん へいさ | 5 | year group closure | The whole year group stays home.
   - 就学 | しゅうがく | 3 | starting or attending school | Your child's enrolment at school.
+  - 入学準備金 | にゅうがく じゅんびきん | 4 | school start grant | Help with what a child needs to start school.
+  - 学用品費 | がくようひん ひ | 4 | school supplies cost | The cost of stationery and other things for class.
+  - 校納金 | こうのうきん | 5 | school fees | The charges that the school collects from families.
+  - 災害共済 | さいがい きょうさい | 4 | school accident insurance | Cover for injuries at school.
+  - 通学路 | つうがくろ | 3 | route to school | The way that your child is expected to walk.
+  - 保健調査票 | ほけん ちょうさひょう | 4 | school health form | It tells the school about your child's health and allergies.
+  - 登校許可 | とうこう きょか | 4 | permission to return to school | The school may want this after some illnesses.

@@ -38,3 +38,11 @@ terms:
   - 在籍確認 | ざいせき かくにん | 4 | enrolment check | A check that you are still studying or working there.
   - 願書 | がんしょ | 4 | application form | The form for applying to a school or exam.
   - リレー口座 | りれー こうざ | 4 | loan repayment account | The account from which a student loan is repaid.
+  - 諸会費 | しょかいひ | 3 | association fees | Charges for student and other associations.
+  - 留年 | りゅうねん | 4 | repeating a year | Not moving up to the next year.
+  - 退学勧告 | たいがく かんこく | 5 | advice to withdraw | A serious warning. Talk to the school about it.
+  - 継続願 | けいぞく ねがい | 5 | request to continue | The form for keeping a scholarship going.
+  - 適格認定 | てきかく にんてい | 4 | eligibility review | The check that you still qualify for a scholarship.
+  - 割賦金 | かっぷきん | 4 | instalment | One regular repayment.
+  - 寮費 | りょうひ | 4 | dormitory fee | The charge for your room.
+  - 退寮 | たいりょう | 4 | leaving the dormitory | Check the date by which the room must be empty.

@@ -50,3 +50,10 @@ terms:
   - 単位料金 | たんい りょうきん | 3 | unit rate | The price of each unit that you use.
   - 設備料金 | せつび りょうきん | 4 | equipment charge | A charge for equipment that the supplier provides.
   - 中止精算 | ちゅうし せいさん | 5 | final bill | The charge up to the day that the supply ended.
+  - 給水条例 | きゅうすい じょうれい | 3 | water supply by-law | The local rules for water service and charges.
+  - 遅収加算 | ちしゅう かさん | 4 | late rate | A higher charge once the early period has passed.
+  - 漏水減免 | ろうすい げんめん | 4 | reduction for a leak | Ask whether it applies once the leak is repaired.
+  - 認定水量 | にんてい すいりょう | 4 | estimated usage | Used when the meter could not be read.
+  - 浄化槽 | じょうかそう | 4 | septic tank | It treats waste water where there is no sewer.
+  - 受益者負担金 | じゅえきしゃ ふたんきん | 5 | beneficiary's charge | An owner's share of the cost of works such as a new sewer.
+  - 容量拠出金 | ようりょう きょしゅつきん | 3 | capacity charge | A part of some electricity prices that funds reserve supply.

@@ -40,3 +40,7 @@ terms:
   - 駐車違反 | ちゅうしゃ いはん | 4 | parking offence | Parking where or when it is not allowed.
   - 対人賠償 | たいじん ばいしょう | 3 | injury liability cover | Cover for injuring other people.
   - 対物賠償 | たいぶつ ばいしょう | 3 | property liability cover | Cover for damaging other people's property.
+  - 無償修理 | むしょう しゅうり | 4 | free repair | The maker covers the cost.
+  - 意見の聴取 | いけん の ちょうしゅ | 5 | hearing | Your chance to give your side before a decision.
+  - 車庫証明 | しゃこ しょうめい | 4 | parking space certificate | Proof that you have somewhere to keep the car.
+  - 放置車両 | ほうち しゃりょう | 4 | illegally parked vehicle | A vehicle that was left where parking is not allowed.

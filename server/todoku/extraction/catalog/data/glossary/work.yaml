@@ -36,3 +36,9 @@ terms:
   - 認定日 | にんていび | 3 | date of assessment | The day on which an office confirms that you qualify.
   - 労使協定 | ろうし きょうてい | 3 | workplace agreement | An agreement between the employer and its workers' representative.
   - 請負 | うけおい | 3 | contract work | Work done as a contractor rather than as an employee.
+  - 教育訓練給付 | きょういく くんれん きゅうふ | 4 | training benefit | Employment insurance can refund part of some course fees.
+  - 待期 | たいき | 4 | waiting period | The first days, for which no benefit is given.
+  - 受給期間 | じゅきゅう きかん | 4 | claim period | The time within which the benefit can be received.
+  - 再就職手当 | さいしゅうしょく てあて | 4 | re-employment allowance | A benefit for finding a new job early.
+  - 休業補償 | きゅうぎょう ほしょう | 4 | compensation for time off work | Money for wages lost through injury or illness.
+  - 移換 | いかん | 4 | transfer of pension savings | Moving your savings to another plan, for example after leaving a job.

@@ -3,7 +3,7 @@
   match:
     title: [bill, debit_notice, {ご利用代金明細: card statement, ご利用明細: statement, お支払金額のお知らせ: notice of the amount, ご請求額: billed amount}]
     subject: credit_card
-    not_in_title: [demand, failed_debit]
+    not_in_title: [receipt, demand, failed_debit]
     text: {カード: card}
     not_in_text: arrears_statements
   amount_kind: direct_debit
@@ -71,6 +71,7 @@
   guides: [missed-payments]
   phrase: payment_plan
   terms:
+    督促状: It means that the first deadline has passed.
     遅延損害金: This grows for each day that the money is late.
     期限の利益: If you lose this, the whole balance can be demanded at once.
     信用情報機関: A record here can affect later cards and loans.
@@ -158,6 +159,7 @@
     title: [bill, debit_notice, {返済: repayment, 返還: repayment, 償還予定: repayment schedule, 金利変更: change of interest rate, 完済: full repayment, お支払明細: payment details, お支払予定: payment schedule, お支払いのご案内: payment guide}]
     subject: [loan, {奨学金: student loan}]
     not_in_title: [demand, failed_debit]
+    not_in_text: arrears_statements
   amount_kind: direct_debit
   title: Loan repayment notice
   summary:

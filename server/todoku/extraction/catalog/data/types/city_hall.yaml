@@ -107,7 +107,7 @@
   category: city_hall
   match:
     title: {給付金: benefit payment, 支給要件確認書: eligibility confirmation form, 支援金: support payment, 応援手当: support allowance, 調整給付: adjustment benefit, 不足額給付: top-up benefit}
-    not_in_title: {お支払: payout, 決定: decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
+    not_in_title: {支給のお知らせ: payment notice, お支払: payout, 決定: decision, 振込: transfer, 詐欺: fraud, 休業給付: leave benefit, 年金生活者: pensioners, 就学支援金: school fee support}
   deadline_kind: submit
   amount_kind: refund
   title: Support payment
@@ -129,7 +129,7 @@
 - id: benefit_decision
   category: city_hall
   match:
-    title: {支給決定: decision to pay, 交付決定: decision to grant, 振込のお知らせ: transfer notice, 振込通知: transfer notice, 助成決定: decision to subsidize}
+    title: {支給決定: decision to pay, 支給のお知らせ: payment notice, 交付決定: decision to grant, 振込のお知らせ: transfer notice, 振込通知: transfer notice, 助成決定: decision to subsidize}
     subject: {給付金: benefit payment, 補助金: subsidy, 助成: subsidy, 支援金: support payment}
     not_in_title: {不支給: refusal, 不交付: refusal, 休業給付: leave benefit}
     not_in_text: {療養費: medical cost benefit, 健康保険: health insurance, 証券番号: policy number}

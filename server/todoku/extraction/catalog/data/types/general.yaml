@@ -30,7 +30,7 @@
   match:
     title: [bill, payment_request]
     labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 加入者名: payee, 日附印: space for the date stamp, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
-    text: [due_labels, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
+    text: [due_labels, payment_orders, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
     not_in_title: [form, refund, {保険金: insurance payout, 給付金: benefit}]
     not_in_text: arrears_statements
   deadline_kind: pay
@@ -181,9 +181,9 @@
     title: [price_change, {契約更新: contract renewal, 更新のご案内: renewal guide, 更新のお知らせ: renewal notice, 継続のご案内: renewal guide, 規約変更: change of terms, 契約内容: contract details, 解約: cancellation}]
     text: {契約: contract, 会員: member, 会費: membership fee, 規約: terms, 料金: charges}
   traits: [title_gloss]
-  title: Notice about a contract
+  title: Notice about prices or terms
   summary:
-    - This is about the renewal, price or terms of a contract or membership.
+    - This is about a renewal, or a change in prices or terms.
   closing_steps:
     - If you no longer want the service, ask the sender how to cancel (解約) and by when.
   phrase: ask_contract
@@ -309,7 +309,7 @@
   match:
     title: {キャンペーン: promotion, セール: sale, 特価: special price, 割引: discount, クーポン: coupon, 無料査定: free valuation, 買取: we buy, 新規オープン: now open, ご優待: special offer, 無料体験: free trial, おトク: good deal, お得: good deal}
     labels: {キャンペーン: promotion, 今なら: right now, 限定: limited, 特典: bonus, キャッシュバック: cashback, プレゼント: gift, 通常価格: usual price, "OFF": discount, おトク: good deal, お得: good deal, 新規ご: new customers, 入会金: joining fee}
-    statements: {キャッシュバック: cashback, 今なら: right now, いまなら: right now, 今だけ: now only, 特別なご案内: special offer, はじめてのご契約: first contract, 新規ご契約の方: new customers}
+    statements: {キャッシュバック: cashback, 今なら: right now, いまなら: right now, 今だけ: now only, 無料査定: free valuation, 高価買取: we pay high prices, 特別なご案内: special offer, はじめてのご契約: first contract, 新規ご契約の方: new customers}
     not_in_text: [due_labels, {請求金額: billed amount, 検診: screening}]
   is_information_only: true
   traits: [optional, hidden_phone]

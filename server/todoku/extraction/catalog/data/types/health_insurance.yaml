@@ -256,6 +256,22 @@
     標準報酬月額: The salary figure that your premium is based on. It is not the bill.
     資格喪失: What happens to your cover if the premium is late.
 
+- id: payroll_premium_notice
+  category: health_insurance
+  match:
+    title: {標準報酬: standard salary, 社会保険料改定: revised social insurance premiums, 社会保険料の改定: revised social insurance premiums, 社会保険料変更: changed social insurance premiums, 社会保険料の変更: changed social insurance premiums}
+  amount_kind: direct_debit
+  title: Insurance premiums from your salary
+  summary:
+    - This sets the health and pension premiums that come out of your salary.
+    - Your employer covers the other half.
+  closing_steps:
+    - Compare the new figures with your next payslip.
+  guides: [employee-insurance]
+  phrase: ask_breakdown
+  terms:
+    標準報酬月額: The salary figure that your premiums are based on.
+
 - id: insurance_loss_certificate
   category: health_insurance
   match:

@@ -46,6 +46,7 @@
   guides: [missed-payments]
   phrase: payment_plan
   terms:
+    督促状: It means that the first deadline has passed.
     催告書: A formal demand. Keep it.
     滞納: The rent that the sender says is missing.
     賃貸借契約: Your lease, which unpaid rent puts at risk.
@@ -56,7 +57,7 @@
   category: housing
   match:
     title: [bill, payment_request, debit_notice]
-    subject: [rent, {管理費: management fee, 修繕積立金: repair fund, 駐車場使用料: parking fee, 礼金: key money}]
+    subject: [rent, {管理費: management fee, 修繕積立: repair fund, 駐車場使用料: parking fee, 礼金: key money}]
     not_in_title: [demand, failed_debit, {代位弁済: payment by the guarantor, 更新: renewal, 保証料: guarantee fee, 保証委託料: guarantee fee, 保険: insurance, 退去: moving out, 原状回復: restoration}]
     not_in_text: arrears_statements
   deadline_kind: pay
@@ -294,6 +295,21 @@
   terms:
     振込先: Confirm any new account before you use it.
     管理会社: Your contact for repairs and rent.
+
+- id: general_meeting_notice
+  category: other
+  has_variable_category: true
+  match:
+    title: {総会: general meeting}
+    text: {委任状: proxy form, 議決権: voting right, 書面表決: written vote}
+  deadline_kind: reply
+  title: General meeting
+  summary:
+    - Members are being called to a general meeting[ on {event_date}].
+  steps:
+    - Say whether you will attend (出席) or not (欠席).
+    - If you cannot go, hand in the proxy form (委任状) or vote in writing, as the letter allows.
+  phrase: fill_form
 
 - id: building_rules_notice
   category: housing

@@ -44,6 +44,7 @@
   guides: [pension-exemptions, missed-payments, national-pension]
   phrase: pension_exemption
   terms:
+    督促状: It means that the first deadline has passed.
     免除: You can still apply for this, up to two years and one month back.
     特別催告状: A strong warning that follows earlier reminders.
     未納: The months with this mark count as neither settled nor waived.

@@ -5,7 +5,7 @@
     labels: {収入印紙: revenue stamp, 申請受付票: application receipt, 旅券: passport, パスポート: passport, 結果: result, はがき: postcard}
     subject: immigration
     text: {収入印紙: revenue stamp, 結果をお知らせ: we will tell you the result, 審査結果: result, 審査が終了: examination finished, 審査が完了: examination finished, 結果について: about the result}
-    not_in_title: {資料: documents, 追加: additional, 不許可: refusal, 不交付: refusal, 意見聴取: hearing}
+    not_in_title: {出頭: appearance, 呼出: summons, 面接: interview, 取消: revocation, 資料: documents, 追加: additional, 不許可: refusal, 不交付: refusal, 意見聴取: hearing}
   deadline_kind: visit
   amount_kind: due
   expects_deadline: true
@@ -86,8 +86,8 @@
     - Immigration is asking you to come in person.
     - This is urgent because it may affect your right to stay.
   steps:
-    - Go at the time on the letter, with your passport, residence card and the letter. Call beforehand if you cannot, or if you need an interpreter.
-    - Consider showing the letter to an immigration lawyer first.
+    - Go at the time on the letter, and call beforehand if you cannot, or if you need an interpreter.
+    - If you do not know why you are being called, ask, or show the letter to an immigration lawyer.
   guides: [residence-card, changing-job-or-school]
   phrase: explain
   terms:
