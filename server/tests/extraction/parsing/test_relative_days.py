@@ -11,6 +11,7 @@ from todoku.extraction.parsing.relative_days import find_relative_days
         ("今月20日", date(2026, 12, 20)),
         ("18日(金)", date(2026, 12, 18)),
         ("4日(月)", date(2027, 1, 4)),
+        ("来月十日", date(2027, 1, 10)),
         ("当月末", date(2026, 12, 31)),
         ("翌月末日", date(2027, 1, 31)),
     ],

@@ -159,3 +159,9 @@ def test_neighboring_table_does_not_supply_amounts():
     """)
 
     assert list_schedule(fields) == EXPECTED_SCHEDULE
+
+
+def test_paid_installment_without_a_date_counts_toward_the_total():
+    fields = select_from_layout(ROW_TABLE.replace("令和8年6月30日", "収納済"))
+
+    assert (list_schedule(fields), fields.doubts) == (EXPECTED_SCHEDULE[1:], set())

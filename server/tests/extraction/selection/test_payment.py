@@ -204,6 +204,16 @@ def test_total_above_its_breakdown():
     assert fields.amount_yen == 43_285
 
 
+def test_comparison_table_gives_the_new_premium():
+    fields = select_from_layout("""
+        項目 | 現在のご契約 | 継続後 | ご参考
+        特約 | なし | なし | あり
+        月払保険料 | 6,010円 | 5,830円 | 6,940円
+    """)
+
+    assert fields.amount_yen == 5830
+
+
 def test_ticked_fee_is_the_amount():
     assert select_from_layout("収入印紙\n□4,000円 ☑6,000円 □10,000円").amount_yen == 6000
 

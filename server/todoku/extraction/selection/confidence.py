@@ -1,11 +1,10 @@
 """Rate each way in which the selection could be wrong. Confidence is the lowest rating."""
 
-import math
 from collections.abc import Sequence
 
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.legibility import check_weekday, get_digit_score
+from todoku.extraction.selection.legibility import check_weekday, combine_scores, get_digit_score
 from todoku.extraction.selection.missing_values import is_amount_missing, is_deadline_missing
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.selected_fields import Doubt
@@ -81,9 +80,9 @@ def _may_include_yen_sign(amount: Candidate[int], amounts: Sequence[Candidate[in
 
 
 def _rate_legibility(value: Candidate[object], all_values: Sequence[Candidate[object]]) -> float:
-    """Rate the OCR score of `value`. Two copies are unlikely to be misread in the same way."""
+    """Rate the combined OCR score of `value` and its copies."""
     cells = {value.cell} | {copy.cell for copy in all_values if copy.value == value.value}
-    error_probability = math.prod(1 - get_digit_score(cell.line, cell.match) for cell in cells)
+    error_probability = 1 - combine_scores(get_digit_score(cell.line, cell.match) for cell in cells)
     tolerated_probability = 1 - load_weights().confidence.sufficient_ocr_score
     return 1 - (1 - LOW_CONFIDENCE_THRESHOLD) * error_probability / tolerated_probability
 

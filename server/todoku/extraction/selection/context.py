@@ -7,7 +7,7 @@ from statistics import median
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import measure_horizontal_gap
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.labels import Label, Link, find_labels
+from todoku.extraction.selection.labels import Label, find_labels
 
 # Distances are in heights of the value.
 MAX_HEADING_DISTANCE = 12
@@ -28,16 +28,14 @@ class ValueContext:
     headings: tuple[str, ...] = ()
     """The short texts a little above the value, one of which may name its section."""
     is_large_print: bool = False
-
-    @property
-    def is_in_matrix(self) -> bool:
-        """The row has several values, so the row and the column label both describe this one."""
-        return any(label.link is Link.ROW and label.skipped_values for label in self.labels)
+    is_in_matrix: bool = False
+    """The row has several values, so the row and the column label both describe this one."""
 
 
 def describe_value(value: Cell, grid: Grid) -> ValueContext:
     page_cells = grid.get_page_cells(value)
     text_height = median(cell.box.height for cell in page_cells)
+    row_neighbors = grid.find_left(value), next(grid.walk_right(value), None)
     return ValueContext(
         labels=tuple(find_labels(value, grid)),
         text_before=_SENTENCE_END.split(value.line.text[: value.start])[-1],
@@ -45,6 +43,7 @@ def describe_value(value: Cell, grid: Grid) -> ValueContext:
         headings=tuple(cell.text for cell in page_cells if _is_heading_of(cell, value)),
         is_large_print=not value.is_in_prose
         and value.box.height >= LARGE_PRINT_RATIO * text_height,
+        is_in_matrix=any(cell and cell.match for cell in row_neighbors),
     )
 
 

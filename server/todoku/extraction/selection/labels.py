@@ -9,6 +9,7 @@ from todoku.extraction.ocr.text_line import Box, merge_boxes
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import measure_horizontal_gap, measure_vertical_gap
 from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.vocabulary import load_vocabulary
 
 MAX_INLINE_LABEL_LENGTH = 20
 # A value this near the start of a sentence may still be the value of a table row or a heading.
@@ -68,7 +69,7 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
             return None
         if cell.match:
             values.append(cell)
-        elif cell.has_words and cell.line is not value.line:
+        elif cell.has_words and cell.line is not value.line and not _is_table_entry(cell):
             if not _reaches_value(cell, values, link, grid):
                 return None
             parts = _find_stacked_lines(cell, values[-1], link, grid)
@@ -79,6 +80,11 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
                 skipped_values=tuple(values[1:]),
             )
     return None
+
+
+def _is_table_entry(cell: Cell) -> bool:
+    markers = load_vocabulary().markers
+    return markers.table_entry.occurs_in(cell.text) or markers.paid_mark.occurs_in(cell.text)
 
 
 def _reaches_value(label: Cell, values: Sequence[Cell], link: Link, grid: Grid) -> bool:

@@ -1,5 +1,7 @@
 """Judge whether the characters of a value were read correctly."""
 
+import math
+from collections.abc import Iterable
 from datetime import date
 
 from todoku.extraction.ocr.text_line import TextLine
@@ -32,3 +34,8 @@ def check_weekday(candidate: Candidate[object]) -> bool | None:
     ):
         return match.weekday == value.weekday()
     return None
+
+
+def combine_scores(scores: Iterable[float]) -> float:
+    """Combine the scores of readings that agree. They are unlikely to share one error."""
+    return 1 - math.prod(1 - score for score in scores)

@@ -88,7 +88,9 @@ def _score_zero_bill(amounts: Sequence[Candidate[int]]) -> float:
     zero_scores = (
         amount.score
         for amount in amounts
-        if amount.value == 0 and not any(other.value for other in list_siblings(amount, amounts))
+        if amount.value == 0
+        and amount.score >= load_weights().payment.threshold
+        and not any(other.value for other in list_siblings(amount, amounts))
     )
     return max(zero_scores, default=-math.inf)
 

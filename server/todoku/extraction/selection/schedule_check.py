@@ -4,15 +4,17 @@ from collections.abc import Sequence
 from datetime import date
 
 from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.installments import MIN_INSTALLMENT_COUNT, Schedule
 from todoku.extraction.selection.letter_amounts import list_siblings
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 
-def is_schedule_complete(schedule: Schedule, amounts: Sequence[Candidate[int]]) -> bool:
+def is_schedule_complete(schedule: Schedule, amounts: Sequence[Candidate[int]], grid: Grid) -> bool:
     """The installments add up to a printed total; without a total, no cell is left unpaired."""
     paired = [installment.amount for installment in schedule.installments]
+    paired += _list_undated_paid_amounts(paired, amounts, grid)
     paired_cells = {amount.cell for amount in paired}
     min_yen = load_weights().amount.min_plausible_yen
     others = [
@@ -30,6 +32,17 @@ def is_schedule_complete(schedule: Schedule, amounts: Sequence[Candidate[int]]) 
     )
     has_unpaired_amount = any(list_siblings(amount, others) for amount in paired)
     return not (has_other_total or has_unpaired_amount or schedule.unpaired_dates)
+
+
+def _list_undated_paid_amounts(
+    paired: Sequence[Candidate[int]], amounts: Sequence[Candidate[int]], grid: Grid
+) -> list[Candidate[int]]:
+    """Return the table's amounts that have a paid mark in place of a due date."""
+    paid_mark = load_vocabulary().markers.paid_mark
+    marks = [cell for cell in grid.cells if paid_mark.occurs_in(cell.text)]
+    marked_cells = {find(mark) for mark in marks for find in (grid.find_left, grid.find_above)}
+    marked_cells -= {amount.cell for amount in paired}
+    return [amount for amount in list_siblings(paired[0], amounts) if amount.cell in marked_cells]
 
 
 def is_one_of_several_installments(

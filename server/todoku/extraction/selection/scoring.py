@@ -95,7 +95,13 @@ def _weigh_labels(
             weight *= weights.outer_label_factor
         evidence.append(_Evidence(weight, rule.kinds, label))
     # The most direct label decides that a value is something else, whatever the others say.
-    return evidence[:1] if evidence and evidence[0].weight <= 0 else evidence
+    if evidence and evidence[0].weight <= 0:
+        return evidence[:1]
+    return [item for item in evidence if _are_compatible(item, evidence[0])]
+
+
+def _are_compatible(first: _Evidence, second: _Evidence) -> bool:
+    return not (first.kinds and second.kinds and set(first.kinds).isdisjoint(second.kinds))
 
 
 def _weigh_phrase(context: ValueContext, rule_set: RuleSet) -> list[_Evidence]:

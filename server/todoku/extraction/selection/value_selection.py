@@ -72,14 +72,14 @@ def select_values(
     if payment.candidate is None or payment.kind is not AmountKind.DUE:
         return selection
     if schedule.unpaid_installments:
-        return _apply_schedule(selection, schedule)
+        return _apply_schedule(selection, schedule, grid)
     has_unread_schedule = is_one_of_several_installments(
         payment.candidate, amounts
     ) or has_later_due_dates(schedule, selection.deadline.candidate)
     return replace(selection, may_hide_installment=has_unread_schedule)
 
 
-def _apply_schedule(selection: ValueSelection, schedule: Schedule) -> ValueSelection:
+def _apply_schedule(selection: ValueSelection, schedule: Schedule, grid: Grid) -> ValueSelection:
     """The first unpaid installment supplies the deadline and amount, so neither has a rival."""
     unpaid = schedule.unpaid_installments
     # An installment that was due before the letter was written may be paid without a mark.
@@ -91,5 +91,5 @@ def _apply_schedule(selection: ValueSelection, schedule: Schedule) -> ValueSelec
             unpaid[0].due_date, DeadlineKind.PAY, margin=0 if is_before_issue else math.inf
         ),
         installments=schedule.installments if len(unpaid) >= MIN_INSTALLMENT_COUNT else (),
-        may_hide_installment=not is_schedule_complete(schedule, selection.amounts),
+        may_hide_installment=not is_schedule_complete(schedule, selection.amounts, grid),
     )

@@ -39,6 +39,7 @@ class Markers(DataModel):
     current_bill_label: Wording
     audience_heading: Wording
     presence_request: Wording
+    table_entry: Wording
     contact_details: Wording
 
 

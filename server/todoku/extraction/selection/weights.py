@@ -83,6 +83,7 @@ class ConfidenceWeights(DataModel):
     confidence_per_point: float
     sufficient_ocr_score: float
     reread_ocr_score: float
+    min_reading_score: float
     min_unused_label_score: float
     unused_label: float
     unknown_type: float

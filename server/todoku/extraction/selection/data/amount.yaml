@@ -4,7 +4,7 @@ labels:
   - meaning: income, deduction, valuation, limit, balance or another basis of a calculation
     example: 課税標準額
     pattern: >-
-      (所得|収入|年収|控除|標準|基準|評価|限度|上限|報酬月|賞与|割|軽減|減免|充当|可能|累計|補償|保険金|被害|予算|決算|借入|借用|見積|課税|融資|元本|申告)
+      (所得|収入|年収|控除|標準|基準|評価|限度|上限|報酬月|賞与|割|軽減|減免|充当|可能|累計|補償|保険金|被害|予算|決算|借入|免責|借用|見積|課税|融資|元本|申告)
       (合計|総)?(金額|額|計)?|残高|可能枠|ポイント|点数|単価|価格|総医療費|医療費総額|年金(見込)?額
     weight: -3
     unless:
@@ -23,7 +23,7 @@ labels:
     weight: -2
   - meaning: total for the year or for a whole loan
     example: 年税額
-    pattern: 年税額|年額|(年間|年度).{0,6}(額|料|税)(合計)?|(分割|割賦|契約|貸与|返還|返済).{0,3}総額
+    pattern: 年税額|(?<!世帯)(?<!会費)年額|(年間|年度).{0,6}(額|料|税)(合計)?|(分割|割賦|契約|貸与|返還|返済).{0,3}総額
     weight: 3.5
     kinds: [due, direct_debit]
   - meaning: amount received or already paid
@@ -104,7 +104,7 @@ labels:
     weight: 6.8
   - meaning: decided amount, sum or monthly amount
     example: 月額
-    pattern: 決定金?額|^計|月額
+    pattern: 決定金?額|[^会設時家生統]計|^計|月額
     weight: 5.2
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費

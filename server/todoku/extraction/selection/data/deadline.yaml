@@ -145,7 +145,7 @@ phrases:
     weight: 6
   - meaning: on this date, please come or be at home
     example: に窓口へお越しください
-    pattern: ^[^、]{0,20}(に|から|より|、).{0,30}((お越し|おいで|来庁|来所|出頭|在宅|出席|集合|立会).{0,8}(ください|願い)|伺い(いたし|し)?ます|訪問(いた)?します)
+    pattern: ^[^、]{0,20}(に|から|より|、)(?!受付).{0,30}((お越し|おいで|来庁|来所|出頭|在宅|出席|集合|立会).{0,8}(ください|願い)|伺い(いたし|し)?ます|訪問(いた)?します)
     weight: 6.5
     kinds: [visit]
   - meaning: on this date, please pay or hand in
@@ -194,10 +194,10 @@ modifiers:
   - meaning: only for a reader who wants to reschedule, cancel, decline or correct something
     example: 日時の変更をご希望の方のみ、
     pattern: >-
-      (都合|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|覚え|間に合わない|困難|難しい|欠席|届かない|返品)
+      (都合.{0,2}(悪|つかな|合わな|より)|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|覚え|間に合わない|困難|難しい|欠席|届かない|返品)
       .{0,14}(場合|方|とき|際|は)
     scope: before
-    weight: -5
+    weight: -7.5
   - meaning: time limit for rescheduling, canceling or declining
     example: 日程変更の受付期限
     pattern: 変更(の?(ご?連絡|受付|お?申込み?|お?申出|お?手続き?))?の?(期限|締切)|辞退|拒否|キャンセル|解約|延納|減免
@@ -218,6 +218,11 @@ modifiers:
     pattern: (減額|減免|猶予|延納|分割|リボ).*(できます|可能|いただけます)
     scope: after
     weight: -4
+  - meaning: a date inside a condition, other than a failure to act
+    example: まで)が満了する場合は
+    pattern: ^[^、]{0,12}(る|た)(場合|とき)
+    scope: after
+    weight: -2
   - meaning: previous, next or substitute occasion
     example: 次回お支払期限
     pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考

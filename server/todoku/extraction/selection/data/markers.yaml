@@ -53,6 +53,10 @@ presence_request:
   meaning: a request to be at home, to be present, or to attend without fail
   example: ご在宅をお願いします
   pattern: (在宅|立会|必ず.{0,8}(お越し|受診|出席)).{0,8}(ください|願い|が必要です)
+table_entry:
+  meaning: a table cell that is data and not a label, such as "none", "exempt" or a quantity
+  example: なし
+  pattern: ^(なし|あり|無し?|有り?|無制限|無料|免除|対象外|未定|同[上左]|[0-9.,]+(%|等級|人|名|件|点|m[3³]?|kWh))$
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

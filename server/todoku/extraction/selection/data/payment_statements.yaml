@@ -97,7 +97,7 @@ rules:
     unless: *conditional
   - meaning: it is deducted from salary or pension
     example: 毎月の給与から差し引かれます
-    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引去).{0,9}ます
+    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引去)(.{0,9}ます|(する|される|かれる|く)(保険料|額|金額))|給与天引き?(と|に)なります
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
@@ -141,7 +141,7 @@ rules:
     example: このお知らせでお支払いはできません
     pattern: >-
       (本票|本書|本状|お知らせ|通知書|検針票|はがき)(で|では|により).{0,12}(支払|料金|納付|納め|集金).{0,10}(できません|ありません)
-      |(振込み?|支払い?|納付)等?の?(お?手続き?)?(は不要|の?必要は(あり|ござい)ません)|納付書は.{0,6}(同封|送付|お送り).{0,6}ません
+      |(振込み?|支払い?|納付(する)?|納める)等?の?(お?手続き?)?(は不要|の?必要は(あり|ござい)ません)|納付書は.{0,6}(同封|送付|お送り).{0,6}ません
     weight: 2
     kinds: [direct_debit, none, refund, paid]
     unless: *conditional
@@ -174,14 +174,24 @@ rules:
       meaning: the previous bill
       example: 前回分は10月22日に領収いたしました
       pattern: 前回|前月|先月
-  - meaning: a cashier's dated stamp, or a stamp that says "paid"
+  - meaning: a cashier's dated stamp, or a payment method marked as settled
     example: 領収:26.10.27
-    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|^(領収|収納)済印?$|方法:.*済
+    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|方法:.*済
     weight: 6
+    kinds: [paid]
+  - meaning: a stamp that says "paid"
+    example: 領収済
+    pattern: ^(領収|収納|入金|お?支払い?)済み?印?$
+    weight: 4
+    kinds: [paid]
+  - meaning: the same word as the status of one installment, which cancels the rule above
+    example: 収納状況:収納済
+    pattern: (期限|状況|備考|摘要):(領収|収納|入金|お?支払い?)済み?$
+    weight: -4
     kinds: [paid]
   - meaning: we have debited your account
     example: ご指定の口座から振り替えました
-    pattern: (振替|引落し?)(いたし|し|させていただき)?ました
+    pattern: (振替|引落し?)(いたし|し|させていただき)?ました|振替済通知書
     weight: 3
     kinds: [paid]
   - meaning: the title of a receipt

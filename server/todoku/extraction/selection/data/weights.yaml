@@ -74,6 +74,7 @@ confidence:
   confidence_per_point: 0.1
   sufficient_ocr_score: 0.7
   reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.
+  min_reading_score: 0.5 # A second reading with a lower score is ignored.
   min_unused_label_score: 7 # A label this strong should have a value.
   # The confidence in each of these cases.
   unused_label: 0.5
