@@ -89,7 +89,7 @@ class OcrEngine:
         if not is_crowded.any():
             return characters
         stretched_characters = self._recognize_stretched(strip, is_crowded)
-        return max(stretched_characters, characters, key=_estimate_correct_count)
+        return max(stretched_characters, characters, key=estimate_correct_count)
 
     def _recognize_stretched(
         self, strip: Image, is_crowded: NDArray[np.bool_]
@@ -144,5 +144,5 @@ def _find_crowded_columns(
     return is_crowded
 
 
-def _estimate_correct_count(characters: Sequence[StripCharacter]) -> int:
+def estimate_correct_count(characters: Sequence[StripCharacter]) -> int:
     return round(sum(character.score for character in characters))

@@ -7,7 +7,7 @@ from statistics import fmean
 import cv2
 import numpy as np
 
-from todoku.extraction.ocr.engine import OcrEngine, StripCharacter
+from todoku.extraction.ocr.engine import OcrEngine, StripCharacter, estimate_correct_count
 from todoku.extraction.ocr.glyph_extents import measure_glyph_boxes
 from todoku.extraction.ocr.glyphs import Glyph, create_line, create_space
 from todoku.extraction.ocr.images import Image, Quad, get_box_corners, get_quad_size
@@ -20,6 +20,10 @@ from todoku.extraction.ocr.wide_digits import rescore_wide_digits
 MIN_COLUMN_ASPECT = 1.3
 MAX_GLYPH_ASPECT = 2.6
 COLUMN_SCORE_BONUS = 0.1
+# In a column the numerals 一, 二 and 三 are only parallel strokes, which the model can skip. So a
+# column with a month, a day or yen is read a second time, at another width.
+VALUE_UNITS = "月日円"
+COLUMN_NARROWING = 0.8
 # A thinner quad is a dotted rule, whose strip would need hundreds of megabytes.
 MAX_LINE_ASPECT = 130
 # Distances between digit centers that mean a space, relative to the adjacent distances.
@@ -27,6 +31,7 @@ SPACE_PITCH_RATIO = 1.7
 RECOGNIZED_SPACE_PITCH_RATIO = 1.25
 # In text heights.
 MIN_SPACE_WIDTH = 0.3
+MAX_DIGIT_PITCH = 1.45
 
 
 def get_line_score(line: TextLine | None) -> float:
@@ -57,6 +62,11 @@ def read_quad(
     characters = engine.recognize_strip(strip)
     if not characters:
         return None
+    if is_vertical and any(character.text in VALUE_UNITS for character in characters):
+        narrowed_strip = cv2.resize(strip, None, fx=COLUMN_NARROWING, fy=1)
+        characters = max(
+            characters, engine.recognize_strip(narrowed_strip), key=estimate_correct_count
+        )
     strip_boxes = measure_glyph_boxes(strip, characters)
     characters = rescore_wide_digits(engine, strip, characters, strip_boxes)
     space_indices = _find_space_indices(characters, strip_boxes)
@@ -94,7 +104,9 @@ def _find_space_indices(characters: Sequence[StripCharacter], boxes: Sequence[Bo
             digit_pitches[other] for other in (index - 1, index + 1) if other in digit_pitches
         ]
         has_gap = boxes[index].left - boxes[index - 1].right > MIN_SPACE_WIDTH * boxes[index].height
-        if has_gap and adjacent and pitch > ratio * fmean(adjacent):
+        # Boxed digits all stand far apart, and a rule beside one of them shifts its center.
+        is_closely_set = adjacent and fmean(adjacent) < MAX_DIGIT_PITCH * boxes[index].height
+        if has_gap and is_closely_set and pitch > ratio * fmean(adjacent):
             space_indices.add(index)
     return space_indices
 

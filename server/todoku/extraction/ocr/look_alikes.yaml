@@ -43,6 +43,7 @@ characters:
   "晝": "書" # document
   "圾": "扱" # handle
   "遲": "遅" # late
+  "專": "専" # exclusive
   "澀": "渋" # as in Shibuya
 
 # Characters that are replaced where `pattern` matches them. `{katakana}` and `{kanji}` stand for
