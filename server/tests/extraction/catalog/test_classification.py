@@ -28,9 +28,20 @@ def test_document_named_in_a_checklist_is_not_the_type():
 
 
 def test_passing_mention_of_a_subject_gives_the_broad_type():
-    layout = "# 請求書\nご請求金額 | 5,500円\n作業中は水道をお借りすることがあります。"
+    layout = """
+        # 請求書
+        毎度ありがとうございます。下記のとおりご請求いたします。
+        ご請求金額 | 5,500円
+        作業中は水道をお借りすることがあります。
+    """
 
     assert get_type_id(layout) == "invoice"
+
+
+def test_opening_sentence_can_give_the_subject():
+    layout = "# 催告書\nあなたの国民健康保険料は、いまだに納付がありません。"
+
+    assert get_type_id(layout) == "health_insurance_demand"
 
 
 def test_title_in_body_size_is_found_by_its_form_and_position():

@@ -61,7 +61,7 @@ class MatchRule(DataModel):
     subject: Keywords = Field(default_factory=dict)
     """If given, the letter must also be about one of these."""
     min_subject_evidence: float = 0.3
-    """One label gives 0.3, one mention in a sentence 0.15, and the title 1."""
+    """A label or opening sentence gives 0.3, a later sentence 0.15, and the title 1."""
     text: Keywords = Field(default_factory=dict)
     """If given, one of these must also be printed somewhere."""
     not_in_title: Keywords = Field(default_factory=dict)

@@ -6,7 +6,6 @@ from collections.abc import Collection
 from todoku.extraction.catalog.headings import Heading
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.selection.paragraphs import is_prose
 
 # Short words that differ by one character are often different words (転入届, moving in, and 転出届,
 # moving out), so they tolerate a slip only where the OCR itself was unsure.
@@ -65,11 +64,11 @@ def measure_title_evidence(letter: LetterText, keywords: Collection[str]) -> flo
 def measure_subject_evidence(letter: LetterText, keywords: Collection[str]) -> float:
     """Return from 0 to 1.9 how much the letter is about `keywords`.
 
-    A heading counts most, then a label or table cell, then a passing mention in prose.
+    A heading counts most, then a label, table cell or opening sentence, then later prose.
     """
     printed_keywords = [keyword for keyword in keywords if keyword in letter.text]
     body_evidence = sum(
-        LABEL_MENTION_WEIGHT if _is_label(sentence) else PROSE_MENTION_WEIGHT
+        PROSE_MENTION_WEIGHT if sentence in letter.later_sentences else LABEL_MENTION_WEIGHT
         for sentence in letter.sentences
         if any(keyword in sentence for keyword in printed_keywords)
     )
@@ -78,7 +77,3 @@ def measure_subject_evidence(letter: LetterText, keywords: Collection[str]) -> f
 
 def count_keywords(letter: LetterText, keywords: Collection[str]) -> int:
     return sum(keyword in letter.text for keyword in keywords)
-
-
-def _is_label(sentence: str) -> bool:
-    return not is_prose(sentence) and not sentence.endswith("。")

@@ -6,10 +6,11 @@ from dataclasses import dataclass
 
 from todoku.extraction.catalog.headings import Heading, find_headings
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.selection.paragraphs import join_paragraphs
+from todoku.extraction.selection.paragraphs import is_prose, join_paragraphs
 
 # Text up to and including a full stop.
 SENTENCE = re.compile(r"[^。]+。?")
+OPENING_SENTENCE_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -18,6 +19,8 @@ class LetterText:
     headings: Sequence[Heading]
     sentences: Sequence[str]
     """Sentences and table cells, without spaces or line wraps."""
+    later_sentences: frozenset[str]
+    """The prose after the greeting and the sentence that states the letter's subject."""
     text: str
     """`sentences`, one a line."""
 
@@ -28,4 +31,6 @@ def build_letter_text(lines: Sequence[TextLine]) -> LetterText:
         for paragraph in join_paragraphs(lines)
         for sentence in SENTENCE.findall(paragraph.text.replace(" ", ""))
     ]
-    return LetterText(lines, find_headings(lines), sentences, "\n".join(sentences))
+    prose = [sentence for sentence in sentences if is_prose(sentence) or sentence.endswith("。")]
+    later_sentences = frozenset(prose[OPENING_SENTENCE_COUNT:])
+    return LetterText(lines, find_headings(lines), sentences, later_sentences, "\n".join(sentences))

@@ -29,6 +29,7 @@ STATEMENT_AS_TITLE_EVIDENCE = 0.8
 IMPLIED_SUBJECT_EVIDENCE = 1.2
 SINGLE_MENTION_EVIDENCE = 0.3
 MIN_VETO_PROMINENCE = 0.8
+PROMINENCE_TOLERANCE = 0.1
 
 
 @dataclass(frozen=True)
@@ -54,7 +55,7 @@ def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | 
         LABELS_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.labels) >= MIN_LABEL_COUNT),
         STATEMENT_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.statements) > 0),
     )
-    if not title_evidence or _is_vetoed(letter, rule):
+    if not title_evidence or _is_vetoed(letter, rule, title_evidence):
         return None
 
     subject_evidence = (
@@ -88,9 +89,11 @@ def _demands_payment(letter: LetterText) -> bool:
     )
 
 
-def _is_vetoed(letter: LetterText, rule: MatchRule) -> bool:
+def _is_vetoed(letter: LetterText, rule: MatchRule, title_evidence: float) -> bool:
+    # A lesser heading, such as that of an attached form, does not rule out the main one.
+    min_prominence = max(MIN_VETO_PROMINENCE, title_evidence - PROMINENCE_TOLERANCE)
     return (
-        measure_title_evidence(letter, rule.not_in_title) >= MIN_VETO_PROMINENCE
+        measure_title_evidence(letter, rule.not_in_title) >= min_prominence
         or count_keywords(letter, rule.not_in_text) > 0
         or (bool(rule.text) and count_keywords(letter, rule.text) == 0)
     )

@@ -41,7 +41,7 @@ late_charge:
 seizure:
   gloss: Property can be seized
   example: 財産の差押えを受けることがあります
-  pattern: 差し?押さ?え|滞納処分
+  pattern: 差し?押|滞納処分
 service_stop:
   gloss: The service can be stopped
   example: 利用停止となることがあります

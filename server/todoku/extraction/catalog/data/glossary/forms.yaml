@@ -150,3 +150,5 @@ terms:
   - 受理 | じゅり | 3 | accepted | The office has taken in the form.
   - 届出人 | とどけでにん | 3 | person who filed | The person who handed in the report.
   - 誓約 | せいやく | 4 | pledge | A written promise.
+  - 意思確認書 | いし かくにんしょ | 4 | form for your decision | The form on which you mark what you want to do.
+  - 希望調査 | きぼう ちょうさ | 4 | preference survey | It asks which dates or options suit you.

@@ -50,3 +50,4 @@ terms:
   - 入院保証金 | にゅういん ほしょうきん | 4 | hospital deposit | Money left on admission, which is set against the bill.
   - 直接支払制度 | ちょくせつ しはらい せいど | 4 | direct payment scheme | Your insurer sends the childbirth lump sum straight to the hospital.
   - 自由診療 | じゆう しんりょう | 4 | private treatment | Treatment that health insurance does not cover.
+  - 患者負担額 | かんじゃ ふたんがく | 4 | patient's share | The part of the cost that insurance does not cover.

@@ -151,3 +151,5 @@ terms:
   - 暫定 | ざんてい | 3 | provisional | The figure may be corrected later.
   - 償還払(い) | しょうかん ばらい | 4 | reimbursement | The cost is covered first and claimed back afterwards.
   - 振込人名義 | ふりこみにん めいぎ | 3 | sender name on a transfer | Enter it as the letter asks, so that the money can be matched to you.
+  - 返還 | へんかん | 3 | giving back | Check whether money or an item is coming to you or is wanted from you.
+  - 支払(い)口座 | しはらい こうざ | 3 | payment account | The bank account that is used for this.

@@ -321,6 +321,9 @@
     - If the offer interests you, check the minimum term and any cancellation fee before you sign up.
   phrase: decline
   terms:
+    販売代理店: The sender is a sales agent.
+    実質無料: The charge is only offset by discounts. Check what is left if you leave early.
+    キャッシュバック: Check when it comes and what you must do to claim it.
     キャンペーン: A sales offer. Its end date is not a deadline for you.
     初期費用: A one-off charge if you sign up.
     最低利用期間: How long you would be tied in.

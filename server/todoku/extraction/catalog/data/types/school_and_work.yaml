@@ -106,6 +106,7 @@
   match:
     title: {面談: parent-teacher meeting, 懇談: parents' meeting, 保護者会: parents' meeting, 授業参観: open class, 家庭訪問: home visit, 学校公開: open school, 入学説明会: briefing for new parents}
     subject: [school, nursery]
+  traits: [packing_list]
   title: Meeting at school
   summary:
     - The school is inviting you to a meeting with teachers or to watch a class.
