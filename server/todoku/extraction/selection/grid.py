@@ -14,8 +14,9 @@ from todoku.extraction.selection.geometry import (
 )
 
 # Distances are in heights of the cell from which a step starts.
-MAX_ROW_GAP = 55
-MAX_COLUMN_GAP = 6
+MAX_HORIZONTAL_GAP = 55
+MAX_VERTICAL_GAP = 6
+MIN_VERTICAL_GAP = 0.2
 # How far text, or a right-aligned value, can lie to the right of another cell of its column.
 MAX_TEXT_OFFSET = 6
 MAX_VALUE_OFFSET = 12
@@ -60,7 +61,7 @@ class Grid:
             other
             for other in self.list_row(cell)
             if other.box.center_x < box.left
-            and box.left - other.box.right <= MAX_ROW_GAP * box.height
+            and box.left - other.box.right <= MAX_HORIZONTAL_GAP * box.height
         ]
         if not cells_left:
             return None
@@ -87,7 +88,7 @@ class Grid:
             other
             for other in self.get_page_cells(cell)
             if other.box.center_y < box.top
-            and measure_vertical_gap(box, other.box) <= MAX_COLUMN_GAP * box.height
+            and measure_vertical_gap(box, other.box) <= MAX_VERTICAL_GAP * box.height
             and not is_same_row(box, other.box)
             and _is_same_column(cell, other, row)
         ]
@@ -112,7 +113,9 @@ def _is_same_column(cell: Cell, other: Cell, row: Sequence[Cell]) -> bool:
     if gap < 0:
         return True
     max_gap = MAX_TEXT_OFFSET if _get_right_cell(cell, other).has_words else MAX_VALUE_OFFSET
-    if gap > max_gap * cell.box.height:
+    # Text to the side that reaches down to `cell` is a taller cell of the same table row.
+    is_beside = measure_vertical_gap(cell.box, other.box) < MIN_VERTICAL_GAP * cell.box.height
+    if is_beside or gap > max_gap * cell.box.height:
         return False
     span = merge_boxes([cell.box, other.box])
     return all(measure_horizontal_gap(sibling.box, span) > 0 for sibling in row)

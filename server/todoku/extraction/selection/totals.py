@@ -9,6 +9,7 @@ from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.letter_amounts import list_siblings
+from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 MIN_ADDEND_COUNT = 2
@@ -17,6 +18,8 @@ MIN_ADDEND_COUNT = 2
 def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candidate[int]]:
     """Lower the score of list items, and raise the result of a calculation above its operands."""
     by_cell = {amount.cell: _discount_list_item(amount, amounts) for amount in amounts}
+    surcharge_label = load_vocabulary().markers.surcharge_label
+    surcharges = {amount.value for amount in amounts if amount.has_label(surcharge_label)}
 
     def list_amounts(path: Iterable[Cell]) -> list[Candidate[int]]:
         return [by_cell[cell] for cell in path if cell in by_cell and by_cell[cell].value]
@@ -31,6 +34,8 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
                 by_cell[parts[-1].cell] = _raise_above(parts[-1], [by_cell[total.cell]])
             elif parts:
                 by_cell[total.cell] = _raise_above(by_cell[total.cell], parts)
+        if principals := _find_principals(total, amounts, surcharges):
+            by_cell[total.cell] = _raise_above(by_cell[total.cell], principals)
     return list(by_cell.values())
 
 
@@ -71,3 +76,11 @@ def _find_addends(
         if running_sum == total.value and count >= MIN_ADDEND_COUNT:
             return [*neighbors[:count], *_find_addends(neighbors[count - 1], neighbors[count:])]
     return []
+
+
+def _find_principals(
+    total: Candidate[int], amounts: Sequence[Candidate[int]], surcharges: set[int]
+) -> list[Candidate[int]]:
+    """Return the amounts, anywhere in the letter, that one or all surcharges raise to `total`."""
+    differences = {yen for yen in [*surcharges, sum(surcharges)] if 0 < yen < total.value / 2}
+    return [amount for amount in amounts if total.value - amount.value in differences]

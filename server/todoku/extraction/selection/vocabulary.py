@@ -40,6 +40,7 @@ class Markers(DataModel):
     audience_heading: Wording
     presence_request: Wording
     table_entry: Wording
+    surcharge_label: Wording
     contact_details: Wording
 
 

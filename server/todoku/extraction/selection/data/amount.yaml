@@ -197,7 +197,12 @@ modifiers:
     weight: -3
   - meaning: the receipt for the previous bill
     example: 口座振替済のお知らせ(前回分)
-    pattern: 振替済の|(前回|前月|先月).{0,8}(領収|振替)|領収.{0,8}(前回|前月|口座振替)
+    pattern: (前回|前月|先月).{0,8}(領収[証書の]|振替済の)|(領収|振替済).{0,8}(前回|前月)
+    scope: heading
+    weight: -3
+  - meaning: the receipt for a debit, which a meter slip prints below the coming bill
+    example: 口座振替済のお知らせ
+    pattern: 振替済の|領収.{0,8}口座振替
     scope: heading
     weight: -2.5
   - meaning: a bound, an estimate, a unit price or the value of a gift

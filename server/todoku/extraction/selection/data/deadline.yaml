@@ -246,6 +246,11 @@ modifiers:
       meaning: a note in parentheses about closed days
       example: (土日祝日を除く)
       pattern: \(
+  - meaning: the end of a sales promotion
+    example: 特典
+    pattern: 特典|キャンペーン|キャッシュバック|プレゼント|今なら|無利息
+    scope: heading
+    weight: -3
   - meaning: a sample of a filled-in form
     example: 記入例
     pattern: ^\W*(記入|記載)(例|見本)\W*$

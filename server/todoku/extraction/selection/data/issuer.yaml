@@ -48,7 +48,7 @@ names:
     example: 青嶺記念病院
     pattern: >-
       (学校法人|[国公]立大学法人|医療法人(社団|財団)?|社会福祉法人)?
-      (?P<name>[^\W\d]{2,20}(大学|学校|学院|幼稚園|保育園|保育所|こども園|病院|クリニック|医院|診療所))
+      (?P<name>[^\W\d]{2,20}(大学|学校|学院|幼稚園|保育園|保育所|こども園|病院|クリニック|医院|診療所|歯科|薬局))
     weight: 6.5
   - meaning: a nonprofit or professional body after its legal form
     example: 一般社団法人若葉柔道倶楽部

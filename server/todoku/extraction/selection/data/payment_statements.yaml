@@ -211,8 +211,8 @@ rules:
     kinds: [paid]
 
   # No money changes hands.
-  - meaning: this is not a bill
+  - meaning: this is not a bill, or there is nothing to pay
     example: これは請求書ではありません
-    pattern: (請求書|納付書|請求するもの)では(あり|ござい)ません
+    pattern: (請求書|納付書|請求するもの)では(あり|ござい)ません|(支払い|請求|ご負担)は(あり|ござい)ません
     weight: 3
     kinds: [none, direct_debit, refund, paid]
