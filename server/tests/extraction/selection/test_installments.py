@@ -69,6 +69,12 @@ def test_reads_one_installment_from_each_slip():
     assert list_schedule(select_from_layout(*SLIPS)) == EXPECTED_SCHEDULE
 
 
+def test_expiry_of_each_slip_is_not_an_installment():
+    slips = [f"{slip}\n使用期限 | 2028/0{index + 1}/15" for index, slip in enumerate(SLIPS)]
+
+    assert list_schedule(select_from_layout(*slips)) == EXPECTED_SCHEDULE
+
+
 def test_pay_ahead_slip_is_not_an_installment():
     pay_ahead_slip = "全期前納用\n納付額 | 110,500円\n納期限 | 2026/06/30"
 

@@ -90,6 +90,8 @@ def rank_candidates(candidates: Iterable[Candidate[Value]]) -> list[Candidate[Va
 def _merge_copies(copies: Sequence[Candidate[Value]]) -> Candidate[Value]:
     weights = load_weights().scoring
     best = max(copies, key=lambda candidate: candidate.score)
+    if best.score < weights.min_repeated_score:
+        return best
     # Equal values under one table header are separate rows, not copies.
     label_count = len({copy.label.page_box for copy in copies if copy.label})
     repetition_count = min(max(label_count - 1, 0), weights.max_repetition_count)

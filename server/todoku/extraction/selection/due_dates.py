@@ -22,9 +22,19 @@ def list_due_dates(dates: LetterDates) -> list[Candidate[date]]:
         for candidate in map(score_as_deadline, dates.dates)
         if candidate.score >= min_score and candidate.allows_kind(DeadlineKind.PAY)
     ]
+    labeled = _drop_weakly_labeled(labeled)
     if len({candidate.value for candidate in labeled}) >= MIN_SERIES_LENGTH:
         return labeled
     return labeled + _find_future_series(dates)
+
+
+def _drop_weakly_labeled(due_dates: list[Candidate[date]]) -> list[Candidate[date]]:
+    """Beside several explicit due dates, a slip's "usable until" dates are not installments."""
+    min_score = load_weights().installments.min_explicit_date_score
+    explicit_days = {due_date.value for due_date in due_dates if due_date.score >= min_score}
+    if len(explicit_days) <= 1:
+        return due_dates
+    return [due_date for due_date in due_dates if due_date.score >= min_score or not due_date.label]
 
 
 def _find_future_series(dates: LetterDates) -> list[Candidate[date]]:

@@ -89,6 +89,7 @@ def _score_zero_bill(amounts: Sequence[Candidate[int]]) -> float:
         amount.score
         for amount in amounts
         if amount.value == 0
+        and amount.allows_kind(AmountKind.DUE)
         and amount.score >= load_weights().payment.threshold
         and not any(other.value for other in list_siblings(amount, amounts))
     )

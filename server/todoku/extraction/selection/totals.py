@@ -35,7 +35,9 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
             elif parts:
                 by_cell[total.cell] = _raise_above(by_cell[total.cell], parts)
         if principals := _find_principals(total, amounts, surcharges):
-            by_cell[total.cell] = _raise_above(by_cell[total.cell], principals)
+            by_cell[total.cell] = _raise_above(by_cell[total.cell], principals).raise_score_to(
+                load_weights().amount.total_with_surcharge
+            )
     return list(by_cell.values())
 
 

@@ -15,6 +15,7 @@ class ScoringWeights(DataModel):
     second_evidence_factor: float
     repetition_bonus: float
     max_repetition_count: int
+    min_repeated_score: float
 
 
 class DeadlineWeights(DataModel):
@@ -48,6 +49,7 @@ class AmountWeights(DataModel):
     barcode: float
     only_amount: float
     result_over_operand: float
+    total_with_surcharge: float
     min_remainder_score: float
     min_total_score: float
     first_installment: float
@@ -68,6 +70,7 @@ class PaymentWeights(DataModel):
 
 class InstallmentWeights(DataModel):
     min_date_score: float
+    min_explicit_date_score: float
     series_score: float
     min_table_amount_score: float
     min_slip_amount_score: float

@@ -28,7 +28,7 @@ labels:
     kinds: [due, direct_debit]
   - meaning: amount received or already paid
     example: 領収金額
-    pattern: (領収|受領|(納付|納入|支払|振替|引落|入金|収納|決済)済|既納付?|既払|寄附|寄付)(合計)?(金額|税額|額)
+    pattern: (領収|受領|(納付|納入|支払|振替|引落|入金|収納|決済)済|既納付?|既払|寄附|寄付)(合計)?(金額|税額|額)(合計)?
     weight: 7
     kinds: [paid]
   - meaning: amount to be refunded or granted

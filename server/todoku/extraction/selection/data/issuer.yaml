@@ -69,7 +69,7 @@ names:
     weight: 4
   - meaning: any other name that ends like an organization's
     example: 民事訴訟通達管理センター
-    pattern: ^(?P<name>[^\W\d]{2,20}?(センター|機構|協会|組合|事務局|事務所|委員会|郵便局|電力|ガス|不動産|運輸|急便|クラブ|サポート|[省庁局店]))(長|[A-Z]|$)
+    pattern: ^(?P<name>[^\W\d]{2,20}?(センター|機構|協会|組合|事務局|事務所|委員会|郵便局|電力|ガス|不動産|運輸|急便|クラブ|サポート|[省庁局室]|(?<![本支])店))(長|[A-Z]|$)
     weight: 3
 
 modifiers:

@@ -19,6 +19,9 @@ same_row_joins:
   - meaning: a number filled in after a printed era, "year" or "month"
     example: "月\n19"
     pattern: (令和|年)\n[0-9]{1,2}([年月]|$)|月\n[0-9]{1,2}(日|$)
+  - meaning: the headers of two digit boxes, such as thousands and hundreds
+    example: "千\n百"
+    pattern: ^[億万千百十]\n[万千百十円]$
   - meaning: a date, then its weekday
     example: "10/26\n(月)"
     pattern: '[0-9日]\n\([月火水木金土日]'

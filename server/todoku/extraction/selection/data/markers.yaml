@@ -58,9 +58,9 @@ table_entry:
   example: なし
   pattern: ^(なし|あり|無し?|有り?|無制限|無料|免除|対象外|未定|同[上左]|[0-9.,]+(%|等級|人|名|件|点|m[3³]?|kWh))$
 surcharge_label:
-  meaning: a demand fee, a handling fee or a late charge
+  meaning: a demand fee, a handling fee, a late charge or consumption tax
   example: 督促手数料
-  pattern: (督促|事務|収納|発行)(手数)?[料費]|延滞[金税]|損害金
+  pattern: (督促|事務|収納|発行)(手数)?[料費]|延滞[金税]|損害金|^消費税
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

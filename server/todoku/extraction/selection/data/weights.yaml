@@ -7,6 +7,7 @@ scoring:
   second_evidence_factor: 0.15 # The share of a second label or phrase that is added to the best.
   repetition_bonus: 0.6 # For each further labeled copy of a value, as on a payment slip.
   max_repetition_count: 2
+  min_repeated_score: 5 # Slips repeat their line items too, so a weak label earns no bonus.
 
 deadline:
   # The score that a date must beat, by what the document type leads us to expect.
@@ -17,7 +18,7 @@ deadline:
   # Added for a date that has no known label.
   installment_name: 6 # Its row or column is named like "2nd installment".
   large_print: 0.9
-  weekday: 2.5 # A printed weekday marks a day on which something happens.
+  weekday: 2.6 # A printed weekday marks a day on which something happens.
   weekday_in_prose: 1
   # Added by what the rest of the letter says.
   unexplained_future_date: 2 # Outside a sentence, with no evidence for or against it.
@@ -41,6 +42,7 @@ amount:
   barcode: 4 # The digits under a payment barcode encode this amount.
   only_amount: 1.5 # The letter prints no other sum of money.
   result_over_operand: 1.5 # How far a verified sum or difference outranks its best operand.
+  total_with_surcharge: 6 # The least score of an amount that is another plus a fee or tax.
   min_remainder_score: 6.5 # A last part with this strong a label is what remains after deductions.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
   first_installment: 8 # The least score of the first installment or monthly deduction.
@@ -59,6 +61,7 @@ payment:
 
 installments:
   min_date_score: 4
+  min_explicit_date_score: 7
   series_score: 5 # One of several future dates under a header that is not a known due date label.
   min_table_amount_score: -1 # Below this, the label says that the amount is something else.
   min_slip_amount_score: 4 # For an amount that is not in the row or column of its date.
