@@ -7,7 +7,7 @@ from todoku.extraction.explanation.wording import load_patterns
 
 # A heading such as "what to bring" or "documents needed", or "bring the following": 持ち物
 LIST_START = re.compile(
-    r"持ち(物|もの)|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
+    r"持ち(物|もの)|持ってくる|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
     r"|(提出|お持ち)(する|いただく|していただく)(もの|書類|資料)|(もの|書類).{0,2}(持って|お持ち|持参)"
     r"|下記の(資料|書類)"
 )

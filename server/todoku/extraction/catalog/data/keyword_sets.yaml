@@ -62,6 +62,7 @@ reassessment:
   更正(決定: corrected assessment
   変更(決定: changed assessment
   税額変更: change of the tax amount
+  保険料の精算: final calculation of the premium
 demand:
   督促: formal demand
   催告: further demand
@@ -270,6 +271,7 @@ arrears_statements:
   期日を過ぎております: is past its due date
   期限を過ぎております: is past its due date
   お支払いはお済み: have you paid
+  残高不足のためできませんでした: failed for lack of funds
 
 # Words that nearly every letter prints.
 letter_labels:
@@ -578,6 +580,8 @@ employer:
   人事総務: personnel and general affairs
   社員番号: employee number
   就業規則: work rules
+  定期健康診断: workplace check-up
+  事業所負担: paid by the employer
 neighborhood:
   自治会: residents' association
   町内会: neighborhood association
@@ -591,6 +595,7 @@ medical_care:
   再診料: repeat visit fee
   調剤: dispensing
   医療法人: medical corporation
+  クリニック: clinic
 court:
   口頭弁論期日: hearing date
   督促異議: objection to a payment order

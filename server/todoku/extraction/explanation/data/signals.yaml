@@ -230,3 +230,15 @@ addressee_only:
   example: 本人限定受取郵便物
   pattern: 本人限定受取郵便
   unless: □
+fasting:
+  gloss: The reader must not eat beforehand
+  example: 当日は朝食をとらずにお越しください
+  pattern: 絶食|(朝食|食事|飲食)[をは]?(とらず|とらない|摂らず|控え|しない)
+voucher:
+  gloss: There is a voucher
+  example: 受診券
+  pattern: 受診券|クーポン券
+student_deferral:
+  gloss: A student deferral was approved
+  example: 学生納付特例申請承認通知書
+  pattern: 学生納付特例(申請)?承認

@@ -75,3 +75,4 @@ terms:
   - 団体信用生命保険 | だんたい しんよう せいめい ほけん | 3 | loan life insurance | It settles the loan if the borrower dies.
   - 組戻し | くみもどし | 4 | recall of a transfer | Asking for a transfer to be sent back.
   - 出資金 | しゅっしきん | 3 | member's share | The stake that you put in on joining a co-operative.
+  - 融資残高 | ゆうし ざんだか | 4 | loan balance | What is still owed in total.

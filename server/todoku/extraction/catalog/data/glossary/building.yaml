@@ -45,3 +45,4 @@ terms:
   - 修繕積立一時金 | しゅうぜん つみたて いちじきん | 5 | one-off repair levy | An extra charge on owners for major repairs.
   - 管理規約 | かんり きやく | 3 | building rules | The rules that bind owners and residents.
   - 理事会 | りじかい | 3 | board | The committee that runs the association.
+  - 汲み置き | くみおき | 4 | storing water | Filling containers before the water goes off.

@@ -43,3 +43,4 @@ terms:
   - 査定 | さてい | 3 | valuation | An estimate of what something is worth.
   - 自主回収 | じしゅ かいしゅう | 5 | voluntary recall | The maker is taking a product back because of a fault.
   - 実質無料 | じっしつ むりょう | 4 | effectively free | A charge that is offset by discounts. Check what is left if you leave early.
+  - 契約事務手数料 | けいやく じむ てすうりょう | 4 | sign-up fee | A one-off charge for setting up a contract.

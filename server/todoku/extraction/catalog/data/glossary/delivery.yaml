@@ -27,3 +27,5 @@ terms:
   - 料金不足 | りょうきん ぶそく | 4 | not enough postage | The missing postage is collected or the item is returned.
   - 配達証明 | はいたつ しょうめい | 4 | proof of delivery | The sender gets a record of the day that you received it.
   - 輸入消費税 | ゆにゅう しょうひぜい | 4 | import consumption tax | Consumption tax on goods from abroad.
+  - 住所不明 | じゅうしょ ふめい | 4 | address unclear | The carrier could not find or confirm the address.
+  - 返送料 | へんそうりょう | 3 | return postage | The cost of sending something back.

@@ -152,3 +152,4 @@ terms:
   - 誓約 | せいやく | 4 | pledge | A written promise.
   - 意思確認書 | いし かくにんしょ | 4 | form for your decision | The form on which you mark what you want to do.
   - 希望調査 | きぼう ちょうさ | 4 | preference survey | It asks which dates or options suit you.
+  - 更新申請書 | こうしん しんせいしょ | 4 | renewal form | The form for keeping something valid.

@@ -57,3 +57,4 @@ terms:
   - 再契約 | さいけいやく | 4 | new contract | Signing again after a fixed term ends.
   - 立(ち)退(き)料 | たちのきりょう | 5 | compensation for moving out | Money that a landlord offers when asking a tenant to leave.
   - 駐車場使用料 | ちゅうしゃじょう しようりょう | 4 | parking fee | The charge for your parking space.
+  - 水道光熱費 | すいどう こうねつひ | 4 | utility costs | Water, electricity and gas together.

@@ -60,3 +60,4 @@ terms:
   - 給与照会 | きゅうよ しょうかい | 5 | enquiry to your employer | A question to your employer about your wages, which can come before seizure.
   - 公示送達 | こうじ そうたつ | 4 | service by public notice | A letter can count as delivered even if your address is unknown.
   - 随時課税 | ずいじ かぜい | 4 | tax charged out of cycle | It is billed outside the usual instalments.
+  - 法定納期限 | ほうてい のうきげん | 4 | legal due date | The date set by law, from which late charges are counted.

@@ -51,3 +51,5 @@ terms:
   - 直接支払制度 | ちょくせつ しはらい せいど | 4 | direct payment scheme | Your insurer sends the childbirth lump sum straight to the hospital.
   - 自由診療 | じゆう しんりょう | 4 | private treatment | Treatment that health insurance does not cover.
   - 患者負担額 | かんじゃ ふたんがく | 4 | patient's share | The part of the cost that insurance does not cover.
+  - 事業所負担 | じぎょうしょ ふたん | 4 | covered by the employer | Your employer bears this cost.
+  - 食物アレルギー | しょくもつ あれるぎー | 4 | food allergy | Tell the sender about any that apply.

@@ -44,3 +44,4 @@ terms:
   - 意見の聴取 | いけん の ちょうしゅ | 5 | hearing | Your chance to give your side before a decision.
   - 車庫証明 | しゃこ しょうめい | 4 | parking space certificate | Proof that you have somewhere to keep the car.
   - 放置車両 | ほうち しゃりょう | 4 | illegally parked vehicle | A vehicle that was left where parking is not allowed.
+  - 重課 | じゅうか | 4 | higher tax rate | A surcharge, typically on an older vehicle.

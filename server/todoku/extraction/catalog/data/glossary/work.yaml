@@ -42,3 +42,4 @@ terms:
   - 再就職手当 | さいしゅうしょく てあて | 4 | re-employment allowance | A benefit for finding a new job early.
   - 休業補償 | きゅうぎょう ほしょう | 4 | compensation for time off work | Money for wages lost through injury or illness.
   - 移換 | いかん | 4 | transfer of pension savings | Moving your savings to another plan, for example after leaving a job.
+  - 給与控除 | きゅうよ こうじょ | 4 | deduction from wages | It is taken off before your wages reach you.

@@ -100,7 +100,7 @@
   category: city_hall
   match:
     title: [bill, assessment, reassessment, debit_notice]
-    subject: {保育料: nursery fee, 利用者負担額: user's share of the fee, 副食費: meal fee, 育成料: after-school club fee}
+    subject: {保育料: nursery fee, 利用者負担額: user's share of the fee, 副食費: meal fee, 児童クラブ: after-school club, 学童: after-school club, 育成料: after-school club fee}
     not_in_title: [demand, failed_debit]
   deadline_kind: pay
   amount_kind: direct_debit

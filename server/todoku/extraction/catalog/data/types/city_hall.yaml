@@ -62,6 +62,7 @@
   guides: [my-number-card, renewing-period-of-stay]
   phrase: renew_card
   terms:
+    特例期間: The extra time that city hall can add while your visa renewal is pending.
     <<: *my_number_renewal_terms
     在留期間: For most foreign residents, the card ends when this does.
 
@@ -173,7 +174,10 @@
     - This is an invitation to a health check-up or screening.
   steps:
     - Check which tests are offered to you and whether there is a charge (自己負担).
-    - Take this letter and any voucher (受診券) with you when you go.
+    - when: fasting
+      text: The letter has rules about not eating beforehand, so check them the day before.
+    - when: voucher
+      text: Keep the voucher (受診券) for the day.
   phrase: book_checkup
   terms:
     受診券: Hand this in at the clinic.
@@ -183,7 +187,6 @@
 
 - id: vaccination_notice
   category: city_hall
-  has_variable_category: true
   match:
     title: {予防接種: vaccination, ワクチン: vaccine, 接種券: vaccination voucher, 定期接種: routine vaccination}
   deadline_kind: visit

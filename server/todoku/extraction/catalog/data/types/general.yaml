@@ -163,6 +163,7 @@
   match:
     title: {納付済額: amount paid so far, 納付額のお知らせ: notice of the amount paid, 納付確認書: confirmation of payments, 納付証明書: certificate of payments, 支払証明書: certificate of payments, 納付額証明: certificate of the amount paid, 納付額確認: confirmation of the amount paid}
     not_in_text: due_labels
+  amount_kind: paid
   is_information_only: true
   title: Record of payments
   summary:

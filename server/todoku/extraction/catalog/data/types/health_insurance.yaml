@@ -314,7 +314,7 @@
   match:
     title: {申告: declaration}
     subject: national_health_insurance
-    not_in_title: [resident_tax, {確定申告: income tax return, 控除: deduction}]
+    not_in_title: [resident_tax, {確定申告: income tax return, 申告用: for use in a return, 納付: payment, 証明: certificate, 控除: deduction}]
   deadline_kind: submit
   title: Income form for health insurance
   summary:

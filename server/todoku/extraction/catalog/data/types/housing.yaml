@@ -75,6 +75,22 @@
     共益費: Your share of the upkeep of halls and other shared areas.
     日割: Only part of the month is charged.
 
+- id: dormitory_fee
+  category: housing
+  match:
+    title: [bill, payment_request, debit_notice, {寮費: dormitory fee}]
+    subject: {寮費: dormitory fee, 寄宿料: dormitory fee, 宿舎費: lodging fee, 社宅使用料: company housing rent}
+    not_in_title: [form, demand, {学費: tuition, 授業料: tuition, 学納金: school fees}]
+  deadline_kind: pay
+  amount_kind: due
+  expects_amount: true
+  title: Dormitory or company housing fee
+  summary:
+    - This shows the charges for your room in a dormitory or company housing.
+  steps:
+    - Check each item against what you agreed to.
+  phrase: ask_breakdown
+
 - id: rent_change
   category: housing
   match:

@@ -19,6 +19,7 @@
   guides: [national-pension, pension-exemptions, paying-bills]
   phrase: pension_exemption
   terms:
+    免除: On a low income you can apply for this instead.
     国民年金保険料: Residents aged 20 to 59 owe this unless a workplace pension covers them.
     納付期限: Each month's contribution has to be in by the end of the next month.
     使用期限: The slip stops working after this day.
@@ -64,7 +65,10 @@
     - Your application to waive or defer National Pension contributions has been approved.
     - It covers only the months shown as the approved period (承認期間).
   steps:
-    - Check whether it is a full or a partial waiver. A partly waived month counts as unpaid unless you pay the rest.
+    - when: student_deferral
+      text: Apply again for each year that you are a student. The year runs from April to March.
+    - unless: student_deferral
+      text: Check whether it is a full or a partial waiver. A partly waived month counts as unpaid unless you pay the rest.
     - Keep this notice. You can make up these months within ten years to raise your pension.
   guides: [pension-exemptions, national-pension]
   phrase: ask_result

@@ -231,7 +231,7 @@
   match:
     title: {申告: declaration}
     subject: resident_tax
-    not_in_title: {納税管理人: tax agent, 確定申告: income tax return, 保険: insurance, 扶養控除等: dependants form, 特例申請: one-stop application}
+    not_in_title: {納税管理人: tax agent, 確定申告: income tax return, 申告用: for use in a return, 納付: payment, 証明: certificate, 保険: insurance, 扶養控除等: dependants form, 特例申請: one-stop application}
   deadline_kind: submit
   title: Residence tax declaration
   summary:
@@ -276,7 +276,7 @@
   category: tax
   match:
     title: {確定申告: income tax return}
-    not_in_title: {見直し: review, お尋ね: inquiry, 控除証明: deduction certificate}
+    not_in_title: {見直し: review, お尋ね: inquiry, 申告用: for use in a return, 控除証明: deduction certificate}
   deadline_kind: submit
   title: Income tax return
   summary:
