@@ -138,7 +138,9 @@ def test_salary_deduction_gives_the_first_month():
     assert fields.amount_yen == 16_000
 
 
-@pytest.mark.parametrize("layout", ["還付額 3,200円", "合計 ▲3,200円", "ご請求金額 | -3,200円"])
+@pytest.mark.parametrize(
+    "layout", ["還付額 3,200円", "合計 ▲3,200円", "電気料金 | 1,800円\nご請求金額 | -3,200円"]
+)
 def test_credit_is_never_due(layout):
     assert select_from_layout(layout).amount_kind != AmountKind.DUE
 

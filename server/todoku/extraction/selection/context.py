@@ -35,7 +35,7 @@ class ValueContext:
 def describe_value(value: Cell, grid: Grid) -> ValueContext:
     page_cells = grid.get_page_cells(value)
     text_height = median(cell.box.height for cell in page_cells)
-    row_neighbors = grid.find_left(value), next(grid.walk_right(value), None)
+    row_neighbors = grid.find_left(value), grid.find_right(value)
     return ValueContext(
         labels=tuple(find_labels(value, grid)),
         text_before=_SENTENCE_END.split(value.line.text[: value.start])[-1],

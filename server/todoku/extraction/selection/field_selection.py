@@ -5,7 +5,7 @@ from datetime import date
 
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD, ExtractedInstallment
-from todoku.extraction.selection.confidence import rate_selection
+from todoku.extraction.selection.confidence.ratings import rate_selection
 from todoku.extraction.selection.issuer import select_issuer
 from todoku.extraction.selection.paragraphs import join_paragraphs
 from todoku.extraction.selection.priors import Priors

@@ -32,6 +32,9 @@ class Grid:
         # Every value of a table walks over the same neighbors.
         self.find_left = cache(self._find_left)
         self.find_above = cache(self._find_above)
+        self.find_right = cache(self._find_right)
+        self.find_below = cache(self._find_below)
+        self.list_row = cache(self._list_row)
 
     def get_page_cells(self, cell: Cell) -> Sequence[Cell]:
         return self._cells_by_page[cell.line.page_index]
@@ -43,12 +46,12 @@ class Grid:
         return _walk_cells(cell, self.find_above)
 
     def walk_right(self, cell: Cell) -> Iterator[Cell]:
-        return _walk_cells(cell, self._find_right)
+        return _walk_cells(cell, self.find_right)
 
     def walk_down(self, cell: Cell) -> Iterator[Cell]:
-        return _walk_cells(cell, self._find_below)
+        return _walk_cells(cell, self.find_below)
 
-    def list_row(self, cell: Cell) -> list[Cell]:
+    def _list_row(self, cell: Cell) -> list[Cell]:
         """Return the other cells at the height of `cell`."""
         page_cells = self.get_page_cells(cell)
         return [

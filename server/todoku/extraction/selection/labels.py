@@ -109,7 +109,7 @@ def _is_misaligned(cell: Cell, value: Cell) -> bool:
 
 def _has_row_value(label: Cell, value: Cell, grid: Grid) -> bool:
     """`label` already names a value of the same type on its right."""
-    neighbor = next(grid.walk_right(label), None)
+    neighbor = grid.find_right(label)
     return neighbor is not None and type(neighbor.match) is type(value.match)
 
 

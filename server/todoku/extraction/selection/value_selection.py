@@ -7,32 +7,32 @@ from datetime import date
 
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.amounts.letter_amounts import collect_amounts
+from todoku.extraction.selection.amounts.payment import PaymentChoice, select_payment
+from todoku.extraction.selection.amounts.statements import score_amount_kinds
+from todoku.extraction.selection.amounts.totals import prefer_totals
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import split_into_cells
-from todoku.extraction.selection.deadline import (
+from todoku.extraction.selection.confidence.unread_values import UnreadValues, find_unread_values
+from todoku.extraction.selection.dates.deadline import (
     DeadlineChoice,
     select_deadline,
     select_transfer_date,
 )
+from todoku.extraction.selection.dates.letter_dates import LetterDates, collect_dates
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.installment_pairing import Installment
-from todoku.extraction.selection.installments import (
-    MIN_INSTALLMENT_COUNT,
-    Schedule,
-    find_schedule,
-)
-from todoku.extraction.selection.letter_amounts import collect_amounts
-from todoku.extraction.selection.letter_dates import LetterDates, collect_dates
-from todoku.extraction.selection.payment import PaymentChoice, select_payment
-from todoku.extraction.selection.priors import Priors, apply_presence_request
-from todoku.extraction.selection.schedule_check import (
+from todoku.extraction.selection.installments.completeness import (
     has_later_due_dates,
     is_one_of_several_installments,
     is_schedule_complete,
 )
-from todoku.extraction.selection.statements import score_statements
-from todoku.extraction.selection.totals import prefer_totals
-from todoku.extraction.selection.unread_values import UnreadValues, find_unread_values
+from todoku.extraction.selection.installments.pairing import Installment
+from todoku.extraction.selection.installments.schedule import (
+    MIN_INSTALLMENT_COUNT,
+    Schedule,
+    find_schedule,
+)
+from todoku.extraction.selection.priors import Priors, apply_presence_request
 
 
 @dataclass(frozen=True)
@@ -58,7 +58,7 @@ def select_values(
     payment = select_payment(
         amounts=prefer_totals(amounts, grid),
         scheduled_amounts=[installment.amount for installment in schedule.unpaid_installments],
-        statement_scores=score_statements(grid),
+        kind_scores=score_amount_kinds(grid, priors),
         priors=priors,
     )
     selection = ValueSelection(
@@ -73,10 +73,9 @@ def select_values(
         return selection
     if schedule.unpaid_installments:
         return _apply_schedule(selection, schedule, grid)
-    has_unread_schedule = is_one_of_several_installments(
-        payment.candidate, amounts
-    ) or has_later_due_dates(schedule, selection.deadline.candidate)
-    return replace(selection, may_hide_installment=has_unread_schedule)
+    has_other_amounts = is_one_of_several_installments(payment.candidate, amounts)
+    has_other_dates = has_later_due_dates(schedule, selection.deadline.candidate)
+    return replace(selection, may_hide_installment=has_other_amounts or has_other_dates)
 
 
 def _apply_schedule(selection: ValueSelection, schedule: Schedule, grid: Grid) -> ValueSelection:

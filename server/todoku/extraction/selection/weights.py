@@ -63,6 +63,7 @@ class PaymentWeights(DataModel):
     other_payment_method: float
     usually_no_payment: float
     information_only: float
+    min_zero_total_score: float
     specific_label: float
     tolerated_statement_deficit: float
     max_statement_score: float

@@ -55,6 +55,7 @@ payment:
   other_payment_method: -1 # Added for due or direct debit, when the type usually has the other.
   usually_no_payment: 1.5 # Added to `threshold` for a type that usually has no amount.
   information_only: 4.5 # Added in its place for a type that asks nothing at all.
+  min_zero_total_score: 7.4 # A zero or negative amount with a weaker label is only an item.
   specific_label: 1.5 # The label allows this amount kind and no other.
   tolerated_statement_deficit: 2.5 # How far statements and type may favor another kind unnoticed.
   max_statement_score: 7 # The cap on the sum of payment_statements.yaml weights for one kind.

@@ -5,10 +5,10 @@ from dataclasses import replace
 from itertools import accumulate
 
 from todoku.extraction.result import AmountKind
+from todoku.extraction.selection.amounts.letter_amounts import list_siblings
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.letter_amounts import list_siblings
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from datetime import date
 
+from todoku.extraction.selection.amounts.letter_amounts import list_siblings
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.installments import MIN_INSTALLMENT_COUNT, Schedule
-from todoku.extraction.selection.letter_amounts import list_siblings
+from todoku.extraction.selection.installments.schedule import MIN_INSTALLMENT_COUNT, Schedule
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

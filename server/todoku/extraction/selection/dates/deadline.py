@@ -6,8 +6,8 @@ from datetime import date
 from todoku.extraction.parsing.duration import Duration
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.candidates import Candidate, rank_candidates
-from todoku.extraction.selection.deadline_scoring import score_as_deadline
-from todoku.extraction.selection.letter_dates import LetterDates
+from todoku.extraction.selection.dates.deadline_scoring import score_as_deadline
+from todoku.extraction.selection.dates.letter_dates import LetterDates
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.scoring import score_candidate
 from todoku.extraction.selection.selected_fields import ArrivalPeriod

@@ -7,8 +7,8 @@ from datetime import date
 from todoku.extraction.parsing.dates import DateMatch
 from todoku.extraction.result import DeadlineKind
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.deadline_scoring import score_as_deadline
-from todoku.extraction.selection.letter_dates import LetterDates
+from todoku.extraction.selection.dates.deadline_scoring import score_as_deadline
+from todoku.extraction.selection.dates.letter_dates import LetterDates
 from todoku.extraction.selection.weights import load_weights
 
 MIN_SERIES_LENGTH = 3

@@ -17,8 +17,8 @@ from todoku.extraction.parsing.year_inference import (
 from todoku.extraction.parsing.years import find_fiscal_years, find_months
 from todoku.extraction.result import MAX_DATE, MIN_DATE
 from todoku.extraction.selection.candidates import Candidate, list_candidates
+from todoku.extraction.selection.dates.issue_date import select_issue_date
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.issue_date import select_issue_date
 from todoku.extraction.selection.spelling import list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
 

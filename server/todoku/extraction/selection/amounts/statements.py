@@ -1,14 +1,37 @@
-"""Weigh what a letter says about how its money moves."""
+"""Weigh how a letter's money moves, by what the letter says and by its type."""
 
 from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
+_BILL_KINDS = {AmountKind.DUE, AmountKind.DIRECT_DEBIT}
 
-def score_statements(grid: Grid) -> dict[AmountKind, float]:
+
+def score_amount_kinds(grid: Grid, priors: Priors) -> dict[AmountKind, float]:
+    return {
+        kind: statement_score + _weigh_prior(kind, statement_score, priors)
+        for kind, statement_score in _score_statements(grid).items()
+    }
+
+
+def _weigh_prior(kind: AmountKind, statement_score: float, priors: Priors) -> float:
+    weights = load_weights().payment
+    weight = weights.usual_kind_if_broad if priors.is_broad else weights.usual_kind
+    # Any bill can be paid either way, so a statement in the letter nearly cancels the type's lead.
+    if statement_score > 0 and {kind, priors.amount_kind} == _BILL_KINDS:
+        return weight + weights.other_payment_method
+    if not priors.is_recognized or kind is not priors.amount_kind:
+        return 0
+    if kind is not AmountKind.NONE:
+        return weight
+    return weights.information_only if priors.is_information_only else weights.usually_no_payment
+
+
+def _score_statements(grid: Grid) -> dict[AmountKind, float]:
     """Return the evidence for each amount kind. A rule counts once, however often it matches."""
     statements = [canonicalize_text(text) for text in _list_statements(grid)]
     rules = [

@@ -4,8 +4,11 @@ from collections.abc import Sequence
 
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
 from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.confidence.missing_values import (
+    is_amount_missing,
+    is_deadline_missing,
+)
 from todoku.extraction.selection.legibility import check_weekday, combine_scores, get_digit_score
-from todoku.extraction.selection.missing_values import is_amount_missing, is_deadline_missing
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.selected_fields import Doubt
 from todoku.extraction.selection.value_selection import ValueSelection
@@ -66,6 +69,7 @@ def _rate_amount(selection: ValueSelection) -> float:
     if _may_include_yen_sign(amount, selection.amounts):
         return weights.conflict
     ratings = [margin_rating, _rate_legibility(amount, selection.amounts)]
+    ratings += [_rate_legibility(row.amount, selection.amounts) for row in selection.installments]
     if not selection.installments:
         ratings.append(_rate_surplus(amount.score - weights.sufficient_amount_score))
         ratings.append(_rate_unused_label(amount, selection.unread_values.amount_score))

@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from datetime import date
 
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.due_dates import list_due_dates
+from todoku.extraction.selection.dates.letter_dates import LetterDates
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.installment_pairing import Installment, pair_dates_with_amounts
-from todoku.extraction.selection.letter_dates import LetterDates
+from todoku.extraction.selection.installments.due_dates import list_due_dates
+from todoku.extraction.selection.installments.pairing import Installment, pair_dates_with_amounts
 
 MIN_INSTALLMENT_COUNT = 2
 

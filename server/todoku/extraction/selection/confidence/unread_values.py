@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.context import ValueContext
+from todoku.extraction.selection.dates.letter_dates import LetterDates
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label, Link
-from todoku.extraction.selection.letter_dates import LetterDates
 from todoku.extraction.selection.rules import RuleSet
 from todoku.extraction.selection.scoring import score_candidate
 from todoku.extraction.selection.vocabulary import load_vocabulary

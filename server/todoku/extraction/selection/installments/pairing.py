@@ -5,12 +5,12 @@ from dataclasses import dataclass
 from datetime import date
 
 from todoku.extraction.result import AmountKind
+from todoku.extraction.selection.amounts.letter_amounts import list_siblings
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.installment_cells import list_installment_cells
-from todoku.extraction.selection.letter_amounts import list_siblings
+from todoku.extraction.selection.installments.table_cells import list_installment_cells
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

@@ -1,0 +1,1 @@
+"""The amount and how it moves."""

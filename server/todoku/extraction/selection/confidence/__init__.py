@@ -1,0 +1,1 @@
+"""The ways in which a selection could be wrong."""

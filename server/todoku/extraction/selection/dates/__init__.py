@@ -1,0 +1,1 @@
+"""The issue date, the deadline and the transfer date."""
