@@ -44,8 +44,6 @@ RAPIDOCR_PARAMETERS = {
     # The default pads every strip to a width of 320, several times the width of a table cell.
     "Rec.rec_img_shape": [3, STRIP_HEIGHT, STRIP_HEIGHT],
 }
-# An arena speeds up the many small recognition calls. For detection it would double peak memory.
-MEMORY_ARENA_PARAMETERS = {"EngineConfig.onnxruntime.enable_cpu_mem_arena": True}
 
 
 @dataclass(frozen=True)
@@ -64,8 +62,7 @@ class OcrEngine:
     def __init__(self) -> None:
         cv2.setNumThreads(1)
         # The result type depends on the flags of each call, which the annotations cannot express.
-        self._detector: Any = RapidOCR(params=RAPIDOCR_PARAMETERS)
-        self._recognizer: Any = RapidOCR(params=RAPIDOCR_PARAMETERS | MEMORY_ARENA_PARAMETERS)
+        self._rapidocr: Any = RapidOCR(params=RAPIDOCR_PARAMETERS)
 
     def load_models(self) -> None:
         blank_image = np.full((STRIP_HEIGHT, STRIP_HEIGHT, 3), 255, np.uint8)
@@ -74,7 +71,7 @@ class OcrEngine:
 
     def detect_text(self, image: Image, scale: float) -> list[Quad]:
         """Search `image` at `scale`, and return each run of text in the pixels of `image`."""
-        output = self._detector(scale_image(image, scale), use_det=True, use_rec=False)
+        output = self._rapidocr(scale_image(image, scale), use_det=True, use_rec=False)
         if output.boxes is None:
             return []
         quads = [np.asarray(quad / scale, dtype=np.float32) for quad in output.boxes]
@@ -111,7 +108,7 @@ class OcrEngine:
         ]
 
     def _run_recognition(self, strip: Image) -> list[StripCharacter]:
-        output = self._recognizer(strip, use_det=False, use_rec=True)
+        output = self._rapidocr(strip, use_det=False, use_rec=True)
         words = output.word_results[0]
         characters: list[StripCharacter] = []
         previous_step = None
