@@ -62,6 +62,12 @@ def test_time_limit_that_was_not_understood_is_doubted(layout):
     assert select_from_layout(layout, priors=NO_PRIORS).doubts == {Doubt.DEADLINE_MISSING}
 
 
+def test_past_due_date_is_doubted_beside_a_coming_date_with_an_unknown_label():
+    layout = "発行日 | 2027年2月20日\n" + CLEAR_BILL + "お願いする日 | 2027年3月5日"
+
+    assert select_from_layout(layout).doubts == {Doubt.DEADLINE_UNCERTAIN}
+
+
 def test_low_ocr_scores_are_doubted():
     fields = select_from_lines(create_lines(CLEAR_BILL, score=0.6))
 

@@ -82,7 +82,7 @@ def _apply_schedule(selection: ValueSelection, schedule: Schedule, grid: Grid) -
     """The first unpaid installment supplies the deadline and amount, so neither has a rival."""
     unpaid = schedule.unpaid_installments
     # An installment that was due before the letter was written may be paid without a mark.
-    is_before_issue = unpaid[0].due_date.value < (selection.dates.issue_date or date.min)
+    is_before_issue = selection.dates.is_before_issue(unpaid[0].due_date.value)
     return replace(
         selection,
         payment=replace(selection.payment, candidate=unpaid[0].amount, amount_margin=math.inf),

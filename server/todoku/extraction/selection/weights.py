@@ -45,6 +45,7 @@ class AmountWeights(DataModel):
     list_item: float
     min_list_length: int
     large_print: float
+    unlabeled_headline: float
     named_by_period: float
     barcode: float
     only_amount: float

@@ -23,7 +23,7 @@ def collect_amounts(grid: Grid, letter_text: str) -> list[Candidate[int]]:
         amount = score_candidate(candidate.replace_value(yen), load_vocabulary().amount)
         amounts.append(
             amount.add_score(
-                _weigh_print(candidate)
+                _weigh_print(amount, match)
                 + weights.named_by_period * bool(amount.period_name and not amount.label)
                 + weights.barcode * (yen in barcode_amounts)
                 + weights.only_amount * (marked_values == {yen})
@@ -39,13 +39,16 @@ def list_siblings(
     return [other for other in amounts if other.shares_label(candidate)]
 
 
-def _weigh_print(candidate: Candidate[AmountMatch]) -> float:
+def _weigh_print(candidate: Candidate[int], match: AmountMatch) -> float:
     weights = load_weights().amount
-    cell, match = candidate.cell, candidate.value
-    is_bare = match.yen > 0 and not match.has_currency_mark and "," not in cell.text
+    is_headline = (
+        candidate.context.is_large_print and match.has_currency_mark and not candidate.label
+    )
+    is_bare = match.yen > 0 and not match.has_currency_mark and "," not in candidate.cell.text
     return (
         weights.currency_mark * match.has_currency_mark
         + weights.bare_number * is_bare
         + weights.implausibly_small * (0 < match.yen < weights.min_plausible_yen)
         + weights.large_print * candidate.context.is_large_print
+        + weights.unlabeled_headline * is_headline
     )

@@ -15,11 +15,11 @@ labels:
     example: 通知書番号
     pattern: 番号|記号|コード|指針|指示数|使用量|水量|数量|日数|月数|回数|人数|口径|電話|内線|普通|当座|年度|区分
     weight: -3
-  - meaning: a part of a bill, such as tax, a subtotal, a discount, a surcharge or change
+  - meaning: a part of a bill, such as tax, a subtotal, a discount, a deposit, a surcharge or change
     example: うち消費税等相当額
     pattern: >-
       (消費税等?|内税|外税|税抜|対象|小計|割引|値引|差額|調整額|賦課金|基本料金?|従量料金|延滞金|延滞税|加算金|損害金|利息|督促(事務)?手数料|
-      督促料|振込手数料|送料|繰越|預|預金|釣|釣銭|解約金|違約金)(相当)?(金額|額)?
+      督促料|振込手数料|送料|敷金|繰越|預|預金|釣|釣銭|解約金|違約金)(相当)?(金額|額)?
     weight: -2
   - meaning: total for the year or for a whole loan
     example: 年税額
@@ -33,7 +33,7 @@ labels:
     kinds: [paid]
   - meaning: amount to be refunded or granted
     example: 還付金額
-    pattern: (還付|返金|払戻|返戻|支給|給付|助成|補助|交付)(予定|決定|見込)?(合計|総)?(金額|税額|額|金)(合計)?
+    pattern: (還付|返金|払戻|返戻|支給|給付|助成|補助|交付)(予定|決定|見込)?(合計|総)?(金額|税額|額|金)(合計)?|^返金
     weight: 9
     kinds: [refund]
   - meaning: amount to be returned or settled, by either side
@@ -82,7 +82,7 @@ labels:
     kinds: [due, direct_debit]
   - meaning: total
     example: 合計金額
-    pattern: (合計|総計|総)(予定|見込)?(金額|額|料金)|合計|総計|現計|^会計|買上(計|金?額)|差引(金額|額)
+    pattern: (合計|総計|総)(予定|見込)?(金額|額|料金)|合計|総計|現計|^会計|買上(計|金?額)|差引(金額|額)?
     weight: 7
   - meaning: the headers of a slip's digit boxes (thousands, hundreds, tens)
     example: 千百十万千百十円
@@ -104,7 +104,7 @@ labels:
     weight: 6.8
   - meaning: decided amount, sum or monthly amount
     example: 月額
-    pattern: 決定金?額|[^会設時家生統]計|^計|月額
+    pattern: 決定金?額|[^会設時家生統]計|^(計|請求|支払)|月額
     weight: 5.2
   - meaning: the name of a charge, such as a fee, rent, dues or a fine
     example: 年会費
@@ -230,6 +230,11 @@ modifiers:
     pattern: (こと|場合)があります|任意
     scope: after
     weight: -3
+  - meaning: the mark that opens a formal sum on a line of its own
+    example: 金
+    pattern: ^一?金$
+    scope: before
+    weight: 3
   - meaning: a ticked box
     example: ☑
     pattern: '[☑✓✔√☒図][^□]{0,8}$'

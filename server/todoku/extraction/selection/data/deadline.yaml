@@ -102,17 +102,25 @@ labels:
     example: 検針日
     pattern: >-
       (発行|作成|発送|発付|通知|交付|検針|請求|決定|基準|生|申請|申込|受付|受理|契約|利用|注文|購入|領収|収納|納付|入金|開始|取得|喪失|
-      異動|加入|配達|投函|証明|計上|確定|振替|引落|振込|支給|還付|入居|退去|解約|退職|取引|診療|失効|変更|改定|登録|記入|届出|提出)
+      異動|加入|配達|投函|証明|計上|確定|振替|引落|決済|振込|支給|還付|入居|退去|解約|退職|取引|診療|失効|変更|改定|登録|記入|届出|提出)
       (予定)?(年月)?(日|日時)|(賦課|発効)期日|始期|締日|日付|注文|発送|購入
     weight: 0
   - meaning: period of use, billing or cover
     example: ご使用期間
     pattern: (使用|利用|請求|対象|契約|保険|保証|適用|算定|計算|承認|認定|課税|支給|入院|療養|加入|在学|休業|縦覧|更新|キャンペーン)期間
     weight: 0
-  - meaning: any other time limit or closing date
+  - meaning: end of a notice's display, of a warranty or of a shelf life
+    example: 掲示期限
+    pattern: (掲示|掲載|公開|閲覧|回覧|保証|保存|賞味|消費)(期限|期間)日?
+    weight: 0
+  - meaning: time limit with no further word, or any closing date
     example: 締切
-    pattern: 期限日?|締切日?
+    pattern: ^期限日?|(対応|完了)期限日?|締切日?
     weight: 7
+  - meaning: time limit of something unknown or misread
+    example: 某期限
+    pattern: 期限日?
+    weight: 4.6
   - meaning: date of an event or of building work
     example: 日時
     pattern: 日時|日程|期日|^(とき|いつ|ひにち|日)|(実施|開催|作業|工事|清掃|交換)(予定)?(日|期間)

@@ -1,10 +1,10 @@
 # Scores the names of organizations as the sender. `[^\W\d]` is any letter, in any script.
 prefix:
-  meaning: a label that is printed directly before a name, such as "inquiries" or "sender"
+  meaning: a list number or a label directly before a name, such as "inquiries" or "sender"
   example: お問い合わせ先
   pattern: >-
-    ^\W*(お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
-    (管理|引受保険)会社|名称|貸主(代理)?|支払者|加入者名|受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可|認定)(法人)?)\W*
+    ^\W*([①-⑳]|お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
+    (管理|引受保険)会社|名称|貸主(代理)?|支払者|加入者名|.{0,8}受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可|認定)(法人)?)\W*
 names:
   - meaning: a mayor, who signs for the municipality
     example: 若葉市長

@@ -118,7 +118,7 @@ rules:
     kinds: [direct_debit]
   - meaning: a debit date or amount as a label with its value
     example: 振替予定日:1月6日
-    pattern: (振替|引落し?)(予定)?(日|金?額)\)?:?[*¥]*(令和|R|毎月)?[0-9]
+    pattern: (振替|引落し?|決済)(予定)?(日|金?額)\)?:?[*¥]*(令和|R|毎月)?[0-9]
     weight: 3.5
     kinds: [direct_debit]
     unless:

@@ -38,6 +38,7 @@ amount:
   list_item: -2.5 # One of `min_list_length` or more different amounts under one label.
   min_list_length: 3
   large_print: 1.5
+  unlabeled_headline: 3 # Added to `large_print` for a sum of money with no known label.
   named_by_period: 2 # Its only label is a month or an installment name.
   barcode: 4 # The digits under a payment barcode encode this amount.
   only_amount: 1.5 # The letter prints no other sum of money.

@@ -43,6 +43,9 @@ def select_deadline(dates: LetterDates, amount_kind: AmountKind, priors: Priors)
 
     best, *rivals = ranking
     margin = best.score - max([threshold, *(rival.score for rival in rivals)])
+    # On a demand letter, any coming date could be the new deadline under an unknown label.
+    if _is_past(best, dates) and not all(_is_past(rival, dates) for rival in rivals):
+        margin = 0
     kind = _choose_kind(best, amount_kind, priors)
     if isinstance(best.value, Duration):
         return DeadlineChoice(None, DeadlineKind.NONE, margin, ArrivalPeriod(best.value, kind))
@@ -60,9 +63,13 @@ def select_transfer_date(dates: LetterDates, amount_kind: AmountKind) -> Candida
         for candidate in scored
         if candidate.score >= load_weights().deadline.min_transfer_date_score
         and candidate.allows_kind(amount_kind)
-        and candidate.value >= (dates.issue_date or date.min)
+        and not dates.is_before_issue(candidate.value)
     )
     return next(iter(ranking), None)
+
+
+def _is_past(candidate: TimeLimit, dates: LetterDates) -> bool:
+    return isinstance(candidate.value, date) and dates.is_before_issue(candidate.value)
 
 
 def _is_action_needed(

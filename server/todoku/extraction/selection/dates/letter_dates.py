@@ -33,6 +33,9 @@ class LetterDates:
     """Every printed date, and the last day of every period whose origin is printed. Unscored."""
     arrival_periods: Sequence[Candidate[Duration]]
 
+    def is_before_issue(self, day: date) -> bool:
+        return self.issue_date is not None and day < self.issue_date
+
 
 def collect_dates(grid: Grid, letter_text: str, scan_date: date) -> LetterDates:
     matches = list_candidates(grid, DateMatch)
