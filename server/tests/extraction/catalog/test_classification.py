@@ -59,6 +59,15 @@ def test_first_page_title_outranks_an_enclosed_form():
     assert get_type_id(*pages) == "vaccination_notice"
 
 
+@pytest.mark.parametrize(("title", "expected"), [("市民税納付書", True), ("払込取扱票", False)])
+def test_second_page_is_another_bill_only_if_its_subject_differs(title, expected):
+    pages = [
+        f"# {name}\n下記の金額を納期限までに納めてください。" for name in ("ガス料金請求書", title)
+    ]
+
+    assert classify_layout(*pages).has_several_bills is expected
+
+
 def test_wrapped_title_is_reported_whole():
     layout = "# 図書館の休館日の\n# 変更について\n来月から休館日が毎週月曜日に変わります。"
 

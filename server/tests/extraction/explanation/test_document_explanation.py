@@ -92,6 +92,16 @@ def test_missing_amount_is_stated():
     assert "We could not find the amount." in explain_layout(ELECTRICITY_BILL, fields).summary_en
 
 
+def test_negative_total_is_not_something_to_pay():
+    fields = replace(PAYMENT, amount_yen=None, amount_kind=AmountKind.NONE)
+
+    explanation = explain_layout("# ガス料金請求書\n合計 | ▲3,200円", fields)
+
+    assert list_steps(explanation) == [
+        "Ask the sender whether the credit will be refunded or taken off a later bill."
+    ]
+
+
 def test_period_from_arrival_is_stated_with_a_step_to_set_the_date():
     period = ArrivalPeriod(Duration(2, DurationUnit.WEEK), DeadlineKind.PAY)
 

@@ -9,6 +9,7 @@ from todoku.extraction.catalog.document_types import load_document_types
 from todoku.extraction.catalog.headings import TITLE_ENDING
 from todoku.extraction.catalog.keyword_matching import find_heading, measure_subject_evidence
 from todoku.extraction.catalog.letter_text import LetterText, build_letter_text
+from todoku.extraction.catalog.mixed_scans import has_several_bills
 from todoku.extraction.catalog.scam_detection import find_scam_indicators
 from todoku.extraction.catalog.type_matching import rank_types
 from todoku.extraction.catalog.urgency import find_urgency_reason
@@ -28,6 +29,8 @@ class Classification:
     """Warning signs in English. Empty unless the letter is a suspected scam."""
     urgency_reason: str | None = None
     """Why a letter is urgent although its type is not, as an English sentence."""
+    has_several_bills: bool = False
+    """The pages seem to be different letters, of which the other fields describe one."""
 
     @property
     def is_suspected_scam(self) -> bool:
@@ -47,7 +50,7 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
         printed_title = _select_title(letter, scam_type)
         return Classification(scam_type, scam_type.category, 1.0, printed_title, scam_indicators)
 
-    candidate_types = (entry for entry in load_document_types().values() if not entry.is_scam)
+    candidate_types = [entry for entry in load_document_types().values() if not entry.is_scam]
     matches = rank_types(letter, candidate_types)
     document_type = matches[0].document_type if matches else None
     return Classification(
@@ -56,6 +59,7 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
         score=matches[0].score if matches else 0.0,
         printed_title=_select_title(letter, document_type),
         urgency_reason=_select_urgency_reason(letter, document_type),
+        has_several_bills=has_several_bills(lines, candidate_types),
     )
 
 

@@ -24,6 +24,9 @@ PERIOD_LABEL = re.compile(r"^(今回)?ご?(使用|利用|請求)期間")
 USAGE_LABEL = re.compile(r"^[^前昨先]{0,14}?使用(電力|水)?量(?!の|等)")
 KILOWATT_HOURS = re.compile(r"(\d[\d,]*) ?kWh", re.IGNORECASE)
 CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方|㎥)")
+# Total or billed amount, and a sum with a minus sign or triangle: 合計 ▲3,200円
+TOTAL_LABEL = re.compile(r"^(今回|差引)?[ご御]?(合計|請求)(金?額)?")
+NEGATIVE_AMOUNT = re.compile(r"¥?[▲△-]¥?\d")
 # 第2期 is "installment 2".
 INSTALLMENT_LABEL = re.compile(r"第?(\d{1,2})期(?![限間日])")
 
@@ -67,6 +70,10 @@ def _find_usage_period(letter: LetterText) -> str | None:
 def find_usage(letter: LetterText, quantity: re.Pattern[str]) -> str | None:
     match = find_label_value(letter.lines, USAGE_LABEL, quantity)
     return match[1] if match else None
+
+
+def has_negative_total(letter: LetterText) -> bool:
+    return find_label_value(letter.lines, TOTAL_LABEL, NEGATIVE_AMOUNT) is not None
 
 
 def find_installment_number(letter: LetterText) -> int | None:

@@ -3,6 +3,7 @@
 from todoku.extraction.catalog.classification import Classification
 from todoku.extraction.catalog.document_type import DocumentType, Trait
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.explanation.billing_facts import has_negative_total
 from todoku.extraction.explanation.wording import load_patterns
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.selected_fields import Doubt, SelectedFields
@@ -14,7 +15,10 @@ def evaluate_conditions(
     letter: LetterText, classification: Classification, fields: SelectedFields
 ) -> dict[str, bool]:
     """Return every condition by name, with whether it holds."""
-    action = _select_action(classification.document_type, fields)
+    is_credit = fields.amount_yen is None and has_negative_total(letter)
+    action = (
+        DeadlineKind.NONE if is_credit else _select_action(classification.document_type, fields)
+    )
     signals = {
         name: pattern.matches_any(letter.sentences)
         for name, pattern in load_patterns("signals").items()
@@ -23,6 +27,8 @@ def evaluate_conditions(
         **signals,
         **_evaluate_fields(fields, action),
         **_evaluate_type(classification.document_type, action),
+        "credit": is_credit,
+        "several_bills": classification.has_several_bills,
         "urgent": classification.is_urgent,
         INFORMATION_ONLY: _is_information_only(classification, fields) and not signals["request"],
     }

@@ -187,6 +187,9 @@ notice:
   の件: regarding
   照会: inquiry
   確認書: confirmation
+  料金表: price list
+  方法: method
+  一覧: list
 price_change:
   改定: revision
   値上げ: price rise

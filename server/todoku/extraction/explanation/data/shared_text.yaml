@@ -120,6 +120,10 @@ summary_caveats:
   urgency:
     - "{urgency_reason}"
   missing:
+    - when: several_bills
+      text: These pages seem to be two different bills, and this describes only one.
+    - when: credit
+      text: Its total is negative, which usually means a credit in your favour.
     - when: [arrival_period, to_pay]
       text: It asks you to pay within {time_limit} of receiving it.
     - when: arrival_period
@@ -137,6 +141,10 @@ summary_caveats:
 
 opening_steps:
   missing:
+    - when: several_bills
+      text: Scan each letter separately, so that neither deadline is lost.
+    - when: credit
+      text: Ask the sender whether the credit will be refunded or taken off a later bill.
     - when: arrival_period
       text: Count {time_limit} from the day the letter arrived, and set that date with Edit.
     - when: [deadline_missing, amount_missing]
@@ -228,6 +236,9 @@ payment_steps:
     - when: [refund, bank_refund]
       unless: [to_submit, to_reply, to_visit]
       text: Check that the money reaches your bank account.
+    - when: refund
+      unless: [to_submit, to_reply, to_visit]
+      text: We could not see how the money reaches you, so ask the sender whether you have to claim it.
   receipt:
     - when: due
       text: Keep the receipt.

@@ -41,3 +41,4 @@ terms:
   - 訴訟費用 | そしょう ひよう | 4 | court costs | The costs of the case, apart from the claim itself.
   - 消滅時効 | しょうめつ じこう | 4 | time bar | The time after which a claim can lapse. Get advice before you rely on it.
   - 任意整理 | にんい せいり | 4 | negotiated debt settlement | Agreeing new terms with lenders outside court.
+  - 答弁書催告状 | とうべんしょ さいこくじょう | 5 | request for a written defence | The court asks for your answer to the claim by a set day.

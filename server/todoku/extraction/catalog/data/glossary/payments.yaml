@@ -153,3 +153,4 @@ terms:
   - 振込人名義 | ふりこみにん めいぎ | 3 | sender name on a transfer | Enter it as the letter asks, so that the money can be matched to you.
   - 返還 | へんかん | 3 | giving back | Check whether money or an item is coming to you or is wanted from you.
   - 支払(い)口座 | しはらい こうざ | 3 | payment account | The bank account that is used for this.
+  - 料金表 | りょうきん ひょう | 4 | price list | It shows rates, not a sum that you owe.

@@ -11,7 +11,10 @@
   title: Court payment order
   summary:
     - This looks like a court order about money that someone says you owe.
-    - Unless you object within two weeks of receiving it, it can be enforced, even if the claim is wrong.
+    - unless: arrival_period
+      text: Unless you object within two weeks of receiving it, it can be enforced, even if the claim is wrong.
+    - when: arrival_period
+      text: Unless you object in time, it can be enforced, even if the claim is wrong.
   steps:
     - &confirm_with_court Look up the court's phone number yourself and confirm the case number (事件番号), or take the papers there.
     - If you dispute the claim or need time, file the objection form (督促異議申立書) with the court within two weeks.
@@ -39,7 +42,11 @@
     - They need an answer, because a claim can become enforceable even if it is wrong.
   steps:
     - *confirm_with_court
-    - Ask the court when your written answer (答弁書) is needed and whether you must attend.
+    - when: [deadline, to_submit]
+      text: File your written answer (答弁書) with the court by the deadline.
+    - unless: deadline
+      text: Ask the court when your written answer (答弁書) is needed and whether you must attend.
+    - The papers set a hearing on {event_date}. Attend, or ask the court beforehand what to do if you cannot.
     - Get legal advice now, and keep the envelope.
   guides: [scam-mail]
   phrase: court_help
@@ -80,7 +87,8 @@
   category: other
   match:
     title: {詐欺: fraud, 空き巣: burglary, 不審者: suspicious person, サギ: fraud, 架空請求: fake billing, 悪質商法: dishonest selling, 消費者被害: consumer harm, 消費者トラブル: consumer trouble, だまされ: being deceived, 不審な: suspicious, 防犯: crime prevention, フィッシング: phishing}
-    labels: {詐欺: fraud, だま: deceiving, 防犯: crime prevention, 犯人: offender, 手口: tricks, 被害: harm, 消費生活センター: consumer center, 消費者ホットライン: consumer hotline, "#9110": police advice line}
+    labels: {詐欺: fraud, サギ: fraud, 生活安全課: police crime prevention section, だま: deceiving, 防犯: crime prevention, 犯人: offender, 手口: tricks, 被害: harm, 消費生活センター: consumer center, 消費者ホットライン: consumer hotline, "#9110": police advice line}
+    statements: {サギの手口です: this is a scam trick, 詐欺の手口です: this is a scam trick}
     not_in_text: due_labels
   is_information_only: true
   title: Warning about fraud and crime
