@@ -11,6 +11,7 @@ from todoku.extraction.catalog.keyword_matching import (
 )
 from todoku.extraction.catalog.keywords import load_keyword_sets
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.result import AmountKind
 
 TITLE_WEIGHT = 5.0
 TERM_WEIGHT = 0.25
@@ -67,7 +68,7 @@ def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | 
     term_count = min(count_keywords(letter, document_type.terms), MAX_TERM_COUNT)
     # One passing mention, such as "paid by card" on a receipt, must not beat a broad type.
     is_uncorroborated = subject_evidence <= SINGLE_MENTION_EVIDENCE and term_count == 0
-    is_contradicted = document_type.is_information_only and _demands_payment(letter)
+    is_contradicted = document_type.amount_kind is AmountKind.NONE and _demands_payment(letter)
     points = (
         TITLE_WEIGHT * title_evidence
         + subject_evidence

@@ -1,7 +1,7 @@
 # Subjects that decide the category of an unknown letter or of a type with a variable category.
 # The strongest evidence wins, and the earlier rule wins a tie.
 - category: health_insurance
-  keywords: [national_health_insurance, employee_health_insurance, care_insurance]
+  keywords: [national_health_insurance, employee_health_insurance, care_insurance, {保険課: insurance section}]
 - category: pension
   keywords: pension
 - category: tax

@@ -32,6 +32,7 @@ bill:
   振込用紙: transfer slip
   納付票: payment slip
   支払通知書兼: payment notice and slip
+  最終ご請求: final bill
 payment_request:
   払込のお願い: request to pay
   払込みのお願い: request to pay
@@ -50,6 +51,8 @@ payment_request:
   納付のお知らせ: payment notice
   納付について: about payment
   集金: collection of money
+  振込みのお願い: request to transfer
+  振り込みのお願い: request to transfer
 assessment:
   決定通知: notice of the decided amount
   額通知: notice of the amount
@@ -275,6 +278,8 @@ arrears_statements:
   期限を過ぎております: is past its due date
   お支払いはお済み: have you paid
   残高不足のためできませんでした: failed for lack of funds
+  引落しできませんでした: the withdrawal failed
+  落としできませんでした: the withdrawal failed
 
 # Words that nearly every letter prints.
 letter_labels:

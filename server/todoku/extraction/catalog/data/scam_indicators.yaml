@@ -11,12 +11,13 @@ indicators:
   - gloss: Asks for payment by prepaid card or gift card
     weight: 4
     example: コンビニで電子マネーを購入し、番号をお伝えください。
-    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,40}((購入|買|お求め).{0,60}(番号|コード)|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による|のみ).{0,6}(支払|納付|納め)|(電子マネー|プリペイドカード|ギフトカード|ギフト券).{0,20}購入(し|の上|のうえ|くだ|下さ|いただ)|(電子マネー|プリペイド|ギフトカード|プリカ).{0,25}(のみ|に限)
-    unless: プレゼント|進呈|抽選|できません|いただけません
+    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,30}(購入|買っ|買い[、求]|お求め|のみ|に限|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による).{0,6}(支払|納付|納め)|(支払い?|納付)方法.{0,12}(プリペイド|ギフト(カード|券))
+    unless: プレゼント|進呈|抽選|ポイント|できません|いただけません
   - gloss: Asks you to pass on a code from a card
     weight: 2
     example: 裏面の番号を担当者へお伝えください。
-    pattern: (裏面|カード)の.{0,8}(番号|コード).{0,25}(伝え|お知らせ|送信|送って|読み上げ)
+    pattern: (裏面|カード)の.{0,8}(番号|コード).{0,25}(伝え|お知らせ|教え|送信|送って|読み上げ|撮影|写真)
+    unless: 在留カード|マイナンバー|二次元|QR
   - gloss: Sends you to an ATM to receive money
     weight: 4
     context: {還付: refund, 払い戻: repayment, 払戻: repayment, 返金: refund, 給付金: benefit, 過払: overpayment}
@@ -65,7 +66,7 @@ indicators:
   - gloss: Tells you not to contact the real office
     weight: 3
     example: 市役所の窓口では対応できません。
-    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|銀行|大家|家主|管理会社|カード会社|大学|勤務先|通常の|お近くの|最寄りの).{0,24}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|把握)(は|が)?(でき|して(おり|い)|いたしかね))
+    pattern: (役所|税務署|入管|入国管理局|管理局|年金事務所|裁判所|警察署?|電力会社|水道局|営業所|支店|郵便局|銀行|大家|家主|管理会社|カード会社|大学|勤務先|通常の|お近くの|最寄りの).{0,24}((問い?合わ?せ|連絡|確認|来庁|来署).{0,8}(しないで|ご遠慮|お控え|されても|いただいても)|では.{0,10}(対応|回答|お答え|確認|把握)(は|が)?(でき|して(おり|い)|いたしかね))|本件.{0,8}(扱って|対応でき|把握して|受け付けて).{0,3}ません|問い?合わせないで|絶対に連絡しないで
   - gloss: Offers to withdraw a lawsuit if you get in touch
     weight: 3
     context: {訴訟: lawsuit, 訴状: complaint, 裁判: trial}
@@ -74,7 +75,7 @@ indicators:
   - gloss: Uses an official-sounding name of a kind seen in scams
     weight: 3
     example: 法務省管轄支局 民事訴訟管理センター
-    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構
+    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納|(水道|電気|ガス)料金).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構
     unless: 紛争解決|紛争処理|滞納整理|地方税|裁判所
   - gloss: Does not say clearly what the fee is for
     weight: 2
@@ -84,7 +85,7 @@ indicators:
     weight: 2
     context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win, 振込先: account to pay into}]
     example: 担当者直通 070-0000-1234
-    pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|^0[5789]0-\d{4}-\d{4}|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
+    pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|^\W?[①-⑳]?0[5789]0-\d{4}-\d{4}|0[5789]0-\d{4}-\d{4}(へ|まで|に)|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
     unless: ドライバー|配達員|ご利用|ご契約|対象
   - gloss: Asks you to get in touch by chat app or free e-mail
     weight: 3
@@ -120,15 +121,15 @@ indicators:
   - gloss: Asks everyone for the same sum, even those who have paid
     weight: 3
     example: すでに支払った方も再度お振込みください。
-    pattern: (支払った|支払い?済みの|納付済みの)方も.{0,40}(振り?込|支払|送金)
+    pattern: (支払った|支払い?済みの|納付済みの)方も.{0,40}(振り?込|支払|送金)|システム.{0,30}方も.{0,12}支払
   - gloss: Tells you to destroy the letter
     weight: 3
     example: この用紙はお振込み後に破棄して下さい。
     pattern: (この(用?紙|通知|書面|手紙)|本(書|状|通知)).{0,16}(後|たら).{0,6}(破棄|処分|廃棄)して
-  - gloss: Can be reached only by text message
+  - gloss: Asks you to answer by text message
     weight: 2
     example: ショートメールのみ
-    pattern: (ショートメール|SMS|LINE|チャット)(で|にて)?(のみ|限定)
+    pattern: (ショートメール|SMS|LINE|チャット)(で|にて)?(のみ|限定)|(へ|に)(SMS|ショートメール)で
   - gloss: Claims that your name or card was used in a crime
     weight: 3
     example: あなた名義の口座が犯罪に使用されたことが判明しました。
@@ -157,7 +158,7 @@ indicators:
   - gloss: Pressures you to act within hours
     weight: 2
     example: 本日中にご連絡ください。
-    pattern: (本日|今日)(中|限り|\d+時)|(24|48|72)時間以内|明日(まで|正午|\d+時)|即日.{0,6}(停止|差し?押|執行)
+    pattern: (本日|今日)(中|限り|\d+時)|(24|48|72)時間以内|1分でも|明日(まで|正午|\d+時)|即日.{0,6}(停止|差し?押|執行)
     unless: 再配達.{0,8}(希望|受付)|反映|キャンセル
   - gloss: Says that you have won something
     weight: 2
@@ -200,7 +201,7 @@ indicators:
   - gloss: Does not address you by name
     weight: 1
     example: ご契約者様
-    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
+    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|ご?入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
 
 counter_indicators:
   - gloss: Is about preventing fraud

@@ -242,3 +242,8 @@ student_deferral:
   gloss: A student deferral was approved
   example: 学生納付特例申請承認通知書
   pattern: 学生納付特例(申請)?承認
+partial_waiver:
+  gloss: A partial waiver has been approved
+  example: 半額免除が承認された期間
+  pattern: 一部免除用|(一部|半額|4分の[13])免除が承認され[たま]
+  unless: 場合|方は

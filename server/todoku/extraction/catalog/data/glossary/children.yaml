@@ -51,3 +51,4 @@ terms:
   - 無償化 | むしょうか | 4 | made free of charge | Check whether meals and extras are still charged.
   - 施設等利用給付 | しせつ とう りよう きゅうふ | 5 | childcare fee benefit | Public help with the fees of some kindergartens and childcare.
   - 延長利用料 | えんちょう りようりょう | 4 | extended hours fee | The charge for care beyond the usual hours.
+  - 支給事由消滅 | しきゅう じゆう しょうめつ | 5 | end of entitlement | The reason for the allowance no longer applies.

@@ -55,3 +55,4 @@ terms:
   - 食物アレルギー | しょくもつ あれるぎー | 4 | food allergy | Tell the sender about any that apply.
   - 負担率 | ふたん りつ | 4 | your share | The percentage of the insured cost that falls to you.
   - 保険点数 | ほけん てんすう | 4 | insurance points | Treatment is priced in points. These are not yen.
+  - 絶食 | ぜっしょく | 4 | fasting | Not eating for a time before a test.

@@ -154,3 +154,4 @@ terms:
   - 返還 | へんかん | 3 | giving back | Check whether money or an item is coming to you or is wanted from you.
   - 支払(い)口座 | しはらい こうざ | 3 | payment account | The bank account that is used for this.
   - 料金表 | りょうきん ひょう | 4 | price list | It shows rates, not a sum that you owe.
+  - 過払(い)金 | かばらいきん | 4 | overpayment | Check whether it is owed to you or by you.

@@ -25,3 +25,4 @@ terms:
   - 回線使用料 | かいせん しようりょう | 3 | line rental | The fixed charge for the line.
   - 撤去工事 | てっきょ こうじ | 4 | removal work | Taking out a line or equipment.
   - 未返却 | みへんきゃく | 4 | not returned | Something that was lent has not come back.
+  - 端末残債 | たんまつ ざんさい | 4 | handset balance | What is left of the price of your device.

@@ -40,6 +40,24 @@
     手当月額: The allowance for one month.
     支給開始年月: The first month that you receive it for.
 
+- id: benefit_repayment
+  category: city_hall
+  match:
+    title: {返還請求: demand for repayment, 返還について: about repayment, 返還のお願い: request for repayment, 返納: repayment, 過払: overpayment}
+    subject: [child_allowance, {児童扶養手当: single-parent allowance, 給付金: benefit payment}]
+    min_subject_evidence: 1.0
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  title: Overpaid benefit to give back
+  summary:
+    - The sender says that you received more of an allowance or benefit than you were entitled to.
+  steps:
+    - Check the reason and the months. If they are wrong, or you cannot give it all back at once, talk to the sender before the deadline.
+  guides: [paying-bills]
+  phrase: payment_plan
+
 - id: child_allowance_notice
   category: city_hall
   match:

@@ -13,7 +13,10 @@
   summary:
     - This is your National Pension contribution[ for {period}].
   steps:
-    - If you are a student or on a low income, apply at city hall for a deferral or waiver before you pay. It does not cover months already paid.
+    - when: partial_waiver
+      text: A partly waived month counts as unpaid unless you pay the rest.
+    - unless: partial_waiver
+      text: If you are a student or on a low income, apply at city hall for a deferral or waiver before you pay. It does not cover months already paid.
     - when: [due, pay_ahead]
       text: If you have both monthly and pay-ahead (前納) slips, check the months so that you pay each only once.
   guides: [national-pension, pension-exemptions, paying-bills]

@@ -49,7 +49,7 @@
   category: other
   match: &school_fee_match
     title: [bill, payment_request, debit_notice, assessment, reassessment, {給食費: lunch fee, 徴収金: collected fees, 教材費: materials fee, 諸費: sundry fees, PTA会費: PTA fee}]
-    subject: {給食費: lunch fee, 学校徴収金: school fees, 教材費: materials fee, 学年費: class fee, PTA会費: PTA fee, 学校諸費: school fees}
+    subject: {集金袋: school cash envelope, 給食費: lunch fee, 学校徴収金: school fees, 教材費: materials fee, 学年費: class fee, PTA会費: PTA fee, 学校諸費: school fees}
     not_in_title: [form, demand, failed_debit, price_change, {無償: free of charge, 授業料: tuition, 学納金: tuition, 学費: tuition}]
     not_in_text: city_collector
   deadline_kind: pay

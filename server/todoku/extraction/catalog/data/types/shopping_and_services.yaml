@@ -33,8 +33,8 @@
 - id: customs_notice
   category: other
   match:
-    title: {税関手続: customs procedure, 課税通知書: duty notice, 通関手続: customs clearance, 関税: customs duty, 外国から到着: arrived from abroad}
-    subject: {税関: customs, 関税: customs duty, 国際郵便: international mail}
+    title: {税関手続: customs procedure, 課税通知書: duty notice, 通関: customs clearance, 関税: customs duty, 外国から到着: arrived from abroad}
+    subject: {通関: customs clearance, 税関: customs, 関税: customs duty, 国際郵便: international mail}
   title: Parcel at customs
   summary:
     - This is about customs checks or import tax on a parcel from abroad.
