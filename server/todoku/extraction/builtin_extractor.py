@@ -14,6 +14,7 @@ from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.redaction import encode_pages, redact_pages
 from todoku.extraction.result import MIN_DATE, UNKNOWN_DOCUMENT_TYPE, ExtractedDocument
 from todoku.extraction.selection.field_selection import select_fields
+from todoku.extraction.selection.legibility import discount_edge_characters
 from todoku.extraction.selection.priors import derive_priors
 from todoku.extraction.selection.rereading import RegionReader
 
@@ -42,14 +43,19 @@ class BuiltinExtractor:
 
     def interpret_pages(self, pages: Sequence[OcrPage], scan_date: date) -> ExtractedDocument:
         def read_region(page_index: int, box: Box) -> list[TextLine]:
-            return self._page_reader.reread_region(pages[page_index], box)
+            page = pages[page_index]
+            return _discount_page_edges(self._page_reader.reread_region(page, box), page)
 
-        lines = [line for page in pages for line in page.lines]
+        lines = [line for page in pages for line in _discount_page_edges(page.lines, page)]
         try:
             return interpret_lines(lines, scan_date, read_region)
         except ValidationError:
             # The validation error quotes text from the letter, which must not reach a log.
             raise ExtractionError(FailureCode.EXTRACTION_FAILED) from None
+
+
+def _discount_page_edges(lines: Sequence[TextLine], page: OcrPage) -> list[TextLine]:
+    return [discount_edge_characters(line, page_width=page.image.shape[1]) for line in lines]
 
 
 def interpret_lines(

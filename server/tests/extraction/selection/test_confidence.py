@@ -5,11 +5,13 @@ from tests.extraction.selection.layouts import (
     INFORMATION,
     NO_PRIORS,
     UNKNOWN_TYPE,
+    create_line,
     create_lines,
     select_from_layout,
     select_from_lines,
 )
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
+from todoku.extraction.selection.legibility import discount_edge_characters
 from todoku.extraction.selection.selected_fields import Doubt
 
 AMOUNT_ROW = "ご請求金額 | 10,623円\n"
@@ -40,6 +42,8 @@ def test_unknown_type_is_below_the_threshold():
         (AMOUNT_ROW + "お支払期限 | 2027年1月29日(月)", Doubt.WEEKDAY_MISMATCH),
         (CLEAR_BILL + "お振込期限 | 2027年2月12日", Doubt.DEADLINE_UNCERTAIN),
         (DEADLINE_ROW + "税額 | 19,700円\n督促料 | 100円\n合計", Doubt.AMOUNT_UNCERTAIN),
+        (DEADLINE_ROW + "小計 | ¥3,000\n消費税 | ¥300\n合計 | 43,300", Doubt.AMOUNT_UNCERTAIN),
+        (DEADLINE_ROW + "従量料金 | 13,764円\nご請求金額 | 820円", Doubt.AMOUNT_UNCERTAIN),
         (CLEAR_BILL + "ご請求額 | 18,623円", Doubt.AMOUNT_UNCERTAIN),
         (DEADLINE_ROW + "ご請求金額 | 12,OOO円", Doubt.AMOUNT_UNCERTAIN),
         (DEADLINE_ROW + "小計 | ¥780\n合計 | 4780", Doubt.AMOUNT_UNCERTAIN),
@@ -66,6 +70,14 @@ def test_past_due_date_is_doubted_beside_a_coming_date_with_an_unknown_label():
     layout = "発行日 | 2027年2月20日\n" + CLEAR_BILL + "お願いする日 | 2027年3月5日"
 
     assert select_from_layout(layout).doubts == {Doubt.DEADLINE_UNCERTAIN}
+
+
+def test_number_that_reaches_the_edge_of_the_page_is_doubted():
+    line = create_line("ご請求金額¥1482", left=100)
+
+    fields = select_from_lines([discount_edge_characters(line, page_width=line.box.right)])
+
+    assert Doubt.AMOUNT_UNCERTAIN in fields.doubts
 
 
 def test_low_ocr_scores_are_doubted():

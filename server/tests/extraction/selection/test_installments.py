@@ -87,11 +87,29 @@ def test_first_installment_supplies_the_deadline_and_amount():
     assert (fields.deadline, fields.amount_yen) == EXPECTED_SCHEDULE[0]
 
 
-def test_installment_marked_as_paid_is_skipped():
-    fields = select_from_layout(ROW_TABLE.replace("6月30日 |", "6月30日 | 納付済"))
+@pytest.mark.parametrize(
+    "layout",
+    [
+        ROW_TABLE.replace("6月30日 |", "6月30日 | 納付済"),
+        ROW_TABLE.replace("6月30日 |", "6月30日 | R8.6.24").replace("収納状況", "領収日"),
+        ROW_TABLE + "第1期は納付済みです。",
+    ],
+)
+def test_paid_installment_is_skipped(layout):
+    fields = select_from_layout(layout)
 
     assert [installment.paid for installment in fields.installments] == [True, False, False]
     assert (fields.deadline, fields.amount_yen) == EXPECTED_SCHEDULE[1]
+
+
+def test_note_declares_a_range_of_installments_paid():
+    fields = select_from_layout(ROW_TABLE + "※第1期から第2期までは納付済みです。")
+
+    assert (fields.deadline, fields.amount_yen) == EXPECTED_SCHEDULE[2]
+
+
+def test_paid_note_that_names_no_installment_is_doubted():
+    assert Doubt.DEADLINE_UNCERTAIN in select_from_layout(ROW_TABLE + "*印は納付済みです。").doubts
 
 
 def test_debited_installments_are_not_listed():

@@ -5,14 +5,16 @@ from datetime import date
 
 from todoku.extraction.parsing.numerals import parse_number
 
-# Year 1 of each era, by name and by initial: Reiwa, Heisei and Showa.
-_ERA_FIRST_YEARS = {"令和": 2019, "R": 2019, "平成": 1989, "H": 1989, "昭和": 1926, "S": 1926}
+_REIWA_FIRST_YEAR = 2019
+# Year 1 of the eras before Reiwa (令和, R), by name and by initial: Heisei and Showa.
+_ERA_FIRST_YEARS = {"平成": 1989, "H": 1989, "昭和": 1926, "S": 1926}
 # 元年 is "the first year" of an era.
 _FIRST_YEAR_WORD = "元"
 _WESTERN_YEARS = range(1900, 2101)
 _MID_MONTH_DAY = 15
 
-ERA_PATTERN = "令和|平成|昭和|(?<![A-Za-z])[RHS]"
+# OCR often reads the 令 of 令和 as 合 or 今.
+ERA_PATTERN = "[令合今]和|平成|昭和|(?<![A-Za-z])[RHS]"
 # 8, 2026, 二〇二六 or 元.
 YEAR_PATTERN = "[0-9]{4}|[0-9]{1,2}|[〇一二三四五六七八九十千]{1,5}|元"
 # A month or day number: 25, 2 5 (full-width digits read apart) or 二十五.
@@ -32,7 +34,9 @@ def parse_years(era: str | None, year_text: str) -> tuple[int, ...]:
         return ()
     if number in _WESTERN_YEARS:
         return (number,)
-    first_years = [_ERA_FIRST_YEARS[era]] if era else [_ERA_FIRST_YEARS["R"], 2001]
+    first_years = (
+        [_ERA_FIRST_YEARS.get(era, _REIWA_FIRST_YEAR)] if era else [_REIWA_FIRST_YEAR, 2001]
+    )
     years = (first_year + number - 1 for first_year in first_years)
     return tuple(year for year in years if year in _WESTERN_YEARS)
 

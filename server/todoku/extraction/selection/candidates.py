@@ -7,7 +7,7 @@ from typing import Generic, Self, TypeVar
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.context import ValueContext, describe_value
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.labels import Label
+from todoku.extraction.selection.labels import Label, Link
 from todoku.extraction.selection.rules import Kind, Wording
 from todoku.extraction.selection.spelling import canonicalize_text, list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
@@ -36,9 +36,12 @@ class Candidate(Generic[Value_co]):
     def period_name(self) -> str | None:
         """The month or installment after which the value's row or column is named."""
         markers = load_vocabulary().markers
+        # Unrecognized words directly before a value take it out of the table around it.
+        inline_labels = [label for label in self.context.labels if label.link is Link.INLINE]
+        labels = inline_labels if inline_labels and not self.label else self.context.labels
         matches = (
             wording.search(canonicalize_text(label.text))
-            for label in self.context.labels
+            for label in labels
             for wording in (markers.installment_name, markers.billing_month)
         )
         return next((match["name"] for match in matches if match), None)

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import date
 
 from todoku.extraction.ocr.text_line import TextLine
@@ -10,6 +11,9 @@ from todoku.extraction.parsing.dates import DateMatch
 from todoku.extraction.parsing.relative_days import RelativeDayMatch
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import ValueMatch
+
+# In character heights.
+EDGE_MARGIN = 0.8
 
 
 def get_digit_score(line: TextLine, match: ValueMatch | None) -> float:
@@ -39,3 +43,12 @@ def check_weekday(candidate: Candidate[object]) -> bool | None:
 def combine_scores(scores: Iterable[float]) -> float:
     """Combine the scores of readings that agree. They are unlikely to share one error."""
     return 1 - math.prod(1 - score for score in scores)
+
+
+def discount_edge_characters(line: TextLine, page_width: int) -> TextLine:
+    """Give a score of 0 to the characters at the page's sides, where a number may be cut off."""
+    scores = (
+        0 if min(box.left, page_width - box.right) < EDGE_MARGIN * box.height else score
+        for box, score in zip(line.character_boxes, line.character_scores, strict=True)
+    )
+    return replace(line, character_scores=tuple(scores))

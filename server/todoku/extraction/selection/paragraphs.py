@@ -82,7 +82,7 @@ def _find_wrapped_line(
 
 
 def _find_line_below(line: TextLine, candidates: Sequence[TextLine]) -> TextLine | None:
-    """Return the leftmost line of the next row."""
+    """Return the line of the next row that starts nearest to the start of `line`."""
     box = _get_frame_box(line)
     lines_below = [
         (other, candidate)
@@ -95,7 +95,7 @@ def _find_line_below(line: TextLine, candidates: Sequence[TextLine]) -> TextLine
         return None
     nearest = min((other for other, _ in lines_below), key=lambda other: other.top)
     next_row = [pair for pair in lines_below if is_same_row(nearest, pair[0])]
-    return min(next_row, key=lambda pair: pair[0].left)[1]
+    return min(next_row, key=lambda pair: abs(pair[0].left - box.left))[1]
 
 
 def _is_aligned(line: TextLine, line_below: TextLine) -> bool:

@@ -26,6 +26,7 @@ from todoku.extraction.selection.installments.completeness import (
     is_one_of_several_installments,
     is_schedule_complete,
 )
+from todoku.extraction.selection.installments.paid_status import list_paid_notes
 from todoku.extraction.selection.installments.pairing import Installment
 from todoku.extraction.selection.installments.schedule import (
     MIN_INSTALLMENT_COUNT,
@@ -81,13 +82,15 @@ def select_values(
 def _apply_schedule(selection: ValueSelection, schedule: Schedule, grid: Grid) -> ValueSelection:
     """The first unpaid installment supplies the deadline and amount, so neither has a rival."""
     unpaid = schedule.unpaid_installments
-    # An installment that was due before the letter was written may be paid without a mark.
-    is_before_issue = selection.dates.is_before_issue(unpaid[0].due_date.value)
+    has_unmatched_paid_note = len(unpaid) == len(schedule.installments) and list_paid_notes(grid)
+    may_be_paid = has_unmatched_paid_note or selection.dates.is_before_issue(
+        unpaid[0].due_date.value
+    )
     return replace(
         selection,
         payment=replace(selection.payment, candidate=unpaid[0].amount, amount_margin=math.inf),
         deadline=DeadlineChoice(
-            unpaid[0].due_date, DeadlineKind.PAY, margin=0 if is_before_issue else math.inf
+            unpaid[0].due_date, DeadlineKind.PAY, margin=0 if may_be_paid else math.inf
         ),
         installments=schedule.installments if len(unpaid) >= MIN_INSTALLMENT_COUNT else (),
         may_hide_installment=not is_schedule_complete(schedule, selection.amounts, grid),

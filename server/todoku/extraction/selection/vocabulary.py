@@ -34,6 +34,8 @@ class Markers(DataModel):
     installment_name: Wording
     billing_month: Wording
     paid_mark: Wording
+    paid_note: Wording
+    payment_date_label: Wording
     paid_amount_label: Wording
     schedule_total_label: Wording
     current_bill_label: Wording
@@ -41,6 +43,8 @@ class Markers(DataModel):
     presence_request: Wording
     table_entry: Wording
     surcharge_label: Wording
+    charge_label: Wording
+    deduction_label: Wording
     contact_details: Wording
 
 

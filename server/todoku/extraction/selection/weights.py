@@ -22,6 +22,7 @@ class DeadlineWeights(DataModel):
     threshold_if_expected: float
     threshold_if_usual: float
     threshold: float
+    threshold_if_settled: float
     threshold_if_information_only: float
     installment_name: float
     large_print: float

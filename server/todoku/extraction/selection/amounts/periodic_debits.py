@@ -19,7 +19,7 @@ def prefer_first_debit(
         for amount in amounts
         if amount.period_name and amount.value >= min_yen and amount.score >= 0
     ]
-    run = scheduled_amounts or _select_run(periodic)
+    run = max(scheduled_amounts, _select_run(periodic), key=len)
     if not run:
         return amounts
 

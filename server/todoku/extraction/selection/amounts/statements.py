@@ -12,17 +12,18 @@ _BILL_KINDS = {AmountKind.DUE, AmountKind.DIRECT_DEBIT}
 
 
 def score_amount_kinds(grid: Grid, priors: Priors) -> dict[AmountKind, float]:
+    scores = _score_statements(grid)
     return {
-        kind: statement_score + _weigh_prior(kind, statement_score, priors)
-        for kind, statement_score in _score_statements(grid).items()
+        kind: score + _weigh_prior(kind, priors, is_stated=score > scores[AmountKind.NONE])
+        for kind, score in scores.items()
     }
 
 
-def _weigh_prior(kind: AmountKind, statement_score: float, priors: Priors) -> float:
+def _weigh_prior(kind: AmountKind, priors: Priors, is_stated: bool) -> float:
     weights = load_weights().payment
     weight = weights.usual_kind_if_broad if priors.is_broad else weights.usual_kind
     # Any bill can be paid either way, so a statement in the letter nearly cancels the type's lead.
-    if statement_score > 0 and {kind, priors.amount_kind} == _BILL_KINDS:
+    if is_stated and {kind, priors.amount_kind} == _BILL_KINDS:
         return weight + weights.other_payment_method
     if not priors.is_recognized or kind is not priors.amount_kind:
         return 0

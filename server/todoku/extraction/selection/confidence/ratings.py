@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
 from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.confidence.arithmetic import contradicts_other_amounts
 from todoku.extraction.selection.confidence.missing_values import (
     is_amount_missing,
     is_deadline_missing,
@@ -13,9 +14,6 @@ from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.selected_fields import Doubt
 from todoku.extraction.selection.value_selection import ValueSelection
 from todoku.extraction.selection.weights import load_weights
-
-# OCR can read the yen sign as one of these digits: ¥780 as 4780.
-YEN_SIGN_LOOKALIKES = "4"
 
 
 def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, float]:
@@ -66,7 +64,7 @@ def _rate_amount(selection: ValueSelection) -> float:
     margin_rating = _rate_margin(selection.payment.amount_margin)
     if amount is None:
         return margin_rating
-    if _may_include_yen_sign(amount, selection.amounts):
+    if contradicts_other_amounts(amount, selection.amounts):
         return weights.conflict
     ratings = [margin_rating, _rate_legibility(amount, selection.amounts)]
     ratings += [_rate_legibility(row.amount, selection.amounts) for row in selection.installments]
@@ -74,13 +72,6 @@ def _rate_amount(selection: ValueSelection) -> float:
         ratings.append(_rate_surplus(amount.score - weights.sufficient_amount_score))
         ratings.append(_rate_unused_label(amount, selection.unread_values.amount_score))
     return min(ratings)
-
-
-def _may_include_yen_sign(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:
-    """The amount starts with a look-alike of ¥, and the rest of it is printed elsewhere."""
-    text, digits = amount.cell.text, str(amount.value)
-    is_unmarked = text[0] in YEN_SIGN_LOOKALIKES and text[-1].isdigit()
-    return is_unmarked and any(str(other.value) == digits[1:] for other in amounts)
 
 
 def _rate_legibility(value: Candidate[object], all_values: Sequence[Candidate[object]]) -> float:

@@ -231,6 +231,11 @@ modifiers:
     pattern: ^[^、]{0,12}(る|た)(場合|とき)
     scope: after
     weight: -2
+  - meaning: an expiry that is quoted as the reader's current status
+    example: 現に有する在留期間の満了日
+    pattern: 現に有する
+    scope: label
+    weight: -2
   - meaning: previous, next or substitute occasion
     example: 次回お支払期限
     pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考

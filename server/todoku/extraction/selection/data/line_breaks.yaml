@@ -24,7 +24,7 @@ same_row_joins:
     pattern: ^[億万千百十]\n[万千百十円]$
   - meaning: a date, then its weekday
     example: "10/26\n(月)"
-    pattern: '[0-9日]\n\([月火水木金土日]'
+    pattern: '[0-9日]\n(\([月火水木金土日]|[月火水木金土日]曜日?$)'
   - &range
     meaning: the two ends of a date range
     example: "令和8年6月1日から\n同年6月30日まで"
@@ -33,6 +33,9 @@ same_row_joins:
 next_row_joins:
   - *value_then_particle
   - *range
+  - meaning: the last syllables of a sentence, or the last character of a date
+    example: "引き落としま\nす。"
+    pattern: '[ぁ-ん]\n[ぁ-ん]{1,3}。|月[0-9]{1,2}\n日'
   - meaning: a year above its month and day, in a narrow table cell
     example: "令和8年\n8月31日"
     pattern: ^(令和|R)?[0-9]{1,4}年\n[0-9]{1,2}月[0-9末]

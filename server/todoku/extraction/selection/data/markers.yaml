@@ -33,6 +33,18 @@ paid_mark:
   meaning: paid
   example: 納付済
   pattern: ^\W*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替)?済み?|完納)\W*$
+paid_note:
+  meaning: a clause or a cashier's stamp which says that something has been paid
+  example: 第1期から第3期までは納付済みです
+  pattern: ^.*?(納付|納入|支払い?|領収|収納)済み?(です|となって|のため|を表|を示)|^(領収|収納|出納)$
+  unless:
+    meaning: an apology in case the payment crossed with the letter
+    example: 行き違いで納付済みの場合
+    pattern: 場合|行き?違
+payment_date_label:
+  meaning: date on which a payment was received
+  example: 領収日
+  pattern: (領収|収納|入金|受領)(年月)?日
 paid_amount_label:
   meaning: amount already paid
   example: 納付済額
@@ -61,6 +73,14 @@ surcharge_label:
   meaning: a demand fee, a handling fee, a late charge or consumption tax
   example: 督促手数料
   pattern: (督促|事務|収納|発行)(手数)?[料費]|延滞[金税]|損害金|^消費税
+charge_label:
+  meaning: a charge or a subtotal of this bill
+  example: 従量料金
+  pattern: ^(?!前|参考)[^0-9]*(料金|使用料|小計|税抜金額)$
+deduction_label:
+  meaning: a discount, a reduction or a payment, which makes a bill smaller than its charges
+  example: 口座振替割引
+  pattern: 割引?$|値引|減免|軽減|充当|入金|済|クーポン|ポイント|補助
 contact_details:
   meaning: a phone number, an inquiry desk or an invoice registration number
   example: 電話03-1234-5678

@@ -14,7 +14,7 @@ rules:
       example: 口座振替をご利用の方は、納期限に引き落とします
       pattern: >-
         場合|(とき|際)(は|に)|(の|る|た|ない)(方|お客様|世帯)(は|に|へ|も|の)|便利|おすすめ|お勧め|ぜひ|希望|(いただく|されます|ます|する)と、|
-        いただければ|なら、|通常(どおり|通り)|以降(は|の|分)|次回(は|から|より|分)
+        いただければ|なら、|切り?替えられます|こと[がも]できます|^A\W?[^A-Z]|通常(どおり|通り)|以降(は|の|分)|次回(は|から|より|分)
   - meaning: please pay by a printed date
     example: 10月14日までに指定口座へお振り込みください
     pattern: '[0-9十末一二三四五六七八九]日.{0,10}までに.{0,40}(納付|納入|納め|支払|払込|振込).{0,4}(ください|願い)'
@@ -47,7 +47,7 @@ rules:
     kinds: [due]
   - meaning: a part of a payment slip, such as the stub or the box for the cashier's stamp
     example: 領収日付印
-    pattern: (領収|収納|受付局?|^)日[付附]印|払込取扱票|(領収|納入|納付|受託\))済通知書|原符|店舗控|振込依頼書\W|収納印
+    pattern: &payment_slip (領収|収納|受付局?|^)日[付附]印|払込取扱票|(領収|納入|納付|受託\))済通知書|原符|店舗控|振込依頼書\W|収納印
     weight: 3
     kinds: [due]
   - meaning: a fee is to be paid in revenue stamps
@@ -97,7 +97,7 @@ rules:
     unless: *conditional
   - meaning: it is deducted from salary or pension
     example: 毎月の給与から差し引かれます
-    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引去)(.{0,9}ます|(する|される|かれる|く)(保険料|額|金額))|給与天引き?(と|に)なります
+    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引[去きか])(.{0,9}ます|(する|される|かれる|く)(保険料|額|金額))|給与(天引き?|控除)([とに]なります|のお知らせ)
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
@@ -141,7 +141,7 @@ rules:
     example: このお知らせでお支払いはできません
     pattern: >-
       (本票|本書|本状|お知らせ|通知書|検針票|はがき)(で|では|により).{0,12}(支払|料金|納付|納め|集金).{0,10}(できません|ありません)
-      |(振込み?|支払い?|納付(する)?|納める)等?の?(お?手続き?)?(は不要|の?必要は(あり|ござい)ません)|納付書は.{0,6}(同封|送付|お送り).{0,6}ません
+      |(振込み?|支払い?|納付(する)?|納める|払う)等?の?(お?手続き?)?(は不要|の?必要は(あり|ござい)ません)|納付書は.{0,6}(同封|送付|お送り).{0,6}ません
     weight: 2
     kinds: [direct_debit, none, refund, paid]
     unless: *conditional
@@ -150,6 +150,11 @@ rules:
     pattern: (普通|当座|口座番号)(預金)?\)?:?([*×xX]{2,}[0-9]{2,4}|[0-9]{2,4}[*×xX]{2,})
     weight: 2
     kinds: [direct_debit, refund]
+  - meaning: a payment slip, which a reader who pays by direct debit is not sent
+    example: 領収日付印
+    pattern: *payment_slip
+    weight: -3
+    kinds: [direct_debit]
 
   # The reader receives money.
   - meaning: we will refund or pay you

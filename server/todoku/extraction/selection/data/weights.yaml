@@ -14,6 +14,7 @@ deadline:
   threshold_if_expected: 2
   threshold_if_usual: 3.5
   threshold: 5
+  threshold_if_settled: 7.8 # The amount is debited or already paid.
   threshold_if_information_only: 8.2
   # Added for a date that has no known label.
   installment_name: 6 # Its row or column is named like "2nd installment".

@@ -107,8 +107,10 @@ def _get_threshold(amount_kind: AmountKind, priors: Priors) -> float:
     weights = load_weights().deadline
     if amount_kind is AmountKind.DUE:
         return weights.threshold_if_expected + weights.payment_of_due_amount
-    if priors.is_information_only or amount_kind in (AmountKind.DIRECT_DEBIT, AmountKind.PAID):
+    if priors.is_information_only:
         return weights.threshold_if_information_only
+    if amount_kind in (AmountKind.DIRECT_DEBIT, AmountKind.PAID):
+        return weights.threshold_if_settled
     if priors.expects_deadline:
         return weights.threshold_if_expected
     has_usual_action = priors.deadline_kind is not DeadlineKind.NONE

@@ -31,10 +31,13 @@ def list_due_dates(dates: LetterDates) -> list[Candidate[date]]:
 def _drop_weakly_labeled(due_dates: list[Candidate[date]]) -> list[Candidate[date]]:
     """Beside several explicit due dates, a slip's "usable until" dates are not installments."""
     min_score = load_weights().installments.min_explicit_date_score
-    explicit_days = {due_date.value for due_date in due_dates if due_date.score >= min_score}
-    if len(explicit_days) <= 1:
+    explicit = [due_date for due_date in due_dates if due_date.score >= min_score]
+    if len({due_date.value for due_date in explicit}) <= 1:
         return due_dates
-    return [due_date for due_date in due_dates if due_date.score >= min_score or not due_date.label]
+    stems = {due_date.label_stem for due_date in explicit}
+    return [
+        due_date for due_date in due_dates if due_date.label_stem in stems or not due_date.label
+    ]
 
 
 def _find_future_series(dates: LetterDates) -> list[Candidate[date]]:

@@ -10,8 +10,8 @@ from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
+from todoku.extraction.selection.installments.paid_status import is_declared_paid, is_marked_paid
 from todoku.extraction.selection.installments.table_cells import list_installment_cells
-from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 
@@ -31,7 +31,7 @@ def pair_dates_with_amounts(
         cells = list_installment_cells(due_date, due_dates, grid)
         if cells is not None:
             row_count = max(sum(map(due_date.shares_label, due_dates)), 1)
-            pairs.append(_pair_in_table(due_date, cells, amounts, row_count))
+            pairs.append(_pair_in_table(due_date, cells, amounts, row_count, grid))
         elif not due_date.cell.is_in_prose:
             pairs.append(_pair_on_slip(due_date, amounts))
     return [pair for pair in pairs if pair]
@@ -42,6 +42,7 @@ def _pair_in_table(
     cells: Sequence[Cell],
     amounts: Sequence[Candidate[int]],
     row_count: int,
+    grid: Grid,
 ) -> Installment | None:
     weights = load_weights().installments
 
@@ -62,7 +63,9 @@ def _pair_in_table(
     if not payable:
         return None
     amount = max(payable, key=rank_amount)
-    is_paid = _is_marked_paid(amount, cells, row_amounts)
+    is_paid = is_marked_paid(amount, cells, row_amounts, grid) or is_declared_paid(
+        due_date.period_name, grid
+    )
     return Installment(due_date, amount, is_paid, is_in_table=True)
 
 
@@ -89,13 +92,3 @@ def _filter_payable(amounts: Sequence[Candidate[int]], min_score: float) -> list
 def _measure_separation(due_date: Candidate[date], amount: Candidate[int]) -> float:
     """Return the distance between the two values, in line heights."""
     return measure_distance(due_date.cell.box, amount.cell.box) / due_date.cell.box.height
-
-
-def _is_marked_paid(
-    amount: Candidate[int], cells: Sequence[Cell], row_amounts: Sequence[Candidate[int]]
-) -> bool:
-    markers = load_vocabulary().markers
-    has_paid_mark = any(markers.paid_mark.occurs_in(cell.text) for cell in cells)
-    paid_amounts = [other for other in row_amounts if other.has_label(markers.paid_amount_label)]
-    billed_yen = max(other.value for other in row_amounts)
-    return has_paid_mark or any(paid.value == amount.value == billed_yen for paid in paid_amounts)
