@@ -76,6 +76,8 @@ class DocumentType(DataModel):
     id: str = Field(pattern=r"^[a-z][a-z0-9_]*$")
     category: Category
     match: MatchRule
+    quotes_other_letters: bool = False
+    """Its dates and sums are examples, such as those of the scam that a leaflet warns about."""
     is_broad: bool = False
     """A fallback such as a general invoice, whose usual kinds are weak evidence."""
     is_scam: bool = False

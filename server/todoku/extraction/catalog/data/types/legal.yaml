@@ -84,6 +84,7 @@
     法的措置: The sender may go to court if it hears nothing.
 
 - id: fraud_prevention_notice
+  quotes_other_letters: true
   category: other
   match:
     title: {詐欺: fraud, 空き巣: burglary, 不審者: suspicious person, サギ: fraud, 架空請求: fake billing, 悪質商法: dishonest selling, 消費者被害: consumer harm, 消費者トラブル: consumer trouble, だまされ: being deceived, 不審な: suspicious, 防犯: crime prevention, フィッシング: phishing}
