@@ -1,6 +1,9 @@
+from dataclasses import replace
+
 import pytest
 
 from tests.extraction.selection.layouts import (
+    BILL,
     FORM,
     INFORMATION,
     NO_PRIORS,
@@ -78,6 +81,19 @@ def test_number_that_reaches_the_edge_of_the_page_is_doubted():
     fields = select_from_lines([discount_edge_characters(line, page_width=line.box.right)])
 
     assert Doubt.AMOUNT_UNCERTAIN in fields.doubts
+
+
+def test_scan_of_two_different_bills_is_doubted():
+    fields = select_from_layout(CLEAR_BILL, priors=replace(BILL, has_several_bills=True))
+
+    assert fields.doubts == {Doubt.SEVERAL_BILLS}
+
+
+def test_values_that_a_fraud_warning_quotes_are_dropped_with_a_doubt():
+    fields = select_from_layout(CLEAR_BILL, priors=replace(INFORMATION, quotes_other_letters=True))
+
+    assert (fields.deadline, fields.amount_yen) == (None, None)
+    assert fields.confidence < LOW_CONFIDENCE_THRESHOLD
 
 
 def test_low_ocr_scores_are_doubted():

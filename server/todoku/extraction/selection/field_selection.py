@@ -10,12 +10,13 @@ from todoku.extraction.selection.issuer import select_issuer
 from todoku.extraction.selection.paragraphs import join_paragraphs
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.rereading import RegionReader, reread_doubtful_values
-from todoku.extraction.selection.selected_fields import SelectedFields
+from todoku.extraction.selection.selected_fields import Doubt, SelectedFields
 from todoku.extraction.selection.source_regions import (
     create_source_region,
     iterate_selected_values,
 )
 from todoku.extraction.selection.value_selection import ValueSelection, select_values
+from todoku.extraction.selection.weights import load_weights
 
 
 def select_fields(
@@ -30,7 +31,8 @@ def select_fields(
     if corrected_paragraphs != paragraphs:
         selection = select_values(corrected_paragraphs, priors, scan_date)
 
-    return _create_fields(selection, select_issuer(lines), priors)
+    fields = _create_fields(selection, select_issuer(lines), priors)
+    return _drop_quoted_values(fields) if priors.quotes_other_letters else fields
 
 
 def _create_fields(selection: ValueSelection, issuer_ja: str, priors: Priors) -> SelectedFields:
@@ -57,4 +59,15 @@ def _create_fields(selection: ValueSelection, issuer_ja: str, priors: Priors) ->
         doubts=frozenset(
             doubt for doubt, rating in ratings.items() if rating < LOW_CONFIDENCE_THRESHOLD
         ),
+    )
+
+
+def _drop_quoted_values(fields: SelectedFields) -> SelectedFields:
+    """Dropping a value leaves a doubt, in case the type is wrong and the value is the reader's."""
+    if fields.deadline is None and fields.amount_yen is None:
+        return fields
+    return SelectedFields(
+        issuer_ja=fields.issuer_ja,
+        confidence=load_weights().confidence.conflict,
+        doubts=frozenset({Doubt.DEADLINE_UNCERTAIN, Doubt.AMOUNT_UNCERTAIN}),
     )

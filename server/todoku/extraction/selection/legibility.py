@@ -13,7 +13,7 @@ from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import ValueMatch
 
 # In character heights.
-EDGE_MARGIN = 0.8
+EDGE_MARGIN = 2
 
 
 def get_digit_score(line: TextLine, match: ValueMatch | None) -> float:

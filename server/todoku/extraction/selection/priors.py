@@ -17,6 +17,8 @@ class Priors:
     is_broad: bool = False
     is_recognized: bool = True
     is_suspected_scam: bool = False
+    has_several_bills: bool = False
+    quotes_other_letters: bool = False
 
 
 def derive_priors(classification: Classification) -> Priors:
@@ -31,6 +33,8 @@ def derive_priors(classification: Classification) -> Priors:
         is_information_only=document_type.is_information_only,
         is_broad=document_type.is_broad,
         is_suspected_scam=classification.is_suspected_scam,
+        has_several_bills=classification.has_several_bills,
+        quotes_other_letters=document_type.quotes_other_letters,
     )
 
 

@@ -29,7 +29,7 @@ deadline:
   usual_kind: 1 # The date asks for what this document type usually asks for.
   payment_of_due_amount: 2 # A payment date, when the letter has an amount to pay.
   min_transfer_date_score: 4
-  min_issue_date_score: 4
+  min_issue_date_score: 5.5 # A weaker label, such as a meter reading, yields to a dateline.
 
 amount:
   currency_mark: 0.5

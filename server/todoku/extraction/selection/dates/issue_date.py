@@ -15,13 +15,15 @@ def select_issue_date(dates: Sequence[Candidate[date]], letter_text: str) -> dat
     vocabulary = load_vocabulary()
     scored = [score_candidate(candidate, vocabulary.issue_date) for candidate in dates]
     min_score = load_weights().deadline.min_issue_date_score
-    if labeled := [candidate for candidate in scored if candidate.score >= min_score]:
-        return max(labeled, key=lambda candidate: candidate.score).value
+    best = max(scored, key=lambda candidate: candidate.score, default=None)
+    if best and best.score >= min_score:
+        return best.value
 
     month_lines = filter(vocabulary.markers.issue_month.occurs_in, letter_text.splitlines())
     months = [month.replace(day=1) for line in month_lines for month in find_months(line)]
     datelines = [candidate.value for candidate in scored if _is_dateline(candidate)]
-    return next(iter(months + datelines), None)
+    weakly_labeled = [best.value] if best and best.score > 0 else []
+    return next(iter(months + datelines + weakly_labeled), None)
 
 
 def _is_dateline(candidate: Candidate[date]) -> bool:
