@@ -51,6 +51,11 @@ def _locate_numbers(lines: Sequence[TextLine], my_numbers: Set[str]) -> list[Box
     boxes = []
     for number in find_printed_numbers(lines):
         for digits in my_numbers:
+            # A part of a wrapped number is short enough to occur inside unrelated numbers.
+            if len(digits) < DIGIT_COUNT - 1:
+                if digits == number.digits:
+                    boxes.append(number.box)
+                continue
             for match in re.finditer(digits, number.digits):
                 box = merge_boxes(number.digit_boxes[match.start() : match.end()])
                 # A digit that OCR dropped can stand at either end.

@@ -22,8 +22,8 @@ def measure_row_offset(page):
 
 @pytest.mark.parametrize(
     ("quarter_turns", "exif_orientation"),
-    [(1, 6), (0, 6), (1, 1), (2, 1), (3, 1)],
-    ids=["correct tag", "wrong tag", "left side", "upside down", "right side"],
+    [(1, 6), (0, 6), (0, 2), (1, 1), (2, 1), (3, 1)],
+    ids=["correct tag", "wrong tag", "wrong mirror tag", "left side", "upside down", "right side"],
 )
 def test_rotated_page_is_read_and_shown_upright(read_photo, quarter_turns, exif_orientation):
     page = read_photo(np.rot90(BILL, quarter_turns), exif_orientation=exif_orientation)

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from itertools import combinations
+from itertools import combinations, permutations
 
 from todoku.extraction.my_number.labels import Label, find_labels, select_label
 from todoku.extraction.my_number.printed_numbers import PrintedNumber, find_printed_numbers
@@ -17,7 +17,7 @@ PHONE_NUMBER = re.compile(r"0[5789]0\d{8}")
 
 
 def find_my_numbers(lines: Sequence[TextLine]) -> list[PrintedNumber]:
-    """Return the numbers in the rows of `lines` whose label is My Number's."""
+    """Return the numbers in the rows of `lines` labeled My Number. A wrapped one is two parts."""
     labels = find_labels(lines)
     if not any(label.is_my_number for label in labels):
         return []
@@ -33,7 +33,24 @@ def find_my_numbers(lines: Sequence[TextLine]) -> list[PrintedNumber]:
             else _continues_column(candidate, my_numbers)
         ):
             my_numbers.append(candidate)
+    for head, tail in permutations(numbers, 2):
+        if _is_wrapped_number(head, tail):
+            label = select_label(head.box, labels, value_boxes)
+            if label and label.is_my_number:
+                my_numbers += [head, tail]
     return my_numbers
+
+
+def _is_wrapped_number(head: PrintedNumber, tail: PrintedNumber) -> bool:
+    """Tell whether `head` ends a line and `tail` starts the next, with 12 digits in all."""
+    last, first = head.groups[-1], tail.groups[0]
+    return (
+        last.end == len(last.line.text)
+        and first.start == 0
+        and len(head.digits) + len(tail.digits) == DIGIT_COUNT
+        and tail.box.left < head.box.left
+        and head.box.center_y < tail.box.top < head.box.bottom + 2 * head.box.height
+    )
 
 
 def _find_candidates(number: PrintedNumber) -> list[PrintedNumber]:

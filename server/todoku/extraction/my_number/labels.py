@@ -15,11 +15,12 @@ SENTENCE = re.compile("。|です|ま[すせし]|ください|ついて|お知�
 # In text heights.
 MAX_SENTENCE_DISTANCE = 5.0
 MAX_ROW_LABEL_OFFSET = 3.5
+MAX_CAPTION_DISTANCE = 3.5
 
 # 個人番号 (individual number), tolerating one misread or lost character;
 # マイナンバー (My Number); English.
 MY_NUMBER_LABEL = (
-    r"個人.?号|個.?番号|[個固]人番|^人番号|マイナン[バパハ]ー?"
+    r"個人.?号|個.?番号|[個个固]人番|^人番号|マイナン[バパハ]ー?"
     r"|(?i:my ?number|individual ?number)"
 )
 # The name of the card (カード), the scheme (制度) or the insurance card (保険証) is no label.
@@ -55,7 +56,7 @@ def find_labels(lines: Sequence[TextLine]) -> list[Label]:
 def select_label(
     number: Box, labels: Sequence[Label], other_numbers: Sequence[Box]
 ) -> Label | None:
-    """Return the label in the row of `number`, else the nearest one above or beside its row."""
+    """Return the label in the row of `number`, else the nearest one around it."""
     row_labels = [label for label in labels if _is_left_of(label.box, number)]
     row_label = max(row_labels, key=lambda label: label.box.right, default=None)
     # A label that another number follows is that number's.
@@ -66,6 +67,14 @@ def select_label(
     nearby_labels = [
         label for label in labels if _is_above(label, number) or _is_beside(label, number)
     ]
+    # A label after or below a number usually starts the next field, so it is the last resort.
+    max_distance = MAX_CAPTION_DISTANCE * number.height
+    if all(_get_distance(label.box, number) > max_distance for label in nearby_labels):
+        nearby_labels += [
+            label
+            for label in labels
+            if label.is_my_number and _get_distance(label.box, number) <= max_distance
+        ]
     return min(nearby_labels, key=lambda label: _get_distance(label.box, number), default=row_label)
 
 

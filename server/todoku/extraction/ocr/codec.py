@@ -4,6 +4,7 @@ from io import BytesIO
 
 import cv2
 import numpy as np
+import PIL.ExifTags
 import PIL.Image
 import PIL.ImageOps
 
@@ -16,11 +17,13 @@ MAX_DECODED_PIXEL_COUNT = 30_000_000
 MAX_DECODED_LONG_EDGE = 2600
 MAX_STORED_LONG_EDGE = 2000
 MAX_STORED_BYTE_COUNT = 1_500_000
+# The other orientations mirror the page, which no later stage could undo.
+EXIF_ROTATIONS = (3, 6, 8)
 JPEG_QUALITIES = (85, 70, 50, 25)
 
 
 def decode_page(page_image: bytes, page_index: int) -> Image:
-    """Return the pixels of `page_image`, with its EXIF orientation applied.
+    """Return the pixels of `page_image`, with its EXIF rotation applied.
 
     Raises:
         ExtractionError: `page_image` is not a complete image in one of ACCEPTED_FORMATS, or it
@@ -33,7 +36,8 @@ def decode_page(page_image: bytes, page_index: int) -> Image:
             if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
                 raise ExtractionError(FailureCode.NOT_AN_IMAGE, page_index)
             source.thumbnail((MAX_DECODED_LONG_EDGE, MAX_DECODED_LONG_EDGE))
-            photo = PIL.ImageOps.exif_transpose(source)
+            is_rotated = source.getexif().get(PIL.ExifTags.Base.Orientation) in EXIF_ROTATIONS
+            photo = PIL.ImageOps.exif_transpose(source) if is_rotated else source.copy()
     except (OSError, SyntaxError, ValueError, PIL.Image.DecompressionBombError) as error:
         raise ExtractionError(FailureCode.NOT_AN_IMAGE, page_index) from error
     if photo.has_transparency_data:

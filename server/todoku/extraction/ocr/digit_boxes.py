@@ -24,7 +24,7 @@ from todoku.extraction.ocr.table_rules import find_column_rules
 from todoku.extraction.ocr.text_line import Box, TextLine
 
 MIN_GLYPH_COUNT = 3
-MIN_PITCH, MAX_PITCH = 0.95, 3.2
+MIN_PITCH, MAX_PITCH = 0.95, 4.5
 PITCH_TOLERANCE = 0.22
 MAX_DATE_FIELD_WIDTH = 6.0
 

@@ -2,6 +2,7 @@
 
 # Characters that are always replaced. OpenCC converts the other Chinese forms.
 characters:
+  "个": "個" # individual
   "·": "・" # middle dot
   "•": "・"
   "〜": "~" # range mark
