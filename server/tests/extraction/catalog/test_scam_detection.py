@@ -59,6 +59,19 @@ SCAMS = {
         # ご当選おめでとうございます
         賞金のお受け取りには、手数料を先にお振り込みください。
     """,
+    "investment": """
+        # 特別出資のご案内
+        元本保証で、月利3%の配当をお約束します。
+    """,
+    "police_investigation": """
+        # 捜査協力のお願い
+        あなた名義の口座が詐欺に使用されたことが判明しました。
+        預金は指定の保護口座へ移してください。
+    """,
+    "account_purchase": """
+        # 高額報酬のお仕事
+        使っていない銀行口座を買い取ります。
+    """,
     "scam_that_warns_of_scams": """
         # 未納料金のお知らせ
         有料サイトの料金が未納です。
@@ -128,6 +141,10 @@ GENUINE_LETTERS = {
         # 市営住宅抽選結果のお知らせ
         当選されました。敷金(保証金)を事前に納めてください。
     """,
+    "investment_fund_statement": """
+        # 配当のお知らせ
+        投資信託は元本保証ではありません。
+    """,
     "private_landlord": """
         # 家賃お支払いのお願い
         家賃と水道料金が未納です。
@@ -151,6 +168,18 @@ def test_scam_is_flagged(name):
 @pytest.mark.parametrize("name", GENUINE_LETTERS)
 def test_genuine_letter_is_not_flagged(name):
     assert classify_layout(GENUINE_LETTERS[name]).scam_indicators == ()
+
+
+@pytest.mark.parametrize("name", ["tax_demand", "court_order", "fraud_prevention_flyer"])
+def test_genuine_letter_has_no_warning_sign(name):
+    assert classify_layout(GENUINE_LETTERS[name]).warning_sign is None
+
+
+def test_one_strong_indicator_is_a_warning_sign_without_a_flag():
+    classification = classify_layout("# ガス料金請求書\n担当者の口座へお振り込みください。")
+
+    assert not classification.is_suspected_scam
+    assert classification.warning_sign == "Asks for a transfer to a private person's account"
 
 
 def test_strongest_warning_sign_comes_first():

@@ -25,7 +25,11 @@ DOCUMENT_TYPES = list(load_document_types().values())
 
 
 def list_templates():
-    templates = [t for e in DOCUMENT_TYPES for t in (*e.summary, *e.steps, *e.closing_steps)]
+    templates = [
+        template
+        for entry in DOCUMENT_TYPES
+        for template in (*entry.summary, *entry.steps, *entry.closing_steps)
+    ]
     for _, section in load_shared_text():
         groups = section.values() if isinstance(section, dict) else [section]
         templates += [template for group in groups if isinstance(group, list) for template in group]
@@ -43,7 +47,7 @@ def iterate_contexts(document_type, amount_kind):
         if is_bare:
             yield RenderContext(names, {"debt": "tax", "service": "gas"})
         else:
-            facts = dict.fromkeys(FACT_NAMES - {"urgency_reason"}, "fact")
+            facts = dict.fromkeys(FACT_NAMES - {"urgency_reason", "warning_sign"}, "fact")
             yield RenderContext(names | set(load_patterns("signals")), facts)
 
 
@@ -112,4 +116,6 @@ def test_no_template_vouches_for_a_letter_or_advises_ignoring_it():
 def test_every_pattern_matches_its_example(file_stem):
     patterns = load_patterns(file_stem)
 
-    assert [name for name, p in patterns.items() if not p.matches_sentence(p.example)] == []
+    assert [
+        name for name, pattern in patterns.items() if not pattern.matches_sentence(pattern.example)
+    ] == []

@@ -22,6 +22,9 @@ ELECTRICITY_BILL = """
     お支払期限 | 2027年2月26日
 """
 PENSION_STATEMENT = "# ねんきん定期便\nこれまでの加入実績に応じた年金額"
+BILL_WITH_WARNING_SIGN = (
+    ELECTRICITY_BILL + "担当者の口座へお振り込みください。\nお問い合わせ 03-0000-7741"
+)
 UNKNOWN_LETTER = "# 蔵書点検の記録\n同封の用紙をご返送ください。"
 
 
@@ -71,8 +74,10 @@ def test_direct_debit_asks_for_a_sufficient_balance():
     ]
 
 
-def test_direct_debit_has_no_phrase_about_paying():
-    assert explain_layout(ELECTRICITY_BILL, DIRECT_DEBIT).service_desk_phrase is None
+def test_direct_debit_replaces_the_phrase_about_paying():
+    phrase = explain_layout(ELECTRICITY_BILL, DIRECT_DEBIT).service_desk_phrase
+
+    assert phrase.english == "When will the money be taken from my account?"
 
 
 def test_pension_slip_puts_deferral_before_payment():
@@ -167,3 +172,34 @@ def test_suspected_scam_never_shows_its_own_number():
 
     assert "7741" not in text
     assert "188" in text
+
+
+def test_summary_names_a_warning_sign():
+    summary = explain_layout(BILL_WITH_WARNING_SIGN, PAYMENT).summary_en
+
+    assert "it asks for a transfer to a private person's account" in summary
+
+
+def test_warning_sign_puts_confirmation_before_payment():
+    steps = list_steps(explain_layout(BILL_WITH_WARNING_SIGN, PAYMENT))
+
+    assert steps[0].startswith("Before you send money")
+
+
+def test_warning_sign_hides_the_printed_number():
+    assert "7741" not in join_text(explain_layout(BILL_WITH_WARNING_SIGN, PAYMENT))
+
+
+def test_tax_for_an_earlier_year_is_not_a_numbered_installment():
+    layout = "# 令和8年度市民税納付書\n期別 | 過年度随時1期"
+
+    assert explain_layout(layout, PAYMENT).summary_en == (
+        "This is residence tax for an earlier year, which is being charged now. "
+        "You need to make this payment yourself."
+    )
+
+
+def test_receipt_says_what_it_is_for():
+    summary = explain_layout("# 領収証\n礼金 | 55,000").summary_en
+
+    assert summary.startswith("This is a receipt for move-in costs.")

@@ -19,6 +19,7 @@ from todoku.extraction.selection.selected_fields import SelectedFields
         ("2026年12月分\n前回(11月分)は領収済み", "December"),
         ("令和9年4~5月分", "April to May"),
         ("ご使用期間 | 11月18日~12月17日", "18 Nov to 17 Dec"),
+        ("ご請求期間 | 2026年10月~2026年11月", "October to November"),
         ("11月分\n12月分", None),
         ("賃料の1か月分", None),
     ],
@@ -69,3 +70,7 @@ def test_item_outside_the_list_is_not_required():
 
 def test_item_that_is_not_needed_is_not_required():
     assert find_required_items(["必要なもの", "学生証のコピーは不要です。"]) == []
+
+
+def test_residence_card_is_listed_once():
+    assert find_required_items(["持ち物", "本人確認書類", "在留カード"]) == ["your residence card"]

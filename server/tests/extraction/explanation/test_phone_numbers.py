@@ -44,3 +44,11 @@ def test_number_that_is_not_for_inquiries_is_never_given(layout):
 
 def test_illegible_number_is_not_given():
     assert find_inquiry_number(create_lines("電話 045-123-4567", score=0.4)) is None
+
+
+def test_unlabeled_landline_is_given():
+    assert find_inquiry_number(create_lines("045-123-4567")) == "045-123-4567"
+
+
+def test_unlabeled_mobile_number_is_not_given():
+    assert find_inquiry_number(create_lines("090-0000-4821")) is None

@@ -10,7 +10,7 @@ from todoku.extraction.catalog.headings import TITLE_ENDING
 from todoku.extraction.catalog.keyword_matching import find_heading, measure_subject_evidence
 from todoku.extraction.catalog.letter_text import LetterText, build_letter_text
 from todoku.extraction.catalog.mixed_scans import has_several_bills
-from todoku.extraction.catalog.scam_detection import find_scam_indicators
+from todoku.extraction.catalog.scam_detection import assess_scam
 from todoku.extraction.catalog.type_matching import rank_types
 from todoku.extraction.catalog.urgency import find_urgency_reason
 from todoku.extraction.ocr.text_line import TextLine
@@ -27,6 +27,8 @@ class Classification:
     printed_title: str | None = None
     scam_indicators: tuple[str, ...] = ()
     """Warning signs in English. Empty unless the letter is a suspected scam."""
+    warning_sign: str | None = None
+    """A strong scam indicator, in English, of a letter that is not a suspected scam."""
     urgency_reason: str | None = None
     """Why a letter is urgent although its type is not, as an English sentence."""
     has_several_bills: bool = False
@@ -45,7 +47,8 @@ class Classification:
 def classify_document(lines: Sequence[TextLine]) -> Classification:
     """Classify a letter from the `lines` of all its pages, in reading order."""
     letter = build_letter_text(lines)
-    if scam_indicators := find_scam_indicators(letter):
+    assessment = assess_scam(letter)
+    if scam_indicators := assessment.indicators:
         scam_type = _select_scam_type(letter)
         printed_title = _select_title(letter, scam_type)
         return Classification(scam_type, scam_type.category, 1.0, printed_title, scam_indicators)
@@ -53,11 +56,13 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
     candidate_types = [entry for entry in load_document_types().values() if not entry.is_scam]
     matches = rank_types(letter, candidate_types)
     document_type = matches[0].document_type if matches else None
+    quotes_other_letters = document_type is not None and document_type.quotes_other_letters
     return Classification(
         document_type=document_type,
         category=_select_category(letter, document_type),
         score=matches[0].score if matches else 0.0,
         printed_title=_select_title(letter, document_type),
+        warning_sign=None if quotes_other_letters else assessment.warning_sign,
         urgency_reason=_select_urgency_reason(letter, document_type),
         has_several_bills=has_several_bills(lines, candidate_types),
     )

@@ -65,8 +65,8 @@ class Heading:
 def find_headings(lines: Sequence[TextLine]) -> list[Heading]:
     """Return the headings among `lines`, the most prominent first."""
     scored_lines: list[tuple[float, TextLine]] = []
-    for page_number, (_, page_lines) in enumerate(groupby(lines, lambda line: line.page_index)):
-        page_factor = LATER_PAGE_FACTOR if page_number else 1.0
+    for page_order, (_, page_lines) in enumerate(groupby(lines, lambda line: line.page_index)):
+        page_factor = LATER_PAGE_FACTOR if page_order else 1.0
         scored_lines += [(score * page_factor, line) for score, line in _score_page([*page_lines])]
     top_score = max((score for score, _ in scored_lines), default=0.0)
     if top_score < MIN_TITLE_SCORE:

@@ -8,9 +8,9 @@ from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.ocr.text_line import TextLine
 
 # Short words that differ by one character are often different words (転入届, moving in, and 転出届,
-# moving out), so they tolerate a slip only where the OCR itself was unsure.
-MIN_LENGTH_FOR_DOUBTFUL_SLIP = 4
-MIN_LENGTH_FOR_ANY_SLIP = 7
+# moving out), so they tolerate a misread only where the OCR itself was unsure.
+MIN_LENGTH_FOR_DOUBTFUL_MISREAD = 4
+MIN_LENGTH_FOR_ANY_MISREAD = 7
 DOUBTFUL_CHARACTER_SCORE = 0.85
 HIRAGANA = re.compile("[ぁ-ん]")
 
@@ -26,19 +26,19 @@ def contains_keyword(line: TextLine, keyword: str) -> bool:
         return True
     middle = len(keyword) // 2
     has_intact_half = keyword[:middle] in text or keyword[middle:] in text
-    if not has_intact_half or _count_content_characters(keyword) < MIN_LENGTH_FOR_DOUBTFUL_SLIP:
+    if not has_intact_half or _count_content_characters(keyword) < MIN_LENGTH_FOR_DOUBTFUL_MISREAD:
         return False
-    return any(_matches_with_slip(line, keyword, index) for index in range(len(keyword)))
+    return any(_matches_with_misread(line, keyword, index) for index in range(len(keyword)))
 
 
-def _matches_with_slip(line: TextLine, keyword: str, slip_index: int) -> bool:
-    prefix, suffix = keyword[:slip_index], keyword[slip_index + 1 :]
+def _matches_with_misread(line: TextLine, keyword: str, misread_index: int) -> bool:
+    prefix, suffix = keyword[:misread_index], keyword[misread_index + 1 :]
     if prefix not in line.text or suffix not in line.text:
         return False
     match = re.search(f"{re.escape(prefix)}(.?){re.escape(suffix)}", line.text)
     if match is None:
         return False
-    if _count_content_characters(keyword) >= MIN_LENGTH_FOR_ANY_SLIP:
+    if _count_content_characters(keyword) >= MIN_LENGTH_FOR_ANY_MISREAD:
         return True
     return bool(match[1]) and line.get_span_score(*match.span(1)) < DOUBTFUL_CHARACTER_SCORE
 

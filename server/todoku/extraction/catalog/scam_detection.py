@@ -1,6 +1,7 @@
-"""Flag a letter whose warning signs add up. No single sign is enough."""
+"""Weigh a letter's scam indicators. No single indicator is enough to flag it."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from functools import cache
 from itertools import pairwise
 
@@ -13,6 +14,8 @@ from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.catalog.text_pattern import TextPattern
 
 SCAM_THRESHOLD = 5
+# Reached without pressure, by one strong indicator or two unusual ones.
+WARNING_THRESHOLD = 3
 # Real demand letters apply pressure too, so no amount of it can flag a letter.
 PRESSURE_WEIGHT = 1
 MAX_TOTAL_PRESSURE = 2
@@ -36,47 +39,54 @@ class ScamRules(DataModel):
     counter_indicators: list[WeightedPattern]
 
 
+@dataclass(frozen=True)
+class ScamAssessment:
+    indicators: tuple[str, ...] = ()
+    """The glosses of the indicators that flag the letter, strongest first."""
+    warning_sign: str | None = None
+    """The gloss of the strongest indicator of a letter that is doubtful but not flagged."""
+
+
 @cache
 def load_scam_rules() -> ScamRules:
     return load_data_file(CATALOG_DATA_DIRECTORY / "scam_indicators.yaml", ScamRules)
 
 
-def find_scam_indicators(letter: LetterText) -> tuple[str, ...]:
-    """Return the warning signs of a suspected scam, strongest first, or nothing."""
+def assess_scam(letter: LetterText) -> ScamAssessment:
     rules = load_scam_rules()
+    counter_indicators = _match_patterns(rules.counter_indicators, letter, letter.sentences)
+    counter_weight = sum(indicator.weight for indicator in counter_indicators)
+    if counter_weight >= DECISIVE_COUNTER_WEIGHT:
+        return ScamAssessment()
+
     own_sentences = [
         sentence
         for sentence in [*letter.sentences, *_join_labels_to_values(letter.sentences)]
         if not rules.warning_sentence.matches_sentence(sentence)
     ]
-    indicators = [
-        indicator
-        for indicator in rules.indicators
-        if _has_context(letter, indicator) and indicator.matches_any(own_sentences)
-    ]
-    counter_weight = sum(
-        indicator.weight
-        for indicator in rules.counter_indicators
-        if _has_context(letter, indicator) and indicator.matches_any(letter.sentences)
-    )
-    if counter_weight >= DECISIVE_COUNTER_WEIGHT:
-        return ()
-    if _sum_weights(indicators) - counter_weight < SCAM_THRESHOLD:
-        return ()
-    indicators.sort(key=lambda indicator: -indicator.weight)
-    return tuple(indicator.gloss for indicator in indicators[:MAX_SHOWN_INDICATORS])
-
-
-def _sum_weights(indicators: Sequence[WeightedPattern]) -> int:
+    indicators = _match_patterns(rules.indicators, letter, own_sentences)
+    glosses = tuple(indicator.gloss for indicator in indicators)
     weights = [indicator.weight for indicator in indicators]
     pressure = weights.count(PRESSURE_WEIGHT) * PRESSURE_WEIGHT
-    return sum(weights) - pressure + min(pressure, MAX_TOTAL_PRESSURE)
+    net_weight = sum(weights) - pressure - counter_weight
+    if net_weight + min(pressure, MAX_TOTAL_PRESSURE) >= SCAM_THRESHOLD:
+        return ScamAssessment(indicators=glosses[:MAX_SHOWN_INDICATORS])
+    return ScamAssessment(warning_sign=glosses[0] if net_weight >= WARNING_THRESHOLD else None)
+
+
+def _match_patterns(
+    patterns: Sequence[WeightedPattern], letter: LetterText, sentences: Sequence[str]
+) -> list[WeightedPattern]:
+    """Return the `patterns` that match one of `sentences`, highest weight first."""
+    matches = (
+        pattern
+        for pattern in patterns
+        if (not pattern.context or count_keywords(letter, pattern.context) > 0)
+        and pattern.matches_any(sentences)
+    )
+    return sorted(matches, key=lambda pattern: -pattern.weight)
 
 
 def _join_labels_to_values(sentences: Sequence[str]) -> list[str]:
     """A table prints 口座名義 (account holder) and the name as two cells."""
     return [label + value for label, value in pairwise(sentences) if len(label) <= MAX_LABEL_LENGTH]
-
-
-def _has_context(letter: LetterText, indicator: WeightedPattern) -> bool:
-    return not indicator.context or count_keywords(letter, indicator.context) > 0

@@ -20,15 +20,20 @@ BILLING_MONTHS = re.compile(
 OTHER_MONTH = re.compile(r"前回|前月|先月|前年|次回|翌月|分(から|より|以降|まで)")
 # Period of use or billing period: ご使用期間
 PERIOD_LABEL = re.compile(r"^(今回)?ご?(使用|利用|請求)期間")
+# A range of whole months: 2026年10月~2026年11月
+MONTH_RANGE = re.compile(
+    r"(?<!\d)(1[0-2]|0?[1-9])月 ?~ ?(?:(?:令和)?\d+年)?(1[0-2]|0?[1-9])月(?!\d)"
+)
 # Usage or water used, but not last time's (前, 昨, 先): ご使用量, 今回使用水量(m3)
 USAGE_LABEL = re.compile(r"^[^前昨先]{0,14}?使用(電力|水)?量(?!の|等)")
 KILOWATT_HOURS = re.compile(r"(\d[\d,]*) ?kWh", re.IGNORECASE)
+# 12m3, 12立方メートル (cubic meters) or 12㎥
 CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方|㎥)")
 # Total or billed amount, and a sum with a minus sign or triangle: 合計 ▲3,200円
 TOTAL_LABEL = re.compile(r"^(今回|差引)?[ご御]?(合計|請求)(金?額)?")
 NEGATIVE_AMOUNT = re.compile(r"¥?[▲△-]¥?\d")
-# 第2期 is "installment 2".
-INSTALLMENT_LABEL = re.compile(r"第?(\d{1,2})期(?![限間日])")
+# 第2期 is "installment 2", but 随時1期 is a one-off charge and 期限 is "deadline".
+INSTALLMENT_LABEL = re.compile(r"(?<![随時第\d])第?(\d{1,2})期(?![限間日])")
 
 
 def find_fiscal_year(letter: LetterText) -> int | None:
@@ -49,7 +54,7 @@ def find_tax_year(letter: LetterText) -> int | None:
 def find_billing_period(letter: LetterText) -> str | None:
     """Return the billed months, such as `December`, or else the days of use."""
     periods = {
-        " to ".join(calendar.month_name[int(month)] for month in match.groups() if month)
+        _format_months(match)
         for sentence in letter.sentences
         if not OTHER_MONTH.search(sentence)
         for match in BILLING_MONTHS.finditer(sentence)
@@ -57,8 +62,14 @@ def find_billing_period(letter: LetterText) -> str | None:
     return periods.pop() if len(periods) == 1 else _find_usage_period(letter)
 
 
+def _format_months(match: re.Match[str]) -> str:
+    return " to ".join(calendar.month_name[int(month)] for month in match.groups() if month)
+
+
 def _find_usage_period(letter: LetterText) -> str | None:
     for text in iterate_label_values(letter.lines, PERIOD_LABEL):
+        if months := MONTH_RANGE.search(text):
+            return _format_months(months)
         for end in find_dates(text):
             if (start := end.range_start) and start.day and end.day:
                 return " to ".join(

@@ -7,6 +7,7 @@ from todoku.extraction.explanation.rendering import (
     render_templates,
 )
 from todoku.extraction.explanation.wording import load_shared_text
+from todoku.extraction.result import ServiceDeskPhrase
 
 MAX_SUMMARY_SENTENCES = 3
 
@@ -48,3 +49,14 @@ def compose_steps(document_type: DocumentType | None, context: RenderContext) ->
     steps += render_templates(document_type.closing_steps if document_type else (), context)
     contact_steps = render_first_of_each(shared.contact_steps.values(), context)
     return (steps or [shared.fallback_step]) + contact_steps
+
+
+def select_phrase(document_type: DocumentType | None, context: RenderContext) -> ServiceDeskPhrase:
+    """Return the type's phrase, unless it offers to pay when nothing is due."""
+    if document_type and context.allows_text(document_type.phrase.english):
+        return document_type.phrase
+    shared = load_shared_text()
+    for condition, phrase in shared.phrases_by_condition.items():
+        if condition in context.conditions:
+            return phrase
+    return shared.fallback_phrase

@@ -8,6 +8,7 @@ from todoku.extraction.explanation.wording import load_patterns
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.selected_fields import Doubt, SelectedFields
 
+CREDIT = "credit"
 INFORMATION_ONLY = "information_only"
 
 
@@ -27,8 +28,9 @@ def evaluate_conditions(
         **signals,
         **_evaluate_fields(fields, action),
         **_evaluate_type(classification.document_type, action),
-        "credit": is_credit,
+        CREDIT: is_credit,
         "several_bills": classification.has_several_bills,
+        "warning_sign": classification.warning_sign is not None,
         "urgent": classification.is_urgent,
         INFORMATION_ONLY: _is_information_only(classification, fields) and not signals["request"],
     }

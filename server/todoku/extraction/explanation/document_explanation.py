@@ -4,9 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from todoku.extraction.catalog.classification import Classification
-from todoku.extraction.catalog.document_type import get_phrase
 from todoku.extraction.catalog.letter_text import build_letter_text
-from todoku.extraction.explanation.composition import compose_steps, compose_summary, compose_title
+from todoku.extraction.explanation.composition import (
+    compose_steps,
+    compose_summary,
+    compose_title,
+    select_phrase,
+)
 from todoku.extraction.explanation.conditions import INFORMATION_ONLY, evaluate_conditions
 from todoku.extraction.explanation.facts import collect_facts
 from todoku.extraction.explanation.glossary_selection import select_glossary
@@ -18,7 +22,6 @@ from todoku.extraction.selection.selected_fields import SelectedFields
 
 # Translating a suspected scam's claimed name would lend it authority.
 UNVERIFIED_ISSUER = "Unverified sender"
-UNKNOWN_LETTER_PHRASE = "explain"
 
 
 @dataclass(frozen=True)
@@ -28,7 +31,7 @@ class Explanation:
     summary_en: str
     next_steps: list[ExtractedStep]
     glossary: list[ExtractedTerm]
-    service_desk_phrase: ServiceDeskPhrase | None
+    service_desk_phrase: ServiceDeskPhrase
     guide_ids: list[str]
     is_information_only: bool
 
@@ -38,7 +41,6 @@ def explain_document(
 ) -> Explanation:
     document_type = classification.document_type
     context = _build_context(lines, classification, selected_fields)
-    phrase = document_type.phrase if document_type else get_phrase(UNKNOWN_LETTER_PHRASE)
     terms = document_type.terms if document_type else {}
     is_scam = classification.is_suspected_scam
     return Explanation(
@@ -54,7 +56,7 @@ def explain_document(
             selected_fields=selected_fields,
             is_suspected_scam=is_scam,
         ),
-        service_desk_phrase=phrase if context.allows_text(phrase.english) else None,
+        service_desk_phrase=select_phrase(document_type, context),
         guide_ids=list(document_type.guides) if document_type else [],
         is_information_only=INFORMATION_ONLY in context.conditions,
     )

@@ -8,7 +8,11 @@ from collections.abc import Mapping, Sequence
 
 from todoku.extraction.catalog.classification import Classification
 from todoku.extraction.catalog.document_type import Trait
-from todoku.extraction.catalog.keyword_matching import measure_subject_evidence
+from todoku.extraction.catalog.keyword_matching import (
+    LABEL_MENTION_WEIGHT,
+    PROSE_MENTION_WEIGHT,
+    measure_subject_evidence,
+)
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.explanation import billing_facts, visit_facts
@@ -39,6 +43,7 @@ def collect_facts(
         "installment_count": _format_count(sum(not row.paid for row in fields.installments)),
         "debt": _select_subject(letter, subjects.debts) or "charges",
         "service": _select_subject(letter, subjects.services) or "supply",
+        "purchase": _select_subject(letter, subjects.purchases, LABEL_MENTION_WEIGHT),
         "payment_methods": _join_methods(find_payment_methods(letter.sentences)),
         "items": _join_phrases(find_required_items(letter.sentences), "and"),
         "place": visit_facts.find_place(letter.lines, visit_facts.VENUE_LABEL),
@@ -50,13 +55,16 @@ def collect_facts(
         "time_limit": _format_time_limit(fields.arrival_period),
         "title_gloss": _gloss_printed_title(classification),
         "urgency_reason": classification.urgency_reason,
+        "warning_sign": _lower_first_letter(classification.warning_sign),
     }
 
 
-def _select_subject(letter: LetterText, subjects: Mapping[str, Keywords]) -> str | None:
+def _select_subject(
+    letter: LetterText, subjects: Mapping[str, Keywords], min_evidence: float = PROSE_MENTION_WEIGHT
+) -> str | None:
     evidence = {name: measure_subject_evidence(letter, words) for name, words in subjects.items()}
     best_name = max(evidence, key=lambda name: evidence[name])
-    return best_name if evidence[best_name] else None
+    return best_name if evidence[best_name] >= min_evidence else None
 
 
 def _gloss_printed_title(classification: Classification) -> str | None:
@@ -67,6 +75,10 @@ def _gloss_printed_title(classification: Classification) -> str | None:
     gloss = gloss_title(classification.printed_title or "")
     # A single word, such as "Notice", adds nothing.
     return gloss if gloss and "·" in gloss else None
+
+
+def _lower_first_letter(text: str | None) -> str | None:
+    return text and text[0].lower() + text[1:]
 
 
 def _format_count(count: int) -> str | None:

@@ -4,24 +4,24 @@ import re
 import unicodedata
 from collections.abc import Iterator
 from functools import cache
-from pathlib import Path
 
 from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.explanation.wording import DATA_DIRECTORY
 from todoku.extraction.japanese.names import transliterate_name
 from todoku.extraction.japanese.tokenizer import split_tokens
 from todoku.extraction.japanese.vocabulary import Vocabulary
 
 UNKNOWN_ISSUER = "Unknown sender"
-ISSUER_NAMES_PATH = Path(__file__).parent / "data" / "issuer_names.yaml"
+ISSUER_NAMES_PATH = DATA_DIRECTORY / "issuer_names.yaml"
 
 # A town or its office or mayor: 穂波台町, 穂波台町役場, 穂波台町長.
 _MUNICIPALITY = re.compile(r"(.+?)((?:[市町村]|(?<![地学])区)(?:役所|役場|長)?)")
-# A power company, waterworks, bank, hospital, clinic or academy.
-_BUSINESS = re.compile("(.+)(電力|水道|銀行|病院|医院|学園)")
+# A power company, waterworks, bank, card company, hospital, clinic, academy or municipal school.
+_BUSINESS = re.compile("(.+)(電力|水道|銀行|カード|病院|医院|学園|[市区町村]立.+)")
 
 
 class _IssuerNames(DataModel):
-    legal_forms: list[str]
+    legal_forms: dict[str, str]
     organizations: dict[str, str]
     words: dict[str, str]
 

@@ -23,8 +23,8 @@ MAX_LABEL_LENGTH = 16
 # A fax, an emergency or accident line, the reader's own number, or a reference number:
 # FAX, ガスもれ専用, ご利用電話番号, お客様番号
 OTHER_NUMBER_LABEL = re.compile(
-    r"(?<![L話][/・&])FAX|ファ[ッツ]?ク[スシ]|[も漏]れ|事故|紛失|盗難|購入店|ご利用(内訳|電話|番号)"
-    r"|ご契約(電話|回線)|対象(電話|回線)|(?<!電話)番号|コード|口座",
+    r"(?<![L話][/・&])FAX|ファ[ッツ]?ク[スシ]|[も漏]れ|事故|紛失|盗難|購入店|内訳|ご利用(電話|番号)"
+    r"|ご契約(電話|回線)|対象(電話|回線)|(?<!電話)(?<!専用)番号|コード|口座",
     re.IGNORECASE,
 )
 # "Inquiries", "contact", "advice", "customer center" or "help desk": お問い合わせ
@@ -35,19 +35,23 @@ INQUIRY_LABEL = re.compile(
 PHONE_LABEL = re.compile(
     r"電話|テレホン|TEL|[☎℡]|ダイヤル|直通|[課係]|センター|受付|担当", re.IGNORECASE
 )
-# A company, an office, a department or weekday hours: 株式会社, 年金事務所
-ORGANIZATION = re.compile(r"会社|\(株\)|法人|事務[所局]|役所|センター|支店|金庫|[課係署]|平日")
+# A company, an office, a school, a clinic, a department or weekday hours: 株式会社, 年金事務所
+ORGANIZATION = re.compile(
+    r"会社|\(株\)|法人|事務[所局]|役所|センター|支店|金庫|協会|学校|病院|クリニック|[課係署局]|平日"
+)
 # A slip prints the payer's own number under their name: 山田様
 ADDRESSEE = re.compile(r"様$|依頼人", re.MULTILINE)
 # Toll-free and shared-cost numbers belong to organizations.
 SERVICE_PREFIXES = ("0120", "0800", "0570")
+# An unlabeled mobile number is more often the reader's own than the sender's.
+MOBILE_PREFIXES = ("070", "080", "090")
 
 
 def find_inquiry_number(lines: Sequence[TextLine]) -> str | None:
     """Return the best labeled phone number, or None. The first one printed wins a tie."""
     candidates = [candidate for line in lines for candidate in _score_numbers(line, lines)]
-    score, number = max(candidates, key=lambda candidate: candidate[0], default=(0, ""))
-    return number if score > 0 else None
+    score, number = max(candidates, key=lambda candidate: candidate[0], default=(-1, ""))
+    return number if score >= 0 else None
 
 
 def _score_numbers(line: TextLine, lines: Sequence[TextLine]) -> Iterator[tuple[int, str]]:
@@ -68,7 +72,8 @@ def _score_numbers(line: TextLine, lines: Sequence[TextLine]) -> Iterator[tuple[
             + 2 * bool(INQUIRY_LABEL.search(nearby_text))
             + bool(PHONE_LABEL.search(label) or match["area"] in SERVICE_PREFIXES)
             + bool(ORGANIZATION.search(nearby_text))
-            - bool(ADDRESSEE.search(nearby_text))
+            - 2 * bool(ADDRESSEE.search(nearby_text))
+            - (match["area"] in MOBILE_PREFIXES)
         )
         yield score, "-".join(match.groups())
 

@@ -5,12 +5,15 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
 from todoku.extraction.catalog.template import Template
+from todoku.extraction.explanation.conditions import CREDIT
 from todoku.extraction.result import AmountKind
 
 PLACEHOLDER = re.compile(r"\{(\w+)\}")
 OPTIONAL_PART = re.compile(r"\[([^\]]*)\]")
 PAYMENT_WORDING = re.compile(r"\b(pay|paying|due)\b", re.IGNORECASE)
-KINDS_WITHOUT_PAYMENT = frozenset({AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID})
+CONDITIONS_WITHOUT_PAYMENT = frozenset(
+    {AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID, CREDIT}
+)
 
 
 @dataclass(frozen=True)
@@ -19,8 +22,8 @@ class RenderContext:
     facts: Mapping[str, str]
 
     def allows_text(self, text: str) -> bool:
-        """Reject "pay" and "due" where the reader has nothing to pay, lest they pay twice."""
-        return not (self.conditions & KINDS_WITHOUT_PAYMENT and PAYMENT_WORDING.search(text))
+        """Reject "pay" and "due" where nothing is due, to prevent a second payment."""
+        return not (self.conditions & CONDITIONS_WITHOUT_PAYMENT and PAYMENT_WORDING.search(text))
 
     def has_facts_for(self, text: str) -> bool:
         return all(name in self.facts for name in PLACEHOLDER.findall(text))

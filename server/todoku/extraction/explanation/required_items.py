@@ -8,27 +8,36 @@ from todoku.extraction.explanation.wording import load_patterns
 # A heading such as "what to bring" or "documents needed", or "bring the following": 持ち物
 LIST_START = re.compile(
     r"持ち(物|もの)|持ってくる|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
-    r"|(提出|お持ち)(する|いただく|していただく)(もの|書類|資料)|(もの|書類).{0,2}(持って|お持ち|持参)"
+    r"|(提出|添付|お持ち)(する|いただく|していただく)(もの|書類|資料)|(もの|書類).{0,2}(持って|お持ち|持参)"
     r"|下記の(資料|書類)"
 )
 # The next heading (notes, place, hours, deadline, cost, inquiries) or a footnote: ご注意, ※
 LIST_END = re.compile(
     r"^\W?\d?\W?(ご?注意?|提出(先|期限|方法)|送付先|場所|会場|受付時間|費用|お?問い?合|その他|どこで|回答書)|^※"
 )
-# "Please bring" or "please attach": 本人確認書類をお持ちください
-INLINE_REQUEST = re.compile(r"お持ち(くだ|のうえ|の上|にな)|持参|を持って|添付(して|のうえ)|添えて")
+# "Please bring", "attach" or "enclose": 本人確認書類をお持ちください
+INLINE_REQUEST = re.compile(
+    r"お持ち(くだ|のうえ|の上|にな)|持参|を持って|添付(して|のうえ)|添えて|同封(して(くだ|下さ)|のうえ)|一緒に入れて"
+)
 # "Is not needed": 学生証のコピーは不要です
 NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
 MAX_LIST_LENGTH = 12
+# "ID such as your residence card" adds nothing to a list that names the card.
+SUPERSEDING_ITEMS = {"identity_document": "residence_card"}
 
 
 def find_required_items(sentences: Sequence[str]) -> list[str]:
     """Return the English names of the known items that the letter asks for."""
     list_texts = [text for text in _iterate_list_texts(sentences) if not NOT_NEEDED.search(text)]
-    return [
-        item.gloss
-        for item in load_patterns("required_items").values()
+    glosses_by_name = {
+        name: item.gloss
+        for name, item in load_patterns("required_items").items()
         if item.matches_any(list_texts)
+    }
+    return [
+        gloss
+        for name, gloss in glosses_by_name.items()
+        if SUPERSEDING_ITEMS.get(name) not in glosses_by_name
     ]
 
 

@@ -4,6 +4,7 @@ from functools import cache
 from pathlib import Path
 
 from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.catalog.document_type import NamedPhrase
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.template import Template
 from todoku.extraction.catalog.text_pattern import TextPattern
@@ -26,6 +27,8 @@ class SharedText(DataModel):
     payment_steps: TemplateGroups
     fallback_step: str
     contact_steps: TemplateGroups
+    phrases_by_condition: dict[str, NamedPhrase]
+    fallback_phrase: NamedPhrase
 
 
 class Subjects(DataModel):
@@ -33,6 +36,7 @@ class Subjects(DataModel):
 
     debts: dict[str, Keywords]
     services: dict[str, Keywords]
+    purchases: dict[str, Keywords]
 
 
 @cache

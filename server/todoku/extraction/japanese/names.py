@@ -14,6 +14,7 @@ MIN_LOANWORD_LENGTH = 3
 MIN_COMPOUND_PART_LENGTH = 4
 MAX_COMPOUND_PART_LENGTH = 12
 
+# A run of Latin letters, of katakana, or of kanji and hiragana: ABC, トヨタ, 若葉
 _SCRIPT_RUN = re.compile(
     r"(?P<latin>[A-Za-z0-9À-ž&][A-Za-z0-9À-ž&.'-]*)"
     r"|(?P<katakana>[ァ-ヴ][ァ-ヴー]+)"

@@ -13,6 +13,8 @@ MAX_TEXT_LENGTH = 2000
 _FUNCTION_WORD_TAGS = {"助詞", "助動詞", "補助記号", "記号", "空白"}
 # Prefix and suffix.
 _AFFIX_TAGS = {"接頭辞", "接尾辞"}
+# Particles that follow a noun (subject, object, "to", "as", "of", topic).
+_NOUN_PARTICLES = {"が", "を", "に", "と", "の", "は"}
 _VERB_TAG = "動詞"
 _PROPER_NOUN_TAG = "固有名詞"
 
@@ -50,12 +52,16 @@ def find_term_boundaries(text: str) -> tuple[set[int], set[int]]:
     """Return the indexes in `text` at which a term can start, and those at which it can end.
 
     A term does not end with a verb: 控え is "copy" as a noun, but "refrain" in お控えください.
+    A verb stem before a noun particle is a noun: 差止めになります (is put on hold).
     """
     morphemes = _tokenize_text(text)
-    return (
-        {morpheme.begin() for morpheme in morphemes},
-        {morpheme.end() for morpheme in morphemes if morpheme.part_of_speech()[0] != _VERB_TAG},
-    )
+    ends = {
+        morpheme.end()
+        for morpheme in morphemes
+        if morpheme.part_of_speech()[0] != _VERB_TAG
+        or text[morpheme.end() : morpheme.end() + 1] in _NOUN_PARTICLES
+    }
+    return {morpheme.begin() for morpheme in morphemes}, ends
 
 
 def _tokenize_text(text: str) -> MorphemeList:

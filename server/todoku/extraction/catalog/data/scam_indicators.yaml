@@ -1,17 +1,21 @@
 # A letter is a suspected scam when its indicators outweigh its counter-indicators by 5 or more.
 # Weights: 4 for what no real sender does, 3 for what is very unusual, 2 for what is unusual,
 # and 1 for pressure that real demand letters also apply. Pressure counts for 2 at most in all.
+# Below that, 3 or more without pressure shows a warning and lowers confidence.
+# Each indicator's gloss completes the sentence "It …".
 
 warning_sentence:
   gloss: Says "we never ask for this", "beware" or "this is fraud"
   example: 市の職員がATMの操作をお願いすることは絶対にありません。
   pattern: (こと|事)(は|も).{0,6}(ありません|ございません|いたしません)|詐欺|サギ|手口|をかたる|を騙|を装|を名乗|不審な(電話|メール|はがき|訪問|SMS)|(教え|渡さ|記入し|書か)ないで
+  # A scam may itself speak of fraud: "your account was used in fraud", "we recover fraud losses".
+  unless: ^[^「『]*((あなた|貴殿).{0,30}詐欺.{0,30}(判明|確認され|容疑)|詐欺.{0,20}(被害金|返金|救済).{0,30}(手数料|着手金|供託金))
 
 indicators:
   - gloss: Asks for payment by prepaid card or gift card
     weight: 4
     example: コンビニで電子マネーを購入し、番号をお伝えください。
-    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,30}(購入|買っ|買い[、求]|お求め|のみ|に限|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による).{0,6}(支払|納付|納め)|(支払い?|納付)方法.{0,12}(プリペイド|ギフト(カード|券))
+    pattern: (電子マネー|プリペイド|ギフト(カード|券|コード)|プリカ|iTunes|GooglePlay|Apple(Gift|カード)).{0,30}(購入|買っ|買い[、求]|お求め|のみ|に限|(番号|コード).{0,25}(伝え|知らせ|送|連絡|入力|撮影|読み上げ))|(プリペイド|ギフト)(カード|券|式|型).{0,20}(で|にて|による).{0,6}(支払|納付|納め)|(支払い?|納付)方法.{0,12}(プリペイド|ギフト(カード|券))|ギフト(カード|券|コード)[\d,]+円分.{0,12}(用意|同封)
     unless: プレゼント|進呈|抽選|ポイント|できません|いただけません
   - gloss: Asks you to pass on a code from a card
     weight: 2
@@ -41,13 +45,13 @@ indicators:
   - gloss: Asks you to hand over or post your bank card
     weight: 4
     example: キャッシュカードを同封の封筒でご返送ください。
-    pattern: (キャッシュカード|クレジットカード|通帳)(を|は|と).{0,25}(返送|郵送|お預かり|回収|お渡し|封筒に入れ)
+    pattern: (キャッシュカード|クレジットカード|通帳)(を|は|と).{0,25}(返送|郵送|お預かり|回収|お渡し|封筒に入れ|封入|引き取)|(職員|担当者|係員).{0,30}カードを(お預かり|回収)
     unless: 写し|コピー|申込書|依頼書|申請書|届出印|届け印|窓口|新しい.{0,12}(郵送|お送り)
   - gloss: Asks for a fee before you can receive money or a prize
     weight: 4
-    context: {当選: prize win, 当せん: prize win, 賞金: prize money, 給付金: benefit, 支援金: support payment, 還付金: refund, 遺産: inheritance, 分配金: payout, 救済金: relief payment}
+    context: {当選: prize win, 当せん: prize win, 賞金: prize money, 給付金: benefit, 支援金: support payment, 還付金: refund, 遺産: inheritance, 分配金: payout, 救済金: relief payment, 被害金: money lost to fraud, 返金: refund, 払い戻し: repayment, 融資: loan, 宝くじ: lottery}
     example: お受け取りには事務手数料を先にお振り込みください。
-    pattern: (受け?取|受領|送金|給付|支給|還付).{0,25}(手数料|保証金|登録料|供託金|預託金|手続き?費用).{0,30}(振り?込(み|んで)?(くだ|下さ|いただ|頂|が必要|を)|支払い(くだ|下さ|いただ|頂|が必要)|が必要)|(手数料|保証金|登録料)(として)?[\d,]+円を.{0,4}(振り?込|同封|送金)|(先に|事前に).{0,15}(手数料|保証金|登録料)|(手数料|保証金|登録料).{0,20}(先に|事前に|前払|入金(を)?確認(後|でき次第))
+    pattern: (受け?取|受領|送金|給付|支給|還付|返金|融資).{0,25}(手数料|保証金|登録料|供託金|預託金|着手金|(手続き?|認証|調査)費用?).{0,30}(同封|ご?送金(くだ|して|いただ)|振り?込(み|んで)?(くだ|下さ|いただ|頂|が必要|を)|支払い(くだ|下さ|いただ|頂|が必要)|が必要)|(手数料|保証金|登録料)(として)?[\d,]+円を.{0,4}(振り?込|同封|送金)|(先に|事前に).{0,15}(手数料|保証金|登録料)|(手数料|保証金|登録料).{0,20}(先に|事前に|前払|入金(を)?確認(後|でき次第))
     unless: 振込手数料|差し?引|無料|かかりません|敷金
   - gloss: Asks you to send cash by post or courier
     weight: 4
@@ -75,7 +79,7 @@ indicators:
   - gloss: Uses an official-sounding name of a kind seen in scams
     weight: 3
     example: 法務省管轄支局 民事訴訟管理センター
-    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納|(水道|電気|ガス)料金).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構
+    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納|(水道|電気|ガス)料金).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構|(被害者?|消費者).{0,4}(救済|回復|保護).{0,4}(センター|機構|協会)|(金融|預金|口座).{0,4}(保護|保全|犯罪対策).{0,2}(センター|協会|機構)
     unless: 紛争解決|紛争処理|滞納整理|地方税|裁判所
   - gloss: Does not say clearly what the fee is for
     weight: 2
@@ -85,7 +89,7 @@ indicators:
     weight: 2
     context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win, 振込先: account to pay into}]
     example: 担当者直通 070-0000-1234
-    pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|^\W?[①-⑳]?0[5789]0-\d{4}-\d{4}|0[5789]0-\d{4}-\d{4}(へ|まで|に)|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
+    pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|携帯.{0,4}0[789]0-\d{4}-\d{4}|^\W?[①-⑳]?0[5789]0-\d{4}-\d{4}|0[5789]0-\d{4}-\d{4}(へ|まで|に)|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
     unless: ドライバー|配達員|ご利用|ご契約|対象
   - gloss: Asks you to get in touch by chat app or free e-mail
     weight: 3
@@ -97,7 +101,7 @@ indicators:
     weight: 3
     context: [official_sender, bank_account, credit_card]
     example: https://nta-pay.example.top/
-    pattern: '[a-z0-9]\.(top|xyz|cn|cc|vip|icu|club|site|online|shop|link|click|live|ru|tk)(?![a-z.])|bit\.ly|tinyurl|duckdns'
+    pattern: '[a-z0-9]\.(top|xyz|cn|cc|vip|icu|club|site|online|shop|link|click|live|ru|tk)(?![a-z.])|bit\.ly|tinyurl|duckdns|[-.](go|lg|co)-jp|-(go|lg)\.jp|\.(go|lg|co)\.jp[.-][a-z]'
   - gloss: Asks for a transfer to a private person's account
     weight: 3
     example: 担当者の口座へお振り込みください。
@@ -133,7 +137,7 @@ indicators:
   - gloss: Claims that your name or card was used in a crime
     weight: 3
     example: あなた名義の口座が犯罪に使用されたことが判明しました。
-    pattern: (あなた|貴殿|貴方|お客様).{0,20}(犯罪|事件|資金洗浄)に(使用|利用|関与|悪用|使われ)
+    pattern: (あなた|貴殿|貴方|お客様).{0,20}(犯罪|事件|詐欺|資金洗浄|ロー?ンダリング)等?に(使用|利用|関与|悪用|使われ)
   - gloss: Threatens arrest or deportation
     weight: 2
     example: 入国管理局へ通報され、在留資格が取り消されます。
@@ -155,10 +159,55 @@ indicators:
     example: QRコードからカード情報を入力してください。
     pattern: (カード(情報|番号)|暗証番号|バンキング.{0,12}パスワード).{0,30}入力
     unless: 電子証明書|マイナ|在留カード|窓口|受取時
+  - gloss: Asks you to move your savings to another account
+    weight: 4
+    example: 預金を安全な口座へ移してください。
+    pattern: (保護|保全|安全な?|調査用?|監視|一時保管)口座[へに]|(預金|資産|資金|残高).{0,20}(調査|保全|保護|潔白).{0,30}(送金|振り?込|移し|移動).{0,6}(くだ|下さ|いただ|必要)
+  - gloss: Promises a profit with no risk
+    weight: 4
+    context: {配当: dividend, 利回り: yield, 月利: monthly return, 未公開株: unlisted shares, 出資: investment, 儲か: make a profit, 社債: corporate bond}
+    example: 元本保証で毎月配当をお約束します。
+    pattern: 元本(を|は)?(完全|全額)?保証|(必ず|絶対に?|確実に).{0,6}(儲か|値上が|利益|上場)|(利益|配当|利回り).{0,8}保証
+    unless: ありません|ございません|ていません|ておりません|されません|預金保険
+  - gloss: Promises unusually high earnings
+    weight: 3
+    example: 誰でも簡単に日給5万円
+    pattern: 月利\d|\d倍(の価格)?で買い?取|高額(報酬|バイト)|(誰でも|簡単|だけで).{0,20}(日給|月収|月|報酬)\d+万
+  - gloss: Asks to use or buy your name, account or phone
+    weight: 4
+    example: 使っていない銀行口座を買い取ります。
+    pattern: (口座|通帳|キャッシュカード|SIM|在留カード).{0,12}(買い?取|売って|譲って|貸して)|名義(だけ)?を?(貸して|お貸し|お借り)|荷物を受け取.{0,16}(転送|送る)(する)?だけ
+    unless: 犯罪|禁止|違法|ません|ないで
+  - gloss: Asks for a photo of your ID or bank card by message
+    weight: 3
+    example: 在留カードの写真をメールで送ってください。
+    pattern: (在留カード|パスポート|マイナンバーカード|キャッシュカード|クレジットカード|通帳).{0,24}(写真|撮影|画像).{0,20}(LINE|SMS|メール|チャット).{0,16}送
+  - gloss: Says that someone will come to collect cash for an official matter
+    weight: 3
+    context: official_sender
+    example: 職員がご自宅へ伺いますので、現金をご用意ください。
+    pattern: (職員|係員|担当者|担当官|徴収員|調査員|作業員).{0,24}(伺|訪問).{0,24}現金|(職員|係員|担当者|担当官|徴収員|調査員|作業員)[にへ].{0,8}現金|その場で.{0,8}現金|現金.{0,16}(職員|係員|担当者|担当官|作業員)[にへ].{0,4}(渡|支払)
+  - gloss: Offers a loan without any checks
+    weight: 3
+    example: ブラックの方も審査なしで即日融資
+    pattern: ブラック(の方|でも|OK)|(審査(なし|不要)|無審査).{0,16}(融資|貸)
+  - gloss: Sends you to a link to unblock an account or card
+    weight: 3
+    example: 制限を解除するにはQRコードから本人確認を行ってください。
+    pattern: (解除|再開|復旧|再有効化).{0,24}(QR|二次元コード|URL|専用(サイト|ページ)).{0,24}(本人確認|認証|ログイン|再登録|入力)|(QR|二次元コード|URL|専用(サイト|ページ)).{0,30}(制限|停止|凍結|ロック).{0,2}解除
+  - gloss: Treats your payment as an order, although it looks like a bill
+    weight: 4
+    context: {掲載: listing, 商標: trademark, ドメイン: domain name, 名簿: directory, 名鑑: directory}
+    example: お振込みをもって掲載のお申込みとみなします。
+    pattern: (振り?込み?|支払い?|入金)をもって.{0,16}(申し?込|契約)
+  - gloss: Tells you to act first and ask questions later
+    weight: 3
+    example: お心当たりがない場合も、一旦お支払いください。
+    pattern: (心当た?り|身に覚え).{0,10}(場合|方|なくて)(も|でも).{0,16}(支払|振り?込|納付|入金)
   - gloss: Pressures you to act within hours
     weight: 2
     example: 本日中にご連絡ください。
-    pattern: (本日|今日)(中|限り|\d+時)|(24|48|72)時間以内|1分でも|明日(まで|正午|\d+時)|即日.{0,6}(停止|差し?押|執行)
+    pattern: (本日|今日)(中|限り|\d+時)|(\d|12|24|48|72)時間以内|1分でも|明日(まで|正午|\d+時)|即日.{0,6}(停止|差し?押|執行)
     unless: 再配達.{0,8}(希望|受付)|反映|キャンセル
   - gloss: Says that you have won something
     weight: 2
@@ -193,6 +242,10 @@ indicators:
     weight: 1
     example: 法的措置に移行します。
     pattern: 法的(措置|手続|手段)|強制執行|差し?押|裁判を開始|凍結|強制退去|鍵を交換|(供給|送電|給水|利用|電気|ガス|水道).{0,3}(停止|止め)
+  - gloss: Says that the offer is for a chosen few
+    weight: 1
+    example: この封筒が届いた方だけのご案内です。
+    pattern: (届いた|選ばれた)方(だけ|のみ|限定)|あなた様?(だけ|限定)
   - gloss: Says that you lose the money or item unless you act
     weight: 1
     example: 期限を過ぎると受給資格が失効します。

@@ -1,35 +1,36 @@
 # Left out of the English name, like "Ltd".
 legal_forms:
-  - 株式会社
-  - 有限会社
-  - 合同会社
-  - 合資会社
-  - 合名会社
-  - 相互会社
-  - (株)
-  - (有)
-  - (同)
-  - 一般社団法人
-  - 一般財団法人
-  - 公益社団法人
-  - 公益財団法人
-  - 社会福祉法人
-  - 特定非営利活動法人
-  - NPO法人
-  - 独立行政法人
-  - 地方独立行政法人
-  - 国立大学法人
-  - 公立大学法人
-  - 学校法人
-  - 医療法人
-  - 医療法人社団
-  - 医療法人財団
-  - 社会医療法人
-  - 弁護士法人
-  - 司法書士法人
-  - 税理士法人
-  - 行政書士法人
-  - 宗教法人
+  株式会社: joint-stock company
+  有限会社: limited company
+  合同会社: limited liability company
+  合資会社: limited partnership
+  合名会社: general partnership
+  相互会社: mutual company
+  (株): joint-stock company
+  (有): limited company
+  (同): limited liability company
+  一般社団法人: incorporated association
+  一般財団法人: incorporated foundation
+  公益社団法人: public interest association
+  公益財団法人: public interest foundation
+  社会福祉法人: social welfare corporation
+  特定非営利活動法人: nonprofit corporation
+  NPO法人: nonprofit corporation
+  独立行政法人: administrative agency
+  地方独立行政法人: local administrative agency
+  国立大学法人: national university corporation
+  公立大学法人: public university corporation
+  学校法人: school corporation
+  医療法人: medical corporation
+  医療法人社団: medical association
+  医療法人財団: medical foundation
+  社会医療法人: social medical corporation
+  弁護士法人: law corporation
+  司法書士法人: judicial scrivener corporation
+  税理士法人: tax accountant corporation
+  行政書士法人: administrative scrivener corporation
+  宗教法人: religious corporation
+  国税資金支払命令官: title of the official who orders a tax refund
 
 # Names whose established English form does not follow from their parts.
 organizations:
@@ -346,6 +347,20 @@ words:
   管理組合: Owners' Association
   設備: Facilities
   # Other organizations
+  広域: Regional
+  広域連合: Regional Authority
+  土木: Civil Engineering
+  財務: Finance
+  防犯: Crime Prevention
+  交通安全: Road Safety
+  健診: Health Check
+  引越: Removals
+  引越便: Removals
+  通販: Mail Order
+  都市開発: Urban Development
+  自動車学校: Driving School
+  精密機器: Precision Instruments
+  労務: Labour
   自治会: Neighbourhood Association
   町内会: Neighbourhood Association
   町会: Neighbourhood Association
@@ -424,6 +439,17 @@ words:
   コミュニケーションズ: Communications
   フィナンシャル: Financial
   ロック: Lock
+  ケーブル: Cable
+  ケーブルネット: Cable Net
+  ベイサイド: Bayside
+  コート: Court
+  リンク: Link
+  オート: Auto
+  パーツ: Parts
+  テクノ: Techno
+  レディース: Ladies
+  リーフ: Leaf
+  エア: Air
   サン: Sun
   コスモ: Cosmo
   スポーツ: Sports

@@ -27,7 +27,17 @@ my_number_card:
   gloss: your My Number Card
   example: マイナンバーカード
   pattern: (マイナンバー|個人番号)カード
-  unless: 本人確認|身分証|免許証|の方|または|又は|できました|交付窓口
+  unless: 本人確認|身分証|免許証|の方|または|又は|できました|交付窓口|カード.{0,6}(写し|コピー)
+my_number_card_copy:
+  gloss: a copy of your My Number Card
+  example: マイナンバーカードの写し
+  pattern: (マイナンバー|個人番号)カード.{0,6}(写し|コピー)
+  unless: 本人確認|身分証|免許証|または|又は
+my_number_notice_card:
+  gloss: your paper My Number notice card (通知カード) if you have one
+  example: 通知カード(お持ちの方)
+  pattern: 通知カード
+  unless: または|又は
 application_receipt:
   gloss: your application receipt (申請受付票)
   example: 申請受付票

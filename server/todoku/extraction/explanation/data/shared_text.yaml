@@ -34,7 +34,7 @@ summary_details:
       unless: no_action_needed
       text: You have to apply to receive the money.
     - when: [refund, bank_refund]
-      text: The money goes to your bank account.
+      text: This is money for you, sent to your bank account.
     - when: paid
       text: It shows that the money has already been received.
   request:
@@ -94,6 +94,9 @@ summary_details:
     - when: [to_visit, free_of_charge]
       unless: due
       text: The letter says that it is free.
+    - when: [deadline, not_a_bill]
+      unless: [due, direct_debit]
+      text: The letter says that it is not a bill.
     - when: [information_only, no_action_needed]
       text: The letter says that no paperwork is needed.
 
@@ -110,14 +113,15 @@ summary_filler:
   - when: [deadline, optional]
     text: Its date matters only if you want to take part.
   - when: [deadline, to_visit]
-    text: It gives a date for this.
+    text: It gives a date for you to be there.
   - when: deadline
-    text: It gives a deadline for this.
+    text: You need to act by the deadline.
   - We found no deadline in it.
 
 # At most two groups, so that the first sentence of a summary always fits.
 summary_caveats:
-  urgency:
+  warning:
+    - Take care, because it {warning_sign}, as some scams do.
     - "{urgency_reason}"
   missing:
     - when: several_bills
@@ -135,11 +139,15 @@ summary_caveats:
     - when: deadline_missing
       text: We could not find the deadline.
     - when: amount_missing
+      unless: not_a_bill
       text: We could not find the amount.
     - when: installments_incomplete
       text: We may not have found every instalment.
 
 opening_steps:
+  warning:
+    - when: warning_sign
+      text: Before you send money or details, look up the sender's number yourself and confirm the letter, or ask the consumer hotline on 188.
   missing:
     - when: several_bills
       text: Scan each letter separately, so that neither deadline is lost.
@@ -154,6 +162,7 @@ opening_steps:
     - when: deadline_missing
       text: Look for a date beside 期限 or まで on the letter, or ask the sender, and add it with Edit.
     - when: amount_missing
+      unless: not_a_bill
       text: Look for the amount (金額 or 合計) on the letter or an enclosed slip, and add it with Edit.
     - when: installments_incomplete
       text: Compare the instalments here with the table on the letter.
@@ -204,6 +213,8 @@ action_steps:
       text: If you post it, it must be postmarked by the deadline.
     - when: [to_submit, return_envelope]
       text: You can post it in the reply envelope (返信用封筒) that came with it.
+    - when: [to_submit, by_post]
+      text: You can send it by post.
 
 payment_steps:
   slip:
@@ -225,7 +236,7 @@ payment_steps:
     - when: due
       text: Pay {payment_methods}.
     - when: [due, payment_slip]
-      text: Pay with the payment slip. We could not see where it is accepted, so check its back or ask the sender.
+      text: Pay with the payment slip. We could not see where it is accepted, so look on it for コンビニ (convenience store) or 金融機関 (bank), or ask the sender.
     - when: due
       text: We could not see how to pay, so check the rest of the letter or ask the sender.
     - when: [direct_debit, by_card]
@@ -240,6 +251,8 @@ payment_steps:
       unless: [to_submit, to_reply, to_visit]
       text: We could not see how the money reaches you, so ask the sender whether you have to claim it.
   receipt:
+    - when: [due, exact_cash]
+      text: Use the exact amount, as no change is given.
     - when: due
       text: Keep the receipt.
     - when: paid
@@ -252,5 +265,13 @@ contact_steps:
     - unless: recognized
       text: Show the letter to someone who reads Japanese, or to city hall, to be sure what it asks.
   phone:
-    - unless: hidden_phone
+    - unless: [hidden_phone, warning_sign]
       text: For questions, call {phone}.
+
+# Names in phrases.yaml, for a letter with no type or whose type's phrase offers to pay.
+phrases_by_condition:
+  direct_debit: ask_debit
+  refund: ask_transfer
+  paid: ask_receipt
+  credit: ask_breakdown
+fallback_phrase: explain

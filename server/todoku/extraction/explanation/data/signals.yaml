@@ -247,3 +247,25 @@ partial_waiver:
   example: 半額免除が承認された期間
   pattern: 一部免除用|(一部|半額|4分の[13])免除が承認され[たま]
   unless: 場合|方は
+not_a_bill:
+  gloss: The letter says that it is not a bill
+  example: 本状は請求書ではありません
+  pattern: 請求書では(ありません|ございません)
+by_post:
+  gloss: The form can be posted
+  example: 申請書を書いて、郵送してください
+  pattern: 郵送(して|くだ|で|にて|また|又は|可)|(または|又は)郵送
+  unless: ません|不可|(お送り|送付|通知|お知らせ|お届け)(いた)?しま|しています
+exact_cash:
+  gloss: No change is given
+  example: おつりのないようにお願いします
+  pattern: (おつり|お釣り?|釣り?銭)[のが](ない|無い|出ない)
+earlier_year:
+  gloss: A one-off charge for an earlier fiscal year
+  example: 過年度随時1期
+  pattern: 過年度?(随時|分)
+  unless: 場合|とき
+new_rent:
+  gloss: The rent after renewal is printed
+  example: 新賃料は4月分から適用します
+  pattern: 新(賃料|家賃)|更新後

@@ -1,4 +1,4 @@
-# What fills {debt} and {service}. The best supported name wins, and the earlier one wins a tie.
+# What fills {debt}, {service} and {purchase}. The best supported name wins, then the earlier one.
 debts:
   residence tax: resident_tax
   health insurance premiums: national_health_insurance
@@ -11,3 +11,13 @@ services:
   phone: mobile_phone
   internet: internet
   NHK contract: nhk
+purchases:
+  move-in costs: {礼金: key money, 仲介手数料: agent's fee, 前家賃: rent in advance}
+  rent: {家賃: rent, 賃料: rent}
+  a house move: {引越: removal, 引っ越し: removal}
+  tuition or course fees: {授業料: tuition, 受講料: course fee, 入学金: admission fee}
+  residence tax: resident_tax
+  National Health Insurance: {国民健康保険料: premium, 国民健康保険税: premium}
+  National Pension contributions: {国民年金保険料: contribution}
+  vehicle tax: {自動車税: vehicle tax}
+  home insurance: {家財保険: contents insurance, 火災保険: fire insurance}

@@ -29,7 +29,7 @@ terms:
   - 1回払い | いっかいばらい | 2 | single payment | The purchase is charged in full, with no interest.
   - ボーナス払い | ボーナスばらい | 2 | bonus-season payment | The charge is put off until summer or winter.
   - キャッシング | キャッシング | 3 | cash advance | Borrowing cash on a card. Interest runs from the first day.
-  - 実質年率/年率/金利/利率 | じっしつ ねんりつ/ねんりつ/きんり/りりつ | 2 | interest rate | The yearly percentage that is charged or earned.
+  - 実質年率/年率/金利/利率 | じっしつ ねんりつ/ねんりつ/きんり/りりつ | 3 | interest rate | The yearly percentage that is charged or earned.
   - 利息 | りそく | 3 | interest | The cost of borrowing, or the return on savings.
   - 元金/元本 | がんきん/がんぽん | 3 | principal | The sum itself, without interest or fees.
   - 返済/返済額 | へんさい/へんさいがく | 3 | repayment | Paying back borrowed money.

@@ -5,7 +5,7 @@ terms:
   - 立(ち)会(い) | たちあい | 4 | being present | Where this is needed, you or another adult must be there during the visit.
   - 在宅 | ざいたく | 3 | being at home | Work inside a home can be done only if someone is there to open the door.
   - 入室 | にゅうしつ | 4 | entering the room | Workers coming inside. Check whether someone needs to be there.
-  - 不在/留守 | ふざい/るす | 3 | not at home | The letter usually says next to this what happens if you are out.
+  - 不在/留守 | ふざい/るす | 2 | not at home | The letter usually says next to this what happens if you are out.
   - 予備日 | よびび | 4 | backup date | A second date, used if the first does not work.
   - 訪問日/訪問予定日/訪問日時/点検日/点検日時/作業日/作業日時 | ほうもんび/ほうもん よていび/ほうもん にちじ/てんけんび/てんけん にちじ/さぎょうび/さぎょう にちじ | 3 | date of the visit or work | The day set for it. If a future date does not suit you, ask early about changing it.
   - 点検/定期点検 | てんけん/ていき てんけん | 3 | inspection | A check that equipment works and is safe.
@@ -39,7 +39,7 @@ terms:
   - 生活音 | せいかつおん | 4 | household noise | Footsteps, voices and machines that neighbours can hear.
   - 私物 | しぶつ | 3 | personal belongings | Your own things, such as those left in a shared area.
   - 無断駐車 | むだん ちゅうしゃ | 4 | parking without permission | Using a space without a contract.
-  - 全戸 | ぜんこ | 3 | all homes | It concerns every flat or household.
+  - 全戸 | ぜんこ | 2 | all homes | It concerns every flat or household.
   - 喫煙 | きつえん | 3 | smoking | Check where it is and is not allowed.
   - 区分所有者 | くぶん しょゆうしゃ | 4 | flat owner | The owner of one flat in the building, rather than a tenant.
   - 修繕積立一時金 | しゅうぜん つみたて いちじきん | 5 | one-off repair levy | An extra charge on owners for major repairs.

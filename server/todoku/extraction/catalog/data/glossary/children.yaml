@@ -13,12 +13,12 @@ terms:
   - 別居監護申立書 | べっきょ かんご もうしたてしょ | 4 | statement for a child living apart | Needed only if you support a child who lives at another address.
   - 監護 | かんご | 3 | care of a child | Looking after a child as the responsible adult.
   - 生計 | せいけい | 2 | household budget | Offices ask who supports whom, even when people live apart.
-  - 保護者 | ほごしゃ | 3 | parent or guardian | The adult responsible for the child. On a form, this box is for the adult's name.
+  - 保護者 | ほごしゃ | 2 | parent or guardian | The adult responsible for the child. On a form, this box is for the adult's name.
   - 児童/園児 | じどう/えんじ | 1 | child | On a form, this box is for the child's details.
   - ひとり親 | ひとりおや | 2 | single parent | Single parents can qualify for extra benefits and tax relief.
   - 子ども医療費/乳幼児医療費/こども医療費 | こども いりょうひ/にゅうようじ いりょうひ/こども いりょうひ | 4 | children's medical subsidy | The city pays all or most of a child's share of medical bills.
   - 医療証 | いりょうしょう | 4 | medical subsidy card | Show it with proof of health insurance to pay less at clinics.
-  - 保育料 | ほいくりょう | 5 | childcare fee | At licensed nurseries it depends on the parents' residence tax and the child's age.
+  - 保育料 | ほいくりょう | 3 | childcare fee | At licensed nurseries it depends on the parents' residence tax and the child's age.
   - 利用者負担額/利用者負担 | りようしゃ ふたんがく/りようしゃ ふたん | 4 | user's share of the fee | The part of the cost of care that falls on your household.
   - 階層区分/階層 | かいそう くぶん/かいそう | 4 | fee band | The income band that decides your fee.
   - 保育所/保育園/認定こども園 | ほいくしょ/ほいくえん/にんてい こどもえん | 2 | nursery | Day care for children below school age. Places are usually allocated by the city.
@@ -52,3 +52,10 @@ terms:
   - 施設等利用給付 | しせつ とう りよう きゅうふ | 5 | childcare fee benefit | Public help with the fees of some kindergartens and childcare.
   - 延長利用料 | えんちょう りようりょう | 4 | extended hours fee | The charge for care beyond the usual hours.
   - 支給事由消滅 | しきゅう じゆう しょうめつ | 5 | end of entitlement | The reason for the allowance no longer applies.
+  - 提供会員/援助会員 | ていきょう かいいん/えんじょ かいいん | 4 | helping member | In a mutual support scheme, the person who gives the help.
+  - 利用会員/依頼会員 | りよう かいいん/いらい かいいん | 4 | member who gets help | In a mutual support scheme, the person who asks for the help.
+  - ファミリーサポート/ファミリー・サポート | ふぁみりー さぽーと | 4 | family support scheme | Registered neighbours mind or collect children for an hourly fee.
+  - 未就学児 | みしゅうがくじ | 3 | pre-school child | A child who has not started primary school.
+  - 保護者同伴 | ほごしゃ どうはん | 4 | with a parent | An adult has to come with the child.
+  - 子育て支援 | こそだて しえん | 2 | support for parents | Services for families with young children.
+  - 送迎 | そうげい | 3 | drop-off and pick-up | Taking someone there and back.

@@ -19,7 +19,7 @@ terms:
   - 婚姻届 | こんいんとどけ | 4 | marriage registration | The form that makes a marriage legal in Japan.
   - 印鑑登録/印鑑登録証明書/印鑑証明書/実印 | いんかん とうろく/いんかん とうろく しょうめいしょ/いんかん しょうめいしょ/じついん | 3 | registered seal | A seal recorded at city hall, used for major contracts.
   - 通称 | つうしょう | 2 | commonly used name | A name used in daily life besides the official one.
-  - 個人番号/マイナンバー | こじん ばんごう/マイナンバー | 2 | My Number | Your personal number for tax and social security. Give it only to those entitled to ask.
+  - 個人番号/マイナンバー | こじん ばんごう/マイナンバー | 3 | My Number | Your personal number for tax and social security. Give it only to those entitled to ask.
   - 個人番号カード/マイナンバーカード | こじん ばんごう カード/マイナンバー カード | 3 | My Number Card | Photo ID with a chip. For most foreign residents it expires with their period of stay.
   - 個人番号通知書/通知カード | こじん ばんごう つうちしょ/つうち カード | 3 | My Number notice | The paper that told you your number. It is not ID.
   - 交付通知書 | こうふ つうちしょ | 5 | collection notice | Says that a card is ready. It has to be shown when the card is collected.
@@ -72,3 +72,18 @@ terms:
   - 支給対象 | しきゅう たいしょう | 4 | who qualifies | The people or costs that the benefit covers.
   - 助成額 | じょせい がく | 4 | subsidy amount | The part of the cost that the scheme covers.
   - 所得上限 | しょとく じょうげん | 4 | income ceiling | Above this income the benefit does not apply.
+  - マイナポータル連携 | まいなぽーたる れんけい | 4 | linking to Mynaportal | Fills in an online tax return from records reached with your My Number Card.
+  - パブリックコメント/意見募集 | ぱぶりっく こめんと/いけん ぼしゅう | 4 | public comment | Residents can send in their views on a draft plan. It is optional.
+  - 補助対象/助成対象 | ほじょ たいしょう/じょせい たいしょう | 4 | what the subsidy covers | Check this before you spend anything.
+  - 予算の範囲内 | よさん の はんいない | 3 | while funds last | Applications can close early once the money is used up.
+  - コンビニ交付 | こんびに こうふ | 4 | certificates at convenience stores | Printed from the shop's copier with a My Number Card.
+  - 休日開庁/日曜開庁 | きゅうじつ かいちょう/にちよう かいちょう | 3 | weekend opening | Days off on which some counters are open.
+  - 障害福祉サービス | しょうがい ふくし さーびす | 4 | disability support services | Help at home or at a centre, which is applied for through the city.
+  - 介護給付費 | かいご きゅうふひ | 4 | care benefit | The public share of the cost of care services.
+  - 会計年度任用職員 | かいけい ねんど にんよう しょくいん | 4 | fixed-term public employee | A local government job that lasts until the end of the fiscal year at most.
+  - 成年後見 | せいねん こうけん | 4 | adult guardianship | Legal support for adults who cannot manage their own affairs.
+  - 男女共同参画 | だんじょ きょうどう さんかく | 3 | gender equality | The name of a field of public policy and its events.
+  - 多文化共生 | たぶんか きょうせい | 3 | multicultural community | The usual name for a city's work with foreign residents.
+  - 空(き)家 | あきや | 3 | empty house | Its owner is responsible for its upkeep.
+  - 市議会/区議会/町議会 | しぎかい/くぎかい/ちょうぎかい | 2 | local assembly | The elected council of your city, ward or town.
+  - 傍聴 | ぼうちょう | 3 | watching a meeting | Sitting in without speaking.

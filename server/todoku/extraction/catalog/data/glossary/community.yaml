@@ -88,3 +88,50 @@ terms:
   - 賀詞交歓会 | がし こうかんかい | 4 | New Year reception | A gathering to exchange New Year greetings.
   - 防犯灯 | ぼうはんとう | 3 | street lights | Local lights that the association may look after.
   - 出席票 | しゅっせき ひょう | 4 | attendance slip | The slip on which you say whether you will come.
+  - 各戸配布/全戸配布 | かっこ はいふ/ぜんこ はいふ | 3 | one copy for each home | You can keep this copy instead of passing it on.
+  - 入場無料/参加無料/観覧無料 | にゅうじょう むりょう/さんか むりょう/かんらん むりょう | 3 | free entry | Coming costs nothing, though food or materials may be sold.
+  - 材料費 | ざいりょうひ | 3 | cost of materials | A charge for the things that are used.
+  - 共催/後援 | きょうさい/こうえん | 1 | supporting organisation | A body that backs the event.
+  - ボランティア | ぼらんてぃあ | 3 | volunteer | Unpaid help, which is your choice.
+  - 神輿/みこし | みこし | 3 | portable shrine | Carried through the streets at a festival.
+  - 例大祭/祭礼 | れいたいさい/さいれい | 3 | shrine festival | Nearby roads may be busy or closed.
+  - 奉納 | ほうのう | 2 | offering to a shrine | A gift or performance for a shrine.
+  - 餅つき/もちつき | もちつき | 3 | rice cake pounding | A winter event at which neighbours make mochi together.
+  - 敬老会/敬老 | けいろうかい/けいろう | 3 | honouring older people | Events and gifts for older residents, usually in September.
+  - 生涯学習 | しょうがい がくしゅう | 2 | adult learning | Classes and clubs that are open to residents.
+  - 認知症 | にんちしょう | 3 | dementia | Cities run advice sessions and classes for families.
+  - 介護予防/フレイル | かいご よぼう/ふれいる | 3 | frailty and its prevention | Exercise and advice that help older people stay independent.
+  - 消防団 | しょうぼうだん | 3 | volunteer fire corps | Local residents who support the fire service.
+  - 自主防災 | じしゅ ぼうさい | 3 | neighbourhood disaster group | Residents who organise drills and help each other in an emergency.
+  - 避難指示 | ひなん しじ | 4 | evacuation order | When it is issued, everyone in a dangerous place should leave.
+  - 高齢者等避難 | こうれいしゃとう ひなん | 4 | early evacuation call | When it is issued, people who need more time should start leaving.
+  - 要支援者 | ようしえんしゃ | 3 | person who needs support | Someone who needs help in daily life or in an emergency.
+  - 備蓄 | びちく | 3 | emergency supplies | Water, food and other things kept ready for a disaster.
+  - 土砂災害 | どしゃ さいがい | 3 | landslide | A risk near slopes during heavy rain. The hazard map shows where.
+  - 浸水 | しんすい | 3 | flooding | The hazard map shows which streets are at risk.
+  - 罹災証明書/り災証明書 | りさい しょうめいしょ | 4 | disaster damage certificate | The city's proof of damage to your home, used to claim support.
+  - 試験放送 | しけん ほうそう | 4 | test broadcast | A test of the loudspeakers, not a real emergency.
+  - 救命講習 | きゅうめい こうしゅう | 4 | life-saving class | Teaches resuscitation and how to use a defibrillator.
+  - 熱中症 | ねっちゅうしょう | 3 | heatstroke | A risk in summer, indoors too.
+  - 感染症 | かんせんしょう | 2 | infectious disease | An illness that spreads, such as flu.
+  - 献血 | けんけつ | 3 | giving blood | It is voluntary.
+  - 移動交番 | いどう こうばん | 3 | mobile police box | A police van where you can ask for advice or make a report.
+  - 盗難 | とうなん | 2 | theft | Report one at a police box.
+  - 留守番電話 | るすばん でんわ | 2 | answering machine | Lets you hear who is calling before you pick up.
+  - 草刈(り)/除草 | くさかり/じょそう | 3 | cutting grass and weeds | Often part of a neighbourhood clean-up.
+  - 側溝 | そっこう | 3 | roadside gutter | Often cleared during a neighbourhood clean-up.
+  - 軍手 | ぐんて | 2 | work gloves | Cheap cotton gloves, sold at convenience stores.
+  - 野焼(き) | のやき | 4 | burning waste outdoors | It is generally not allowed.
+  - プラスチック資源/容器包装 | ぷらすちっく しげん/ようき ほうそう | 4 | plastics and packaging | Many cities collect these separately for recycling.
+  - 有害ごみ/危険ごみ | ゆうがい ごみ/きけん ごみ | 4 | hazardous rubbish | Things such as batteries and spray cans, which are put out separately.
+  - 小型家電 | こがた かでん | 3 | small appliances | They often have their own collection boxes.
+  - 自己搬入/直接搬入 | じこ はんにゅう/ちょくせつ はんにゅう | 3 | taking rubbish in yourself | Bringing it to the waste centre, often for a fee.
+  - 歳末たすけあい/歳末助け合い | さいまつ たすけあい | 4 | year-end charity drive | Giving is your choice.
+  - 赤十字 | せきじゅうじ | 3 | Red Cross | Its collections often come through the neighbourhood association. Giving is your choice.
+  - 賛助会員 | さんじょ かいいん | 3 | supporting member | Someone who chooses to support a group with a fee.
+  - 入会 | にゅうかい | 2 | joining | Becoming a member.
+  - 決算/会計報告 | けっさん/かいけい ほうこく | 3 | financial report | The group's own accounts. The figures are not a bill.
+  - 議事録 | ぎじろく | 3 | minutes | A record of what a meeting decided.
+  - 役員会 | やくいんかい | 3 | committee meeting | A meeting of the people who hold a role this year.
+  - 運休 | うんきゅう | 4 | service not running | The bus or train does not run at the times given.
+  - 休館 | きゅうかん | 3 | building closed | The facility cannot be used on the days given.

@@ -29,3 +29,4 @@ terms:
   - 輸入消費税 | ゆにゅう しょうひぜい | 4 | import consumption tax | Consumption tax on goods from abroad.
   - 住所不明 | じゅうしょ ふめい | 4 | address unclear | The carrier could not find or confirm the address.
   - 返送料 | へんそうりょう | 3 | return postage | The cost of sending something back.
+  - 個人使用 | こじん しよう | 3 | personal use | Customs treats goods for yourself differently from goods for sale.

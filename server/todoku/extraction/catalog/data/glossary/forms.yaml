@@ -6,7 +6,7 @@ terms:
   - お願い | おねがい | 1 | request | A polite heading. It can still describe something that you have to do.
   - 通知書/通知 | つうちしょ/つうち | 1 | notification | A formal written notice.
   - 決定通知書 | けってい つうちしょ | 3 | notice of a decision | The official record of what was decided. Keep it, as you may be asked to show it.
-  - 変更通知書/変更決定通知書/更正通知書 | へんこう つうちしょ/へんこう けってい つうちしょ/こうせい つうちしょ | 4 | notice of a change | It replaces the figures or details of an earlier notice.
+  - 変更通知書/変更決定通知書/更正通知書 | へんこう つうちしょ/へんこう けってい つうちしょ/こうせい つうちしょ | 3 | notice of a change | It replaces the figures or details of an earlier notice.
   - 重要 | じゅうよう | 1 | important | The sender's own label. Adverts use it too.
   - 親展 | しんてん | 2 | confidential | Only the person that it is addressed to should open it.
   - 至急/大至急 | しきゅう/だいしきゅう | 2 | urgently | The sender wants action straight away.
@@ -24,7 +24,7 @@ terms:
   - 基準日 | きじゅんび | 3 | reference date | Your situation on this day decides what applies to you. It is not a deadline.
   - 発行日/作成日/通知日 | はっこうび/さくせいび/つうちび | 1 | date of issue | The day the letter was made. It is not a deadline.
   - 年度 | ねんど | 1 | fiscal year | Runs from April to March, so its last three months fall in the next calendar year.
-  - 過年度 | かねんど | 3 | earlier fiscal year | The item belongs to a past year, although it is dealt with now.
+  - 過年度 | かねんど | 4 | earlier fiscal year | The item belongs to a past year, although it is dealt with now.
   - 申請書/申込書/申込用紙 | しんせいしょ/もうしこみしょ/もうしこみ ようし | 3 | application form | The form for asking for something. Nothing starts until it is handed in.
   - 申請/申(し)込み/申込 | しんせい/もうしこみ/もうしこみ | 2 | application | Asking for something formally. Many benefits and services are given only on request.
   - 届出/届出書/届け出 | とどけで/とどけでしょ/とどけで | 2 | report to an office | Telling an office about a change, such as a new address or job.
@@ -40,7 +40,8 @@ terms:
   - 本人確認書類/身分証明書/本人確認資料 | ほんにん かくにん しょるい/みぶん しょうめいしょ/ほんにん かくにん しりょう | 4 | proof of identity | A residence card, My Number Card or driving licence is usually accepted.
   - 本人確認 | ほんにん かくにん | 3 | identity check | A check that you are the person named, usually with photo ID.
   - 本人 | ほんにん | 1 | the person themselves | The person concerned, not a relative or friend acting for them.
-  - 必要書類/提出書類/添付書類 | ひつよう しょるい/ていしゅつ しょるい/てんぷ しょるい | 3 | documents needed | The list of papers to provide. A missing one delays the procedure.
+  - 添付書類 | てんぷ しょるい | 3 | supporting documents | Papers that are handed in together with a form.
+  - 必要書類/提出書類 | ひつよう しょるい/ていしゅつ しょるい | 3 | documents needed | The list of papers to provide. A missing one delays the procedure.
   - 持ち物/持参/持参物 | もちもの/じさん/じさんぶつ | 3 | what to bring | Marks the things to take with you.
   - 不備 | ふび | 4 | something missing or wrong | Paperwork with a gap or mistake is put on hold until it is corrected.
   - 再提出 | さいていしゅつ | 4 | handing in again | The papers have to be corrected and sent once more.
@@ -97,7 +98,7 @@ terms:
   - 必須 | ひっす | 2 | required | This part cannot be left out.
   - 手続(き) | てつづき | 1 | procedure | The paperwork or steps needed to get something done.
   - 更新/更新手続(き) | こうしん/こうしん てつづき | 3 | renewal | Extending a card, permit or contract beyond its end date.
-  - 再発行/再交付 | さいはっこう/さいこうふ | 3 | reissue | A new copy that replaces an earlier one.
+  - 再発行/再交付 | さいはっこう/さいこうふ | 2 | reissue | A new copy that replaces an earlier one.
   - 交付 | こうふ | 2 | issue | An office handing over a card or certificate.
   - 返納/返却 | へんのう/へんきゃく | 3 | handing back | Returning a card, key or other item to whoever issued it.
   - 失効/無効 | しっこう/むこう | 3 | no longer valid | Once this happens, the card, right or contract cannot be used.
@@ -105,7 +106,7 @@ terms:
   - 承認/認定 | しょうにん/にんてい | 2 | approval | The formal decision that the conditions are met.
   - 却下/不承認/不支給 | きゃっか/ふしょうにん/ふしきゅう | 4 | refusal | A decision not to grant an application. You can ask for the reason.
   - 取(り)消(し) | とりけし | 3 | cancellation | An earlier decision, booking or permission is taken back.
-  - 審査請求/不服申立(て) | しんさ せいきゅう/ふふく もうしたて | 2 | appeal | Standard wording about challenging a decision. Its time limit matters only if you disagree.
+  - 審査請求/不服申立(て) | しんさ せいきゅう/ふふく もうしたて | 3 | appeal | Standard wording about challenging a decision. Its time limit matters only if you disagree.
   - 時効 | じこう | 4 | legal time limit | Once it has passed, the right to claim the money is lost.
   - 個人情報 | こじん じょうほう | 1 | personal data | Details about you, such as your name and address.
   - 保管 | ほかん | 1 | keeping | Storing something safely for later.
@@ -153,3 +154,25 @@ terms:
   - 意思確認書 | いし かくにんしょ | 4 | form for your decision | The form on which you mark what you want to do.
   - 希望調査 | きぼう ちょうさ | 4 | preference survey | It asks which dates or options suit you.
   - 更新申請書 | こうしん しんせいしょ | 4 | renewal form | The form for keeping something valid.
+  - 応募締(め)切(り)/応募期限 | おうぼ しめきり/おうぼ きげん | 4 | closing date for entries | It matters only if you want to apply.
+  - 応募/応募方法 | おうぼ/おうぼ ほうほう | 3 | applying | Look here for how to put your name forward.
+  - 回答期間 | かいとう きかん | 4 | period for replies | Answers are taken only between these dates.
+  - 申(し)込(み)方法 | もうしこみ ほうほう | 3 | how to sign up | Look here for the phone number, form or QR code to use.
+  - 申(し)込(み)不要/予約不要 | もうしこみ ふよう/よやく ふよう | 4 | no need to book | Where this is printed, you can simply turn up.
+  - 納入方法/納付方法/支払(い)方法 | のうにゅう ほうほう/のうふ ほうほう/しはらい ほうほう | 2 | payment method | Look here for how the money is handed over.
+  - 在住 | ざいじゅう | 3 | living in the area | Often a condition for taking part, along with working or studying there.
+  - 在勤 | ざいきん | 2 | working in the area | People who work there can often take part even if they live elsewhere.
+  - 該当 | がいとう | 2 | applies | On a form, mark only the items that are true for you.
+  - 記入不要 | きにゅう ふよう | 3 | leave blank | You do not fill in this part.
+  - 処理欄/使用欄 | しょりらん/しようらん | 2 | box for office use | The staff fill this in.
+  - 備考 | びこう | 1 | notes | A space for extra remarks.
+  - 本籍 | ほんせき | 3 | registered domicile | Where a Japanese family register is kept. Foreign nationals usually write their nationality.
+  - 筆頭者 | ひっとうしゃ | 3 | first name on a family register | It concerns Japanese family registers, and is not the same as the head of a household.
+  - 同居 | どうきょ | 2 | living together | Living at the same address.
+  - 別居 | べっきょ | 2 | living apart | Living at a different address.
+  - 使用目的/利用目的 | しよう もくてき/りよう もくてき | 2 | purpose of use | What a certificate or your information is to be used for.
+  - 預金種目/預金種別/口座種別 | よきん しゅもく/よきん しゅべつ/こうざ しゅべつ | 2 | account type | A personal account is nearly always 普通 (ordinary).
+  - 家庭状況 | かてい じょうきょう | 3 | family circumstances | Who lives with you, and whether they work or study.
+  - 在学予定期間 | ざいがく よてい きかん | 3 | expected period of study | From when you enrolled until you expect to graduate.
+  - 吉日 | きちじつ | 2 | a lucky day | Written instead of an exact day of writing. It is not a deadline.
+  - 限度額 | げんどがく | 3 | upper limit | The highest sum that applies.

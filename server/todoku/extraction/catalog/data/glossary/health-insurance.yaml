@@ -2,8 +2,8 @@
 # term | reading | importance and conditions | meaning | why it matters
 categories: [health_insurance]
 terms:
-  - 国民健康保険/国保 | こくみん けんこう ほけん/こくほ | 3 | National Health Insurance | The city's health cover for people not insured at work. Joining and leaving must be reported.
-  - 国民健康保険料 | こくみん けんこう ほけんりょう | 5 | National Health Insurance premium | The charge for the city's health cover. It follows last year's income and covers the household.
+  - 国民健康保険/国保 | こくみん けんこう ほけん/こくほ | 2 | National Health Insurance | The city's health cover for people not insured at work. Joining and leaving must be reported.
+  - 国民健康保険料 | こくみん けんこう ほけんりょう | 3 | National Health Insurance premium | The charge for the city's health cover. It follows last year's income and covers the household.
   - 国民健康保険税/国保税/保険税 | こくみん けんこう ほけんぜい/こくほぜい/ほけんぜい | 5 | National Health Insurance tax | Some cities call the health insurance premium a tax. It is not a second charge.
   - 健康保険/健康保険料 | けんこう ほけん/けんこう ほけんりょう | 2 | health insurance | Public cover that pays most of the cost of treatment.
   - 保険料/保険料額 | ほけんりょう/ほけんりょうがく | 3 | premium | The price of insurance or pension cover.

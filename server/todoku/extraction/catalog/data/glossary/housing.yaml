@@ -58,3 +58,4 @@ terms:
   - 立(ち)退(き)料 | たちのきりょう | 5 | compensation for moving out | Money that a landlord offers when asking a tenant to leave.
   - 駐車場使用料 | ちゅうしゃじょう しようりょう | 4 | parking fee | The charge for your parking space.
   - 水道光熱費 | すいどう こうねつひ | 4 | utility costs | Water, electricity and gas together.
+  - 専有面積 | せんゆう めんせき | 2 | floor area of the flat | Shared costs are often divided by it.

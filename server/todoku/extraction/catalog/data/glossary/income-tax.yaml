@@ -3,7 +3,7 @@
 categories: [tax]
 terms:
   - 所得税 | しょとくぜい | 3 | income tax | The national tax on a calendar year's income. It is separate from residence tax.
-  - 復興特別所得税 | ふっこう とくべつ しょとくぜい | 3 | reconstruction surtax | A small addition to income tax that is collected with it.
+  - 復興特別所得税 | ふっこう とくべつ しょとくぜい | 2 | reconstruction surtax | A small addition to income tax that is collected with it.
   - 確定申告/確定申告書 | かくてい しんこく/かくてい しんこくしょ | 4 | income tax return | The yearly return to the tax office. It settles your tax and is how most refunds are claimed.
   - 還付申告 | かんぷ しんこく | 4 | return to claim a refund | A tax return filed to get back tax that you overpaid.
   - 申告書/申告 | しんこくしょ/しんこく | 3 | declaration | A report of your own income or situation, which is used to work out tax, premiums or benefits.
@@ -71,3 +71,6 @@ terms:
   - 中間申告 | ちゅうかん しんこく | 4 | interim return | Part of the year's tax, dealt with ahead of the final return.
   - 予定納税基準額 | よてい のうぜい きじゅんがく | 5 | base for advance tax | The figure that the advance tax is worked out from. It is not the bill.
   - 開業届 | かいぎょう とどけ | 4 | business start-up report | The form that tells the tax office about a new business.
+  - 給与所得者 | きゅうよ しょとくしゃ | 4 | salary earner | Anyone who gets wages from an employer, including part-time staff.
+  - 給与の支払者 | きゅうよ の しはらいしゃ | 2 | your employer | The company that your salary comes from.
+  - 所轄税務署 | しょかつ ぜいむしょ | 2 | tax office in charge | Each address is covered by one tax office.

@@ -19,7 +19,7 @@ terms:
   - 月割額 | つきわりがく | 3 | monthly share | The yearly amount divided over the months.
   - 所得割/所得割額 | しょとくわり/しょとくわりがく | 4 | income-based part | This part follows last year's income, so it can be high even if you earn less now.
   - 均等割/均等割額 | きんとうわり/きんとうわりがく | 4 | flat-rate part | A fixed amount for each person, charged in addition to the income-based part.
-  - 課税標準/課税標準額 | かぜい ひょうじゅん/かぜい ひょうじゅんがく | 3 | taxable base | The figure that the tax rate is applied to. It is not an amount to pay.
+  - 課税標準/課税標準額 | かぜい ひょうじゅん/かぜい ひょうじゅんがく | 4 | taxable base | The figure that the tax rate is applied to. It is not an amount to pay.
   - 税率 | ぜいりつ | 1 | tax rate | The percentage used to work out the tax.
   - 税額控除/調整控除 | ぜいがく こうじょ/ちょうせい こうじょ | 2 | tax credit | An amount taken straight off the tax.
   - 定額減税 | ていがく げんぜい | 3 | flat tax cut | A one-off reduction for each taxpayer and dependant.

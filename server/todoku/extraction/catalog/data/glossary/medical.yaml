@@ -53,6 +53,6 @@ terms:
   - 患者負担額 | かんじゃ ふたんがく | 4 | patient's share | The part of the cost that insurance does not cover.
   - 事業所負担 | じぎょうしょ ふたん | 4 | covered by the employer | Your employer bears this cost.
   - 食物アレルギー | しょくもつ あれるぎー | 4 | food allergy | Tell the sender about any that apply.
-  - 負担率 | ふたん りつ | 4 | your share | The percentage of the insured cost that falls to you.
+  - 負担率 | ふたん りつ | 3 | your share | The percentage of the cost that falls to you.
   - 保険点数 | ほけん てんすう | 4 | insurance points | Treatment is priced in points. These are not yen.
   - 絶食 | ぜっしょく | 4 | fasting | Not eating for a time before a test.

@@ -41,7 +41,7 @@ terms:
   - 納付場所 | のうふ ばしょ | 1 | where to pay | Lists the banks, shops and counters that take the payment.
   - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 3 | direct debit | A way of paying in which the money is taken from a bank account. It has to be set up first.
   - 口座振替/自動振替/自動払込 | こうざ ふりかえ/じどう ふりかえ/じどう はらいこみ | 5 direct_debit | direct debit | Money paid this way leaves your bank account automatically, so the balance must cover it.
-  - 振替日/振替予定日/口座振替日/引(き)落(と)(し)日/引(き)落(と)(し)予定日 | ふりかえび/ふりかえ よていび/こうざ ふりかえび/ひきおとしび/ひきおとし よていび | 4 | debit date | The day set for a direct debit. It works only if the money is in the account in time.
+  - 振替日/振替予定日/口座振替日/引(き)落(と)(し)日/引(き)落(と)(し)予定日 | ふりかえび/ふりかえ よていび/こうざ ふりかえび/ひきおとしび/ひきおとし よていび | 5 | debit date | The day set for a direct debit. It works only if the money is in the account in time.
   - 引(き)落(と)し/引落 | ひきおとし | 2 | debit | Money taken automatically from a bank account.
   - 振替額/振替金額/振替予定額 | ふりかえがく/ふりかえ きんがく/ふりかえ よていがく | 3 | debit amount | The sum of a direct debit. Check which month it belongs to.
   - 振替口座/指定口座/引(き)落(と)(し)口座 | ふりかえ こうざ/してい こうざ/ひきおとし こうざ | 2 | designated account | The bank account used for the payment. Part of its number is often hidden.
@@ -65,7 +65,7 @@ terms:
   - 収納代行 | しゅうのう だいこう | 2 | payment agent | A company that collects bills for the sender. Its name may appear on your receipt or statement.
   - 収納手数料/決済手数料 | しゅうのう てすうりょう/けっさい てすうりょう | 3 | payment handling fee | A fee for collecting the payment, on top of the charge itself.
   - 発行手数料 | はっこう てすうりょう | 3 | issuing fee | A fee for producing a paper bill, card or certificate.
-  - 事務手数料 | じむ てすうりょう | 3 | administration fee | The sender's own charge for the paperwork.
+  - 事務手数料 | じむ てすうりょう | 2 | administration fee | The sender's own charge for the paperwork.
   - 手数料 | てすうりょう | 2 | fee | A charge for handling a payment or an application.
   - 収納機関番号/納付番号 | しゅうのう きかん ばんごう/のうふ ばんごう | 2 | Pay-easy number | One of the numbers typed in when paying by online banking or at an ATM.
   - ペイジー | ペイジー | 2 | Pay-easy | A way to pay a slip by online banking or at an ATM, using the numbers on it.
@@ -111,7 +111,7 @@ terms:
   - 消費税 | しょうひぜい | 2 | consumption tax | Japan's sales tax. Bills often show how much of the total it makes up.
   - 登録番号 | とうろく ばんごう | 2 | registration number | An official reference. On a bill or receipt, one that starts with T is the seller's tax number.
   - 適格請求書 | てきかく せいきゅうしょ | 2 | tax invoice | A format that businesses need for consumption tax. It changes nothing for a private customer.
-  - 但/但し書き | ただし/ただしがき | 3 paid | paid for | On a receipt, the words after this say what the payment was for.
+  - 但(し)/但し書き | ただし/ただしがき | 3 paid | paid for | On a receipt, the words after this say what the payment was for.
   - 月額 | げつがく | 2 | monthly amount | The figure for one month.
   - 年額 | ねんがく | 2 | yearly amount | The figure for the whole year, not for one instalment.
   - 日割(り) | ひわり | 3 | charged by the day | Only the days used are counted, not the whole month.
@@ -119,6 +119,7 @@ terms:
   - 有料 | ゆうりょう | 2 | not free | There is a charge for this.
   - 無料/無償 | むりょう/むしょう | 1 | free of charge | There is no charge for the item that this describes.
   - 集金/集金袋 | しゅうきん/しゅうきんぶくろ | 3 | collection of money | Money gathered by the organiser, often as cash in an envelope.
+  - 見積額 | みつもりがく | 2 | estimated amount | A figure that is expected, not final.
   - 見積書/見積(り) | みつもりしょ/みつもり | 4 | quotation | The expected price of work or goods. It is not a bill.
   - 納品書 | のうひんしょ | 4 | delivery note | Lists what was supplied. It is not a bill by itself.
   - 軽減税率 | けいげん ぜいりつ | 2 | reduced tax rate | The lower rate of consumption tax, mainly for food.
@@ -130,7 +131,7 @@ terms:
   - 単価 | たんか | 2 | unit price | The price of one item or unit.
   - 外税 | そとぜい | 3 | tax added on top | Consumption tax that is not in the listed price.
   - 内税 | うちぜい | 3 | tax included | Consumption tax that is already in the price.
-  - 釣銭 | つりせん | 2 | change | The money that is handed back to you.
+  - 釣銭/お釣(り)/おつり | つりせん/おつり/おつり | 2 | change | The money that is handed back to you.
   - 払込締切日 | はらいこみ しめきりび | 4 | payment closing date | The last day for the payment.
   - 割引額 | わりびき がく | 3 | discount | The sum that is taken off.
   - 合計請求額 | ごうけい せいきゅうがく | 4 | total billed | All the charges added together.
@@ -155,3 +156,12 @@ terms:
   - 支払(い)口座 | しはらい こうざ | 3 | payment account | The bank account that is used for this.
   - 料金表 | りょうきん ひょう | 4 | price list | It shows rates, not a sum that you owe.
   - 過払(い)金 | かばらいきん | 4 | overpayment | Check whether it is owed to you or by you.
+  - 税率対象/対象額 | ぜいりつ たいしょう/たいしょうがく | 2 paid | amount taxed at this rate | Part of the total, not an extra charge.
+  - 内消費税 | うち しょうひぜい | 3 | tax included | The consumption tax that is already in the total.
+  - 現計 | げんけい | 3 | cash total | The part of the total that was settled in cash.
+  - 買上点数/買上げ点数 | かいあげ てんすう | 2 | number of items | A count of what was bought, not a price.
+  - レジ袋 | れじぶくろ | 2 | carrier bag | Most shops charge a few yen for one.
+  - 売上票 | うりあげひょう | 4 | sales slip | Your record of a purchase made by card or e-money.
+  - インボイス | いんぼいす | 3 | invoice | A seller's statement of the goods, their prices and any tax.
+  - 請求書発行日 | せいきゅうしょ はっこうび | 3 | date of the bill | Some bills count the days that you have from this date.
+  - 翌月末日 | よくげつ まつじつ | 4 | last day of the next month | Counted from the month that the bill is for or was issued in.

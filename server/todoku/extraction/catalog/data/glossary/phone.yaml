@@ -12,7 +12,7 @@ terms:
   - 工事費/工事費分割/工事費残債 | こうじひ/こうじひ ぶんかつ/こうじひ ざんさい | 4 | installation or work cost | If it is spread over months, the rest usually falls due when you cancel.
   - 契約更新期間/更新月/更新期間 | けいやく こうしん きかん/こうしんづき/こうしん きかん | 4 | renewal period | The time for renewing. For a service contract, it is when you can leave without a fee.
   - プロバイダ | プロバイダ | 2 | internet provider | It can be billed separately from the line itself.
-  - 光回線 | ひかり かいせん | 2 | fibre line | The fixed internet connection to your home.
+  - 光回線 | ひかり かいせん | 3 | fibre line | The fixed internet connection to your home.
   - 放送受信料/受信料 | ほうそう じゅしんりょう/じゅしんりょう | 5 | NHK licence fee | The fee for the public broadcaster. It applies whether or not you watch NHK.
   - 放送受信契約/受信契約/放送受信契約書 | ほうそう じゅしん けいやく/じゅしん けいやく/ほうそう じゅしん けいやくしょ | 5 | NHK contract | The law requires one if your household has a television or uses NHK's online service.
   - 受信機/受信設備 | じゅしんき/じゅしん せつび | 4 topic | television receiver | Any device that can receive broadcasts, including some phones and car systems.

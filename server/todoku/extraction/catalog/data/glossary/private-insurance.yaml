@@ -12,7 +12,7 @@ terms:
   - 保険金額/補償額/支払限度額 | ほけん きんがく/ほしょうがく/しはらい げんどがく | 3 | sum insured | The most that the insurer pays out. It is not what you pay.
   - 保険金 | ほけんきん | 3 | insurance payout | Money that the insurer pays after a claim.
   - 補償/補償内容 | ほしょう/ほしょう ないよう | 3 | cover | The losses that are paid for.
-  - 免責金額 | めんせき きんがく | 3 | excess | The part of each claim that you bear yourself.
+  - 免責金額 | めんせき きんがく | 4 | excess | The part of each claim that you bear yourself.
   - 解約返戻金 | かいやく へんれいきん | 4 | refund on cancelling | What the insurer pays back if a policy ends early.
   - 払込猶予期間 | はらいこみ ゆうよ きかん | 4 | grace period | Cover can end if the premium is still unpaid when this runs out.
   - 証明額/申告額 | しょうめいがく/しんこくがく | 3 | certified or declared amount | A figure for your tax paperwork. It is not a new charge.

@@ -50,3 +50,12 @@ terms:
   - 債権/債務 | さいけん/さいむ | 2 scam | debt | A real claim says what the debt is for and who you first owed it to.
   - 逮捕/逮捕状/刑事告訴/刑事告発 | たいほ/たいほじょう/けいじ こくそ/けいじ こくはつ | 5 scam | arrest or criminal charge | The police never ask for money to prevent an arrest.
   - 本人確認 | ほんにん かくにん | 3 scam | identity check | A common excuse for collecting your personal details.
+  - 給水停止/供給停止/送電停止 | きゅうすい ていし/きょうきゅう ていし/そうでん ていし | 5 scam | cutting off the supply | Scams use this threat to hurry you. Ask your supplier, on the number from an earlier bill.
+  - 口座名義/個人口座 | こうざ めいぎ/こじん こうざ | 4 scam | account holder | A public office does not collect money through a private person's account.
+  - 管理会社/大家 | かんり がいしゃ/おおや | 4 scam | managing agent or landlord | Ask yours about this letter, on a number that you already have.
+  - 掲載料/登録料 | けいさいりょう/とうろくりょう | 5 scam | listing or registration fee | Check whether you ever ordered this. Some offers are made to look like bills.
+  - 自動更新 | じどう こうしん | 4 scam | automatic renewal | Scams claim that a contract you never made has renewed itself.
+  - 負担金 | ふたんきん | 3 scam | your share of a cost | Confirm it with the real organisation before you hand over anything.
+  - 元本保証 | がんぽん ほしょう | 5 scam | no loss guaranteed | A high return with no risk is a classic sign of fraud.
+  - 未公開株/配当 | みこうかい かぶ/はいとう | 4 scam | shares and dividends | Investment scams promise these to get your money first.
+  - 再配達 | さいはいたつ | 5 scam | redelivery | Check a parcel on the carrier's own website, not through a link on this paper.

@@ -53,3 +53,4 @@ terms:
   - 通学路 | つうがくろ | 3 | route to school | The way that your child is expected to walk.
   - 保健調査票 | ほけん ちょうさひょう | 4 | school health form | It tells the school about your child's health and allergies.
   - 登校許可 | とうこう きょか | 4 | permission to return to school | The school may want this after some illnesses.
+  - 就学予定者 | しゅうがく よていしゃ | 3 | child about to start school | A child who enters school in the coming April.

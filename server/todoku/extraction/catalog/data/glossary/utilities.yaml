@@ -11,7 +11,7 @@ terms:
   - 使用場所/供給場所 | しよう ばしょ/きょうきゅう ばしょ | 1 | place of use | Check that this is your address, especially after a move.
   - 電気料金 | でんき りょうきん | 2 | electricity charge | Usually a fixed part plus a part for what you used.
   - ガス料金 | ガス りょうきん | 2 | gas charge | Usually a fixed part plus a part for what you used.
-  - 水道料金/上下水道料金/上水道料金 | すいどう りょうきん/じょうげすいどう りょうきん/じょうすいどう りょうきん | 3 | water charge | Often billed every two months, together with the sewerage charge.
+  - 水道料金/上下水道料金/上水道料金 | すいどう りょうきん/じょうげすいどう りょうきん/じょうすいどう りょうきん | 2 | water charge | Often billed every two months, together with the sewerage charge.
   - 下水道使用料 | げすいどう しようりょう | 4 | sewerage charge | The charge for waste water. It is based on the water that you used.
   - 基本料金/基本料/基本使用料 | きほん りょうきん/きほんりょう/きほん しようりょう | 3 | standing charge | A fixed charge that applies even if you use nothing.
   - 従量料金/電力量料金 | じゅうりょう りょうきん/でんりょくりょう りょうきん | 4 | usage charge | The part of the bill that depends on how much you used.

@@ -17,7 +17,7 @@ terms:
   - 等級 | とうきゅう | 2 | grade | A level that decides a premium or benefit.
   - 運転免許証/運転免許/免許証 | うんてん めんきょしょう/うんてん めんきょ/めんきょしょう | 2 | driving licence | Also accepted as photo ID. You may not drive once it has expired.
   - 更新連絡書 | こうしん れんらくしょ | 5 | licence renewal notice | Says when and where to renew. Take it with your licence and residence card.
-  - 講習区分/更新時講習 | こうしゅう くぶん/こうしんじ こうしゅう | 4 | renewal class | Your driving record decides how long the class is and what it costs.
+  - 講習区分/更新時講習 | こうしゅう くぶん/こうしんじ こうしゅう | 4 topic | renewal class | Your driving record decides how long the class is and what it costs.
   - 優良運転者/優良 | ゆうりょう うんてんしゃ/ゆうりょう | 3 topic | driver with a clean record | Gets the shortest class and a gold licence.
   - 反則金 | はんそくきん | 5 | traffic fine | Paying in time closes a minor offence. Otherwise it can become a criminal case.
   - 放置違反金 | ほうち いはんきん | 5 | parking penalty | It is charged to the vehicle's registered user. If unpaid, it blocks the vehicle inspection.

@@ -43,3 +43,9 @@ terms:
   - 休業補償 | きゅうぎょう ほしょう | 4 | compensation for time off work | Money for wages lost through injury or illness.
   - 移換 | いかん | 4 | transfer of pension savings | Moving your savings to another plan, for example after leaving a job.
   - 給与控除 | きゅうよ こうじょ | 4 | deduction from wages | It is taken off before your wages reach you.
+  - 報酬/謝礼 | ほうしゅう/しゃれい | 3 | payment for work | Money given to the person who does a job or service.
+  - 時給 | じきゅう | 3 | hourly wage | The wage for one hour, before deductions.
+  - 求人 | きゅうじん | 3 | job vacancy | An employer is looking for staff.
+  - 履歴書 | りれきしょ | 3 | CV | In Japan it is usually written on a standard form with a photo.
+  - 就職説明会/企業説明会/就職面接会 | しゅうしょく せつめいかい/きぎょう せつめいかい/しゅうしょく めんせつかい | 4 | job fair | Employers meet people who are looking for work.
+  - シルバー人材センター | しるばー じんざい せんたー | 3 | work centre for older people | Arranges light, short-term jobs for its members.

@@ -179,6 +179,9 @@
   title: Starting school
   summary:
     - This is about your child's place at a local school.
+  steps:
+    - when: to_submit
+      text: Fill in the form to say where your child will go to school. Ask the sender if you need an interpreter.
   closing_steps:
     - Keep the notice for the school. Tell the sender if your child will go to a different school or you are moving.
   phrase: ask_school

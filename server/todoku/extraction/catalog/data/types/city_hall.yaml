@@ -13,7 +13,7 @@
   steps:
     - when: answer_form
       text: Write your name and address in the answer section (回答書).
-    - Go to the office named on the notice to collect the card.
+    - Go to city hall, or the office named on the notice, to collect the card.
   guides: [my-number-card, my-number-insurance-card]
   phrase: collect_card
   terms:

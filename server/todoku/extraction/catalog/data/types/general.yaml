@@ -111,7 +111,7 @@
   is_information_only: true
   title: Receipt
   summary:
-    - This is a receipt.
+    - This is a receipt[ for {purchase}].
   phrase: ask_receipt
   terms:
     領収証: Your proof that the money was received.
@@ -132,7 +132,7 @@
   expects_amount: true
   title: Payment slip receipt
   summary:
-    - This is the receipt part of a payment slip.
+    - This is the receipt part of a payment slip[ for {purchase}].
     - unless: paid
       text: It proves payment only once the cashier has stamped it.
   steps:
@@ -251,6 +251,8 @@
   summary:
     - This announces an event, class or meeting[ on {event_date}].
   steps:
+    - unless: to_visit
+      text: The venue is {place}. Search for this name on a map.
     - unless: deadline
       text: If you would like to go, check the date (日時), the place (会場 or 場所) and whether you need to sign up (申込).
   phrase: join_event

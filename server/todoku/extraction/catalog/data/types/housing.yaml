@@ -14,7 +14,14 @@
       text: The renewal costs are on top of your usual rent.
   steps:
     - If you would rather leave, tell the agent now, as your lease sets a notice period.
-    - Check the new rent and fees against your lease. Sign and return any papers that came with this.
+    - when: new_rent
+      text: Compare the rent after renewal (新賃料 or 更新後) with your current rent, as it may have gone up.
+    - unless: new_rent
+      text: Check the rent and fees against your lease.
+    - when: answer_form
+      text: On the reply form (回答書), mark 更新 to stay or 解約 to leave.
+    - unless: answer_form
+      text: If any papers came with this, sign and return them.
   phrase: renew_contract
   terms:
     更新料: This is on top of your usual rent. Check that your lease provides for it.

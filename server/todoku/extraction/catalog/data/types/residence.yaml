@@ -84,7 +84,7 @@
   title: Immigration asks you to attend
   summary:
     - Immigration is asking you to come in person.
-    - This is urgent because it may affect your right to stay.
+    - This is urgent because missing it may affect your application or your right to stay.
   steps:
     - Go at the time on the letter, and call beforehand if you cannot, or if you need an interpreter.
     - If you do not know why you are being called, ask, or show the letter to an immigration lawyer.

@@ -55,9 +55,10 @@
   deadline_kind: pay
   amount_kind: due
   expects_amount: true
-  title: School lunch or class fees
+  traits: [title_gloss]
+  title: School fees
   summary:
-    - This is about the fees for your child's school lunches, materials or activities.
+    - This is about the fees for your child's school lunches, materials or trips.
   closing_steps:
     - If the cost is hard to meet, ask the school whether you can get help with it (就学援助).
   guides: [paying-bills]

@@ -81,7 +81,7 @@
   summary:
     - This is a record of what a clinic, hospital or pharmacy charged you.
   closing_steps:
-    - You may need it to claim back high medical costs from your insurer.
+    - You may need it for the medical expense tax deduction, or to claim back high costs from your insurer.
   guides: [high-medical-costs]
   phrase: ask_receipt
   terms:

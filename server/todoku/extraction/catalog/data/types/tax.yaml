@@ -12,7 +12,10 @@
   traits: [numbered_installments]
   title: Residence tax notice
   summary:
-    - This is your residence tax[ for {fiscal_year}, based on your {income_year} income].
+    - unless: earlier_year
+      text: This is your residence tax[ for {fiscal_year}, based on your {income_year} income].
+    - when: earlier_year
+      text: This is residence tax for an earlier year, which is being charged now.
     - when: [due, left_job]
       text: It can no longer come out of your salary, so the city is billing you for the rest.
   closing_steps:
@@ -93,7 +96,7 @@
     - The city says that some of your residence tax is unpaid.
     - Arrears can count against a visa renewal.
   steps: &check_receipt
-    - If you have already paid, check your receipt against this letter first. A payment can take about ten days to show.
+    - If you have already paid, check your receipt against this letter first. A recent payment may not have reached their records yet.
   closing_steps:
     - If you cannot pay it all, call or visit the tax desk now. After illness, disaster or business loss you can apply to put it off.
   guides: [missed-payments, resident-tax]
@@ -337,7 +340,7 @@
     自動車税: It is charged to the registered owner.
     納税通知書: This notice fixes the year's tax on the vehicle.
     納期限: After this day a late charge can be added.
-    納税証明書: Keep this part with the vehicle's papers. You may be asked for it at the inspection.
+    納税証明書: Proof of this tax for vehicles that need an inspection. It is not valid if it is unstamped or filled with asterisks.
     賦課期日: Whoever owned the vehicle on this day is taxed.
 
 - id: property_tax_notice
@@ -365,6 +368,25 @@
     課税標準額: The value that the tax rate is applied to. It is not the bill.
     納期限: After this day a late charge can be added.
     納付済: An instalment with this mark is already settled.
+
+- id: business_tax_notice
+  category: tax
+  match:
+    title: [bill, assessment, debit_notice]
+    subject: {個人事業税: sole proprietor tax, 個人の事業税: sole proprietor tax}
+    not_in_title: [demand, refund, resident_tax]
+    not_in_text: arrears_statements
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  traits: [numbered_installments]
+  title: Business tax notice
+  summary:
+    - This is the prefecture's tax on your income from self-employment.
+    - It is separate from income tax and residence tax.
+  guides: [paying-bills, tax-return]
+  phrase: pay_tax
 
 - id: withholding_slip
   category: tax
