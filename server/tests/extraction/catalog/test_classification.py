@@ -154,5 +154,5 @@ def test_small_print_about_seizure_is_not_urgent():
 
 @settings(max_examples=50, derandomize=True, deadline=None)
 @given(st.text(alphabet="# |\n。(督促状市民税請求書のお知らせ0-円", max_size=60))
-def test_any_text_gets_a_score_in_range(layout):
-    assert 0 <= classify_layout(layout).score <= 1
+def test_any_text_gets_a_category(layout):
+    assert classify_layout(layout).category in Category

@@ -18,7 +18,7 @@ from todoku.extraction.result import AmountKind, Category, DeadlineKind
 from todoku.extraction.selection.selected_fields import SelectedFields
 
 EMPTY_LETTER = build_letter_text([])
-UNKNOWN = Classification(None, Category.OTHER, 0.0)
+UNKNOWN = Classification(None, Category.OTHER)
 CONDITION_NAMES = set(evaluate_conditions(EMPTY_LETTER, UNKNOWN, SelectedFields()))
 FACT_NAMES = set(collect_facts(EMPTY_LETTER, UNKNOWN, SelectedFields()))
 DOCUMENT_TYPES = list(load_document_types().values())
@@ -38,7 +38,7 @@ def list_templates():
 
 def iterate_contexts(document_type, amount_kind):
     """Yield each deadline kind, on a bare page and on one with every signal and fact."""
-    classification = Classification(document_type, Category.OTHER, 1.0)
+    classification = Classification(document_type, Category.OTHER)
     for deadline_kind, is_bare in product(DeadlineKind, (True, False)):
         deadline = None if deadline_kind is DeadlineKind.NONE else date(2027, 2, 26)
         fields = SelectedFields("", deadline, deadline_kind, amount_kind=amount_kind)

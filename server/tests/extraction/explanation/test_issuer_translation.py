@@ -22,6 +22,7 @@ def test_known_organization_has_its_english_name():
         ("横浜市港北区役所", "Yokohama City Kohoku Ward Office"),
         ("東京出入国在留管理局", "Tokyo Regional Immigration Services Bureau"),
         ("あおぞら光電力", "Aozorahikari Electric Power"),
+        ("すまいる保険", "Sumairu Insurance"),
         ("桜台町", "Sakuradai Town"),
         ("国立市", "Kunitachi City"),
     ],

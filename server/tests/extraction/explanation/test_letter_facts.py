@@ -4,7 +4,7 @@ from tests.extraction.selection.layouts import create_lines
 from todoku.extraction.catalog.letter_text import build_letter_text
 from todoku.extraction.explanation.billing_facts import find_billing_period
 from todoku.extraction.explanation.required_items import find_required_items
-from todoku.extraction.explanation.time_ranges import find_time_ranges
+from todoku.extraction.explanation.time_ranges import find_start_time, find_time_ranges
 from todoku.extraction.explanation.visit_facts import (
     find_event_date,
     find_event_time,
@@ -74,3 +74,32 @@ def test_item_that_is_not_needed_is_not_required():
 
 def test_residence_card_is_listed_once():
     assert find_required_items(["持ち物", "本人確認書類", "在留カード"]) == ["your residence card"]
+
+
+def test_unchecked_item_is_not_listed():
+    sentences = ["持参品", "本通知書", "旅券", "給与明細", "□写真(4cm×3cm)"]
+
+    assert find_required_items(sentences) == ["this notice", "your passport", "payslips"]
+
+
+def test_checklist_for_the_reader_is_listed_whole():
+    assert find_required_items(["持ち物", "□本通知書", "□旅券"]) == ["this notice", "your passport"]
+
+
+def test_remark_after_a_list_is_not_an_item():
+    sentences = ["持ち物", "旅券", "期限を過ぎると保険証として使えなくなります。"]
+
+    assert find_required_items(sentences) == ["your passport"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("11月18日(水)午後1時30分", "13:30"),
+        ("17時まで", None),
+        ("約2時間", None),
+        ("9時~12時", None),
+    ],
+)
+def test_start_time_is_a_single_clock_time(text, expected):
+    assert find_start_time(text) == expected

@@ -22,8 +22,6 @@ class Classification:
     document_type: DocumentType | None
     """None for a letter outside the catalog."""
     category: Category
-    score: float
-    """Strength of the evidence for `document_type`, from 0 to 1."""
     printed_title: str | None = None
     scam_indicators: tuple[str, ...] = ()
     """Warning signs in English. Empty unless the letter is a suspected scam."""
@@ -51,7 +49,7 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
     if scam_indicators := assessment.indicators:
         scam_type = _select_scam_type(letter)
         printed_title = _select_title(letter, scam_type)
-        return Classification(scam_type, scam_type.category, 1.0, printed_title, scam_indicators)
+        return Classification(scam_type, scam_type.category, printed_title, scam_indicators)
 
     candidate_types = [entry for entry in load_document_types().values() if not entry.is_scam]
     matches = rank_types(letter, candidate_types)
@@ -60,7 +58,6 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
     return Classification(
         document_type=document_type,
         category=_select_category(letter, document_type),
-        score=matches[0].score if matches else 0.0,
         printed_title=_select_title(letter, document_type),
         warning_sign=None if quotes_other_letters else assessment.warning_sign,
         urgency_reason=_select_urgency_reason(letter, document_type),

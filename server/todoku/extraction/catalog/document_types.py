@@ -16,7 +16,3 @@ def load_document_types() -> dict[str, DocumentType]:
                 raise ValueError(f"path={path}: id={document_type.id} is already defined")
             document_types[document_type.id] = document_type
     return document_types
-
-
-def get_document_type(type_id: str) -> DocumentType:
-    return load_document_types()[type_id]

@@ -9,7 +9,7 @@ from todoku.extraction.catalog.type_matching import rank_types
 from todoku.extraction.ocr.text_line import TextLine
 
 # Reached when a page's own main title names its subject.
-MIN_PAGE_SCORE = 0.88
+MIN_PAGE_POINTS = 6.16
 
 
 def has_several_bills(lines: Sequence[TextLine], document_types: Sequence[DocumentType]) -> bool:
@@ -21,6 +21,6 @@ def has_several_bills(lines: Sequence[TextLine], document_types: Sequence[Docume
         match.document_type.id
         for page in pages
         for match in rank_types(build_letter_text(page), document_types)[:1]
-        if match.score >= MIN_PAGE_SCORE and match.document_type.expects_amount
+        if match.points >= MIN_PAGE_POINTS and match.document_type.expects_amount
     }
     return len(bill_ids) > 1

@@ -21,7 +21,6 @@ BROAD_TYPE_PENALTY = 1.5
 LAST_RESORT_PENALTY = 1.0
 UNCORROBORATED_PENALTY = 0.5
 CONTRADICTION_PENALTY = 3.0
-CERTAIN_POINTS = 7.0
 
 MIN_LABEL_COUNT = 3
 LABELS_AS_TITLE_EVIDENCE = 0.65
@@ -37,10 +36,6 @@ PROMINENCE_TOLERANCE = 0.1
 class TypeMatch:
     document_type: DocumentType
     points: float
-
-    @property
-    def score(self) -> float:
-        return min(self.points / CERTAIN_POINTS, 1.0)
 
 
 def rank_types(letter: LetterText, document_types: Iterable[DocumentType]) -> list[TypeMatch]:

@@ -32,6 +32,8 @@ def collect_facts(
     """Return every fact by name. One that the letter does not give is None."""
     fiscal_year = billing_facts.find_fiscal_year(letter)
     subjects = load_subjects()
+    reception_hours = visit_facts.find_reception_hours(letter.lines)
+    event_time = visit_facts.find_event_time(letter.lines, fields)
     return {
         "fiscal_year": fiscal_year,
         "income_year": fiscal_year - 1 if fiscal_year else None,
@@ -48,9 +50,9 @@ def collect_facts(
         "items": _join_phrases(find_required_items(letter.sentences), "and"),
         "place": visit_facts.find_place(letter.lines, visit_facts.VENUE_LABEL),
         "submission_place": visit_facts.find_place(letter.lines, visit_facts.SUBMISSION_LABEL),
-        "reception_hours": visit_facts.find_reception_hours(letter.lines),
+        "reception_hours": None if reception_hours == event_time else reception_hours,
         "event_date": visit_facts.find_event_date(letter.lines, fields.deadline),
-        "time": visit_facts.find_event_time(letter.lines, fields),
+        "time": event_time,
         "phone": find_inquiry_number(letter.lines),
         "time_limit": _format_time_limit(fields.arrival_period),
         "title_gloss": _gloss_printed_title(classification),

@@ -19,20 +19,32 @@ LIST_END = re.compile(
 INLINE_REQUEST = re.compile(
     r"お持ち(くだ|のうえ|の上|にな)|持参|を持って|添付(して|のうえ)|添えて|同封(して(くだ|下さ)|のうえ)|一緒に入れて"
 )
+# A statement in a list is a remark, not an item: 期限を過ぎると保険証として使えなくなります。
+REMARK = re.compile(r"(?<!必要)(?<!必要となり)(?<!お願いし)(ます|ません|です)。$")
+# "Frequently asked questions", whose answers apply only to some readers: よくある質問
+QUESTIONS_HEADING = re.compile(r"^\W?よくあるご?質問")
+EMPTY_CHECK_BOX = "□"
 # "Is not needed": 学生証のコピーは不要です
 NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
 MAX_LIST_LENGTH = 12
+MIN_CHECKED_SHARE = 0.75
 # "ID such as your residence card" adds nothing to a list that names the card.
 SUPERSEDING_ITEMS = {"identity_document": "residence_card"}
 
 
 def find_required_items(sentences: Sequence[str]) -> list[str]:
     """Return the English names of the known items that the letter asks for."""
-    list_texts = [text for text in _iterate_list_texts(sentences) if not NOT_NEEDED.search(text)]
+    items = load_patterns("required_items")
+    list_texts = _drop_unchecked_texts(
+        [
+            text
+            for text in _iterate_list_texts(sentences)
+            if not NOT_NEEDED.search(text)
+            and any(item.matches_sentence(text) for item in items.values())
+        ]
+    )
     glosses_by_name = {
-        name: item.gloss
-        for name, item in load_patterns("required_items").items()
-        if item.matches_any(list_texts)
+        name: item.gloss for name, item in items.items() if item.matches_any(list_texts)
     }
     return [
         gloss
@@ -41,13 +53,22 @@ def find_required_items(sentences: Sequence[str]) -> list[str]:
     ]
 
 
+def _drop_unchecked_texts(texts: list[str]) -> list[str]:
+    """OCR keeps only empty boxes. If many texts have one, the boxes are for the reader to check."""
+    checked_texts = [text for text in texts if not text.startswith(EMPTY_CHECK_BOX)]
+    return checked_texts if len(checked_texts) >= MIN_CHECKED_SHARE * len(texts) else texts
+
+
 def _iterate_list_texts(sentences: Sequence[str]) -> Iterator[str]:
     remaining_count = 0
     for sentence in sentences:
+        if QUESTIONS_HEADING.search(sentence):
+            return
         if LIST_START.search(sentence):
             remaining_count = MAX_LIST_LENGTH + 1
         elif LIST_END.search(sentence):
             remaining_count = 0
-        if remaining_count > 0 or INLINE_REQUEST.search(sentence):
+        is_list_item = remaining_count > 0 and not REMARK.search(sentence)
+        if is_list_item or INLINE_REQUEST.search(sentence):
             yield sentence
         remaining_count -= 1

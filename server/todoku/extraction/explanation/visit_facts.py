@@ -10,7 +10,8 @@ from todoku.extraction.explanation.labeled_values import (
     list_lines_below,
     list_row_lines,
 )
-from todoku.extraction.explanation.time_ranges import find_time_ranges
+from todoku.extraction.explanation.required_items import EMPTY_CHECK_BOX
+from todoku.extraction.explanation.time_ranges import find_start_time, find_time_ranges
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.result import DeadlineKind, SourceField
@@ -37,7 +38,6 @@ PLACE_NAME = re.compile(
     r".{2,24}(役所|役場|センター|館|ホール|学校|室|階|窓口|課|局|署|保管所|公園|病院).{0,16}$"
 )
 WEEKDAYS = "平日"
-CHECK_BOX = "□"
 MAX_RECEPTION_DISTANCE_IN_LINE_HEIGHTS = 4
 
 
@@ -69,7 +69,10 @@ def find_event_time(lines: Sequence[TextLine], fields: SelectedFields) -> str | 
         anchor = _find_deadline_line(lines, fields)
     else:
         anchor = next((line for line in lines if EVENT_LABEL.search(line.text)), None)
-    return _read_hours(anchor, lines) if anchor else None
+    if anchor is None:
+        return None
+    row_text = " ".join(line.text for line in [anchor, *list_row_lines(anchor, lines)])
+    return find_start_time(row_text) or _read_hours(anchor, lines)
 
 
 def find_reception_hours(lines: Sequence[TextLine]) -> str | None:
@@ -124,7 +127,7 @@ def _read_hours(anchor: TextLine, lines: Sequence[TextLine]) -> str | None:
 def _describe_hours(timed_lines: Sequence[TextLine], lines: Sequence[TextLine]) -> str | None:
     text = "\n".join(line.text for line in timed_lines)
     hours, *other_hours = find_time_ranges(text)
-    if other_hours or CHECK_BOX in text:
+    if other_hours or EMPTY_CHECK_BOX in text:
         return None
     if WEEKDAYS in text:
         return f"{hours} on weekdays"

@@ -77,14 +77,21 @@ def _romanize_words(text: str, suffix: str) -> list[str]:
         tokens = split_tokens(text)
     words: list[list[Token]] = []
     for token in tokens:
-        # A token of one character is part of the name beside it: 柚木 and 坂 make Yuzukisaka.
-        if words and (len(token.text) == 1 or token.start - words[-1][0].start == 1):
+        if words and _continues_word(words[-1], token):
             words[-1].append(token)
         else:
             words.append([token])
     return [
         "".join(_romanize_plainly(_get_name_reading(token)) for token in word) for word in words
     ]
+
+
+def _continues_word(word: list[Token], token: Token) -> bool:
+    # A token of one character is part of the name beside it: 柚木 and 坂 make Yuzukisaka.
+    if len(token.text) == 1 or token.start - word[0].start == 1:
+        return True
+    # The tokenizer splits an invented name in hiragana at random: すま and いる make Sumairu.
+    return token.text == token.hiragana and word[-1].text == word[-1].hiragana
 
 
 def _get_name_reading(token: Token) -> str:

@@ -175,10 +175,10 @@ book_vaccination:
   japanese: 予防接種の予約をしたいです。
   romaji: Yobō sesshu no yoyaku o shitai desu.
   english: I would like to book a vaccination.
-book_checkup:
-  japanese: 健診の予約をしたいです。
-  romaji: Kenshin no yoyaku o shitai desu.
-  english: I would like to book a check-up.
+ask_checkup:
+  japanese: この案内の健診を受けたいです。
+  romaji: Kono annai no kenshin o uketai desu.
+  english: I would like to have the check-up in this letter.
 reschedule:
   japanese: 都合が悪いので、日時を変更できますか。
   romaji: Tsugō ga warui node, nichiji o henkō dekimasu ka.

@@ -77,6 +77,9 @@ summary_details:
     - when: [due, legal_action]
       unless: urgent
       text: The letter warns of legal action if it stays unpaid.
+    - when: [due, already_suspended]
+      unless: urgent
+      text: The letter says that your card or service has already been suspended.
     - when: [due, service_stop, overdue]
       unless: urgent
       text: The letter warns that the service can be suspended while it is unpaid.
@@ -190,8 +193,12 @@ action_steps:
     - when: to_visit
       unless: own_action_steps
       text: Keep the date free, and tell the sender if you cannot make it.
+  time:
+    - when: to_visit
+      text: The letter gives the time as {time}.
   booking:
     - when: [to_visit, reservation]
+      unless: already_booked
       text: The letter says to book before you go.
   place:
     - when: to_visit

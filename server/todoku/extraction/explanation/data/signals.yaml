@@ -81,16 +81,16 @@ charged_after_deadline:
 returned_to_sender:
   gloss: The item goes back to its sender
   example: 差出人様へお返しします
-  pattern: (差出人|依頼主|送り主|発送元).{0,8}(返し|返送|返還|返品)
+  pattern: (差出人|依頼主|送り主|発送[元人]).{0,8}(返し|返送|返還|返品)
 left_job:
   gloss: Salary deduction has ended
   example: 退職により普通徴収へ切替
-  pattern: 退職.{0,20}(普通徴収|切り?替)|特別徴収から普通徴収
+  pattern: 退職.{0,45}(普通徴収|切り?替)|特別徴収から普通徴収
   unless: 場合|とき
 from_salary:
   gloss: Taken from salary
   example: 特別徴収税額の決定通知書
-  pattern: 特別徴収税額の?(決定|変更)|給与から(差し?引|天引|控除)
+  pattern: 特別徴収税額の?(決定|変更)|給[与料]から.{0,10}(引きま|差し?引[きかい]|天引|控除)|給与控除
 by_card:
   gloss: Charged to a registered card
   example: ご登録のクレジットカードにて決済いたします
@@ -269,3 +269,11 @@ new_rent:
   gloss: The rent after renewal is printed
   example: 新賃料は4月分から適用します
   pattern: 新(賃料|家賃)|更新後
+already_booked:
+  gloss: An appointment has been made
+  example: 下記のとおりご予約を承りました
+  pattern: 予約を?(承りました|お受けしました|受け付けました|しました)|^ご?予約日時
+already_suspended:
+  gloss: A card or service is suspended now
+  example: 現在、カードのご利用を停止しております
+  pattern: 利用を?(一時)?停止(して|させていただいて)(おり|い)ます

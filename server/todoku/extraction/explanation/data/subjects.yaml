@@ -3,7 +3,9 @@ debts:
   residence tax: resident_tax
   health insurance premiums: national_health_insurance
   pension contributions: pension
-  tax: [property_tax, national_tax, {自動車税: vehicle tax}]
+  vehicle tax: {自動車税: vehicle tax}
+  property tax: property_tax
+  tax: [national_tax, {事業税: business tax, 取得税: acquisition tax, 税目: tax item}]
 services:
   electricity: [electricity, {電気: electricity}]
   gas: gas

@@ -172,13 +172,15 @@
   title: Health check-up
   summary:
     - This is an invitation to a health check-up or screening.
+    - when: [to_visit, already_booked]
+      text: An appointment has been made for you.
   steps:
     - Check which tests are offered to you and whether there is a charge (自己負担).
     - when: fasting
       text: The letter has rules about not eating beforehand, so check them the day before.
     - when: voucher
       text: Keep the voucher (受診券) for the day.
-  phrase: book_checkup
+  phrase: ask_checkup
   terms:
     受診券: Hand this in at the clinic.
     自己負担: Your share of the cost, if there is one.

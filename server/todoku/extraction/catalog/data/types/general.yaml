@@ -284,6 +284,8 @@
   title: Invitation
   summary:
     - This is an invitation to a wedding, party or other gathering[ on {event_date}].
+    - when: to_reply
+      text: The host needs to know whether you are coming.
   steps:
     - Answer even if you cannot go. On a reply card, circle 出席 to accept or 欠席 to decline.
   phrase: explain

@@ -65,7 +65,7 @@
   match:
     title: [bill, payment_request, debit_notice]
     subject: [rent, {管理費: management fee, 修繕積立: repair fund, 駐車場使用料: parking fee, 礼金: key money}]
-    not_in_title: [demand, failed_debit, {代位弁済: payment by the guarantor, 更新: renewal, 保証料: guarantee fee, 保証委託料: guarantee fee, 保険: insurance, 退去: moving out, 原状回復: restoration}]
+    not_in_title: [demand, failed_debit, {修繕積立: repair fund, 代位弁済: payment by the guarantor, 更新: renewal, 保証料: guarantee fee, 保証委託料: guarantee fee, 保険: insurance, 退去: moving out, 原状回復: restoration}]
     not_in_text: arrears_statements
   deadline_kind: pay
   amount_kind: due
@@ -81,6 +81,27 @@
   terms:
     共益費: Your share of the upkeep of halls and other shared areas.
     日割: Only part of the month is charged.
+
+- id: building_repair_levy
+  category: housing
+  match:
+    title: [bill, payment_request, debit_notice]
+    subject: {修繕積立: repair fund, 修繕一時金: repair levy}
+    min_subject_evidence: 1.0
+    not_in_title: [demand, failed_debit, price_change]
+    not_in_text: arrears_statements
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  title: Building repair fund
+  summary:
+    - This is your share, as an owner, of the money for the upkeep and repair of your building.
+  guides: [paying-bills]
+  phrase: ask_breakdown
+  terms:
+    区分所有者: That is you, as the owner of a flat in the building.
+    管理組合: The owners' body that decides this charge.
 
 - id: dormitory_fee
   category: housing
@@ -222,7 +243,7 @@
     - &be_at_home
       when: to_visit
       unless: no_need_to_be_home
-      text: Be at home at the time given for your flat[, {time}].
+      text: Be at home at the time given for your flat.
     - Clear the space around the kitchen, bath and washing machine drains.
     - &ask_for_another_time If you cannot be there, contact the sender beforehand.
   phrase: reschedule

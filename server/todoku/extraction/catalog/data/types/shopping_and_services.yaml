@@ -38,10 +38,12 @@
   title: Parcel at customs
   summary:
     - This is about customs checks or import tax on a parcel from abroad.
+    - when: [deadline, returned_to_sender]
+      text: If you do not answer in time, the parcel is sent back.
   steps:
     - Check that you are expecting the parcel and that the tracking number matches. Parcels are held for a limited time only.
   guides: [missed-deliveries]
-  phrase: collect_item
+  phrase: ask_action
   terms:
     関税: Import tax on what is in the parcel.
     通知番号: Quote this when you contact customs.

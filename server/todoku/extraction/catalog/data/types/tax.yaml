@@ -123,7 +123,7 @@
   traits: [overdue]
   title: Unpaid tax
   summary:
-    - This is a demand for tax that the sender has not received.
+    - This is a demand for {debt} that the sender has not received.
   steps: *check_receipt
   closing_steps:
     - If you cannot pay it all, call or visit the sender now and ask about instalments.
@@ -265,7 +265,10 @@
     - It is asking for an answer or for documents.
   steps:
     - Find the items that are ticked or filled in. Those are the ones that apply to you.
-    - Send your answer by the deadline, and keep a copy. Call first if you need more time.
+    - unless: to_reply
+      text: Send your answer by the deadline.
+  closing_steps:
+    - Keep a copy of your answer. Call first if you need more time.
   guides: [tax-return]
   phrase: ask_documents
   terms:

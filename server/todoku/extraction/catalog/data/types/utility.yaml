@@ -276,7 +276,7 @@
   steps:
     - when: to_visit
       unless: no_need_to_be_home
-      text: Be at home on the day[, {time}], and ask to see the visitor's ID.
+      text: Be at home on the day, and ask to see the visitor's ID.
     - If the time does not suit you, contact the sender beforehand.
   phrase: reschedule
   terms:
