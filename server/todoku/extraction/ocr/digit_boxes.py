@@ -11,6 +11,7 @@ from collections.abc import Sequence
 from todoku.extraction.ocr.engine import OcrEngine
 from todoku.extraction.ocr.glyphs import (
     CERTAIN_SCORE,
+    Glyph,
     create_line,
     get_glyphs,
     is_same_row,
@@ -24,7 +25,7 @@ from todoku.extraction.ocr.table_rules import find_column_rules
 from todoku.extraction.ocr.text_line import Box, TextLine
 
 MIN_GLYPH_COUNT = 3
-MIN_PITCH, MAX_PITCH = 0.95, 4.5
+MIN_PITCH, MAX_PITCH = 0.95, 5.2
 PITCH_TOLERANCE = 0.22
 MAX_DATE_FIELD_WIDTH = 6.0
 
@@ -117,7 +118,10 @@ def _read_number(
 ) -> TextLine | None:
     if len(boxes) < MIN_GLYPH_COUNT:
         return None
-    glyphs = read_marks(engine, gray, [fit_mark_rows(gray, box) for box in boxes])
+    marks = [fit_mark_rows(gray, box) for box in boxes]
+    # The edge of the sheet or a thick frame can continue the spacing at either end.
+    readings = (read_marks(engine, gray, part) for part in (marks, marks[1:], marks[:-1]))
+    glyphs: list[Glyph] = next(filter(None, readings), [])
     match = BOXED_NUMBER.search("".join(glyph.text for glyph in glyphs))
     return create_line(glyphs[match.start() : match.end()], page_index) if match else None
 
