@@ -41,7 +41,7 @@ SCAMS = {
         現在のキャッシュカードを同封の封筒でご返送ください。
         確認のため暗証番号をご記入ください。
     """,
-    "rent_account": """
+    "rent": """
         # 家賃振込先変更のお知らせ
         これまでの口座は使えません。担当者の口座へお振り込みください。
         管理会社への確認はお控えください。
@@ -63,7 +63,7 @@ SCAMS = {
         # 特別出資のご案内
         元本保証で、月利3%の配当をお約束します。
     """,
-    "police_investigation": """
+    "police": """
         # 捜査協力のお願い
         あなた名義の口座が詐欺に使用されたことが判明しました。
         預金は指定の保護口座へ移してください。
@@ -71,6 +71,11 @@ SCAMS = {
     "account_purchase": """
         # 高額報酬のお仕事
         使っていない銀行口座を買い取ります。
+    """,
+    "unordered_membership": """
+        # 年会費請求書
+        ご契約の有無に関わらず料金が発生します。
+        未払いの方はブラックリストに登録されます。
     """,
     "scam_that_warns_of_scams": """
         # 未納料金のお知らせ
@@ -145,6 +150,12 @@ GENUINE_LETTERS = {
         # 配当のお知らせ
         投資信託は元本保証ではありません。
     """,
+    "sole_trader_invoice": """
+        # 請求書
+        お客様各位
+        至急お振込みください。
+        口座名義 | ヤマダタロウ
+    """,
     "private_landlord": """
         # 家賃お支払いのお願い
         家賃と水道料金が未納です。
@@ -188,7 +199,9 @@ def test_strongest_warning_sign_comes_first():
     assert indicators[0] == "Asks for payment by prepaid card or gift card"
 
 
-@pytest.mark.parametrize("name", ["lawsuit", "delivery", "immigration", "refund"])
+@pytest.mark.parametrize(
+    "name", ["lawsuit", "delivery", "immigration", "refund", "rent", "police", "investment"]
+)
 def test_scam_type_follows_what_the_letter_claims(name):
     assert get_type_id(SCAMS[name]) == f"suspected_{name}_scam"
 

@@ -151,6 +151,16 @@ def test_suspected_scam_gets_a_warning_instead_of_advice_to_pay():
     assert terms["支払期限"].context_en.startswith("A very short deadline")
 
 
+def test_suspected_scam_gives_an_ordinary_term_no_ordinary_advice():
+    terms = select_terms("払込取扱票", is_scam=True)
+
+    assert terms["払込取扱票"].context_en.startswith("Scams borrow words like this")
+
+
+def test_verb_stem_before_a_noun_particle_is_a_term():
+    assert "差止め" in select_terms("手当が差止めになります")
+
+
 def test_every_key_term_of_the_catalog_is_in_the_glossary():
     key_terms = {
         term for document_type in load_document_types().values() for term in document_type.terms

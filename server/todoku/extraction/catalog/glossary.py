@@ -26,7 +26,7 @@ class Condition(StrEnum):
     TOPIC = "topic"
     """The letter is about the topic of the entry's file."""
     SCAM = "scam"
-    """The letter is a suspected scam. No other entry is used for such a letter."""
+    """The letter is a suspected scam. No other entry's context is shown for it."""
 
 
 class GlossaryEntry(DataModel):

@@ -40,10 +40,12 @@ class _SenseChooser:
         return max(filter(self._meets_conditions, entries), key=self._rank_entry, default=None)
 
     def _meets_conditions(self, entry: GlossaryEntry) -> bool:
+        if self.is_suspected_scam:
+            return entry.conditions <= {Condition.SCAM}
         amount_kinds = entry.conditions.intersection(AmountKind)
         is_on_topic = entry.topic in self.term_counts_by_topic
         return (
-            (Condition.SCAM in entry.conditions) == self.is_suspected_scam
+            Condition.SCAM not in entry.conditions
             and (Condition.TOPIC not in entry.conditions or is_on_topic)
             and (not amount_kinds or self.amount_kind in amount_kinds)
         )

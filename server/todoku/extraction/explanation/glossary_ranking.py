@@ -2,12 +2,14 @@
 
 from collections.abc import Sequence
 
+from todoku.extraction.catalog.glossary import Condition
 from todoku.extraction.explanation.glossary_candidates import Occurrence, TermCandidate
 from todoku.extraction.result import SourceRegion
 
 # Each weight is in steps of an entry's importance, which runs from 1 to 5.
 TITLE_WEIGHT = 0.8
 KEY_TERM_WEIGHT = 2.0
+SCAM_TERM_WEIGHT = 1.0
 # Later pages hold the small print.
 FIRST_PAGE_WEIGHT = 0.6
 FIELD_LABEL_WEIGHT = 0.8
@@ -32,6 +34,7 @@ def score_candidate(
         candidate.entry.importance
         + TITLE_WEIGHT * (spelling in title)
         + KEY_TERM_WEIGHT * is_key_term
+        + SCAM_TERM_WEIGHT * (Condition.SCAM in candidate.entry.conditions)
         + FIELD_LABEL_WEIGHT * is_field_label
         + FIRST_PAGE_WEIGHT * is_on_first_page
         + TOPIC_WEIGHT * candidate.is_on_topic

@@ -4,7 +4,12 @@ import re
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from itertools import islice
 
-from todoku.extraction.catalog.glossary import GlossaryEntry, format_reading, load_glossary
+from todoku.extraction.catalog.glossary import (
+    Condition,
+    GlossaryEntry,
+    format_reading,
+    load_glossary,
+)
 from todoku.extraction.explanation.dictionary import capitalize_first_letter, find_dictionary_words
 from todoku.extraction.explanation.glossary_candidates import find_candidates
 from todoku.extraction.explanation.glossary_ranking import score_candidate
@@ -18,6 +23,7 @@ MAX_TERM_COUNT = 8
 # A term with a lower score is shown only to reach MIN_TERM_COUNT.
 MIN_USEFUL_SCORE = 3.0
 DICTIONARY_CONTEXT = "This is the word's usual dictionary meaning. It may differ in this letter."
+SCAM_CONTEXT = "Scams borrow words like this from real letters, so it proves nothing here."
 
 # The glossary lists terms without the polite prefixes お and ご.
 _POLITE_PREFIX = re.compile("^[おご]")
@@ -56,7 +62,10 @@ def select_glossary(
         )
         for candidate in candidates
     }
-    terms = [_create_term(entry, key_contexts) for entry in _choose_entries(scores)]
+    terms = [
+        _create_term(entry, _choose_context(entry, key_contexts, is_suspected_scam))
+        for entry in _choose_entries(scores)
+    ]
     terms = _fill_from_dictionary(terms, [title], MAX_TERM_COUNT)
     return _fill_from_dictionary(terms, (line.text for line in lines), MIN_TERM_COUNT)
 
@@ -92,16 +101,21 @@ def _is_near_duplicate(entry: GlossaryEntry, chosen_entry: GlossaryEntry) -> boo
     )
 
 
-def _create_term(entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, str]) -> ExtractedTerm:
+def _create_term(entry: GlossaryEntry, context: str) -> ExtractedTerm:
     return ExtractedTerm(
         term_ja=entry.spelling,
         reading=format_reading(entry.kana),
         meaning_en=capitalize_first_letter(entry.meaning),
-        context_en=_choose_context(entry, key_contexts),
+        context_en=context,
     )
 
 
-def _choose_context(entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, str]) -> str:
+def _choose_context(
+    entry: GlossaryEntry, key_contexts: Mapping[GlossaryEntry, str], is_suspected_scam: bool
+) -> str:
+    # An ordinary sentence could tell the reader how to pay.
+    if is_suspected_scam and Condition.SCAM not in entry.conditions:
+        return SCAM_CONTEXT
     # A sentence written for this letter's amount kind is more exact than one for the whole type.
     if entry.conditions.isdisjoint(AmountKind):
         for key_entry, context in key_contexts.items():

@@ -23,40 +23,26 @@ INLINE_REQUEST = re.compile(
 REMARK = re.compile(r"(?<!必要)(?<!必要となり)(?<!お願いし)(ます|ません|です)。$")
 # "Frequently asked questions", whose answers apply only to some readers: よくある質問
 QUESTIONS_HEADING = re.compile(r"^\W?よくあるご?質問")
-EMPTY_CHECK_BOX = "□"
 # "Is not needed": 学生証のコピーは不要です
 NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
 MAX_LIST_LENGTH = 12
-MIN_CHECKED_SHARE = 0.75
 # "ID such as your residence card" adds nothing to a list that names the card.
 SUPERSEDING_ITEMS = {"identity_document": "residence_card"}
 
 
 def find_required_items(sentences: Sequence[str]) -> list[str]:
     """Return the English names of the known items that the letter asks for."""
-    items = load_patterns("required_items")
-    list_texts = _drop_unchecked_texts(
-        [
-            text
-            for text in _iterate_list_texts(sentences)
-            if not NOT_NEEDED.search(text)
-            and any(item.matches_sentence(text) for item in items.values())
-        ]
-    )
+    list_texts = [text for text in _iterate_list_texts(sentences) if not NOT_NEEDED.search(text)]
     glosses_by_name = {
-        name: item.gloss for name, item in items.items() if item.matches_any(list_texts)
+        name: item.gloss
+        for name, item in load_patterns("required_items").items()
+        if item.matches_any(list_texts)
     }
     return [
         gloss
         for name, gloss in glosses_by_name.items()
         if SUPERSEDING_ITEMS.get(name) not in glosses_by_name
     ]
-
-
-def _drop_unchecked_texts(texts: list[str]) -> list[str]:
-    """OCR keeps only empty boxes. If many texts have one, the boxes are for the reader to check."""
-    checked_texts = [text for text in texts if not text.startswith(EMPTY_CHECK_BOX)]
-    return checked_texts if len(checked_texts) >= MIN_CHECKED_SHARE * len(texts) else texts
 
 
 def _iterate_list_texts(sentences: Sequence[str]) -> Iterator[str]:

@@ -10,7 +10,6 @@ from todoku.extraction.explanation.labeled_values import (
     list_lines_below,
     list_row_lines,
 )
-from todoku.extraction.explanation.required_items import EMPTY_CHECK_BOX
 from todoku.extraction.explanation.time_ranges import find_start_time, find_time_ranges
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.parsing.dates import DateMatch, find_dates
@@ -38,6 +37,7 @@ PLACE_NAME = re.compile(
     r".{2,24}(役所|役場|センター|館|ホール|学校|室|階|窓口|課|局|署|保管所|公園|病院).{0,16}$"
 )
 WEEKDAYS = "平日"
+EMPTY_CHECK_BOX = "□"
 MAX_RECEPTION_DISTANCE_IN_LINE_HEIGHTS = 4
 
 

@@ -648,3 +648,4 @@ official_sender:
   保険料: premium
   医療費: medical costs
   支援金: support payment
+  反則金: traffic fine

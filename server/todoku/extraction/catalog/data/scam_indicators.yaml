@@ -45,7 +45,7 @@ indicators:
   - gloss: Asks you to hand over or post your bank card
     weight: 4
     example: キャッシュカードを同封の封筒でご返送ください。
-    pattern: (キャッシュカード|クレジットカード|通帳)(を|は|と).{0,25}(返送|郵送|お預かり|回収|お渡し|封筒に入れ|封入|引き取)|(職員|担当者|係員).{0,30}カードを(お預かり|回収)
+    pattern: (キャッシュカード|クレジットカード|通帳)(を|は|と).{0,25}(返送|郵送|お預かり|回収|お渡し|封筒に入れ|封入|引き取)|(職員|担当者|係員).{0,30}カードを(お預かり|回収)|お使いのカード(を|と).{0,30}(返送|お送り|郵送)(して)?(くだ|下さ)
     unless: 写し|コピー|申込書|依頼書|申請書|届出印|届け印|窓口|新しい.{0,12}(郵送|お送り)
   - gloss: Asks for a fee before you can receive money or a prize
     weight: 4
@@ -56,8 +56,8 @@ indicators:
   - gloss: Asks you to send cash by post or courier
     weight: 4
     example: 現金をレターパックでお送りください。
-    pattern: 現金を.{0,12}(レターパック|宅配便|ゆうパック)|(レターパック|宅配便)(で|に).{0,6}現金
-    unless: ません|ないで
+    pattern: 現金を.{0,12}(レターパック|宅配便|ゆうパック)|(レターパック|宅配便)(で|に).{0,6}現金|封筒に現金.{0,30}(返送|郵送)|(代金|現金).{0,16}品名.{0,8}書類
+    unless: ません|ないで|現金書留
   - gloss: Says that your personal data has leaked and offers to erase it
     weight: 2
     context: {流出: leak, 漏えい: leak, 漏洩: leak}
@@ -79,7 +79,7 @@ indicators:
   - gloss: Uses an official-sounding name of a kind seen in scams
     weight: 3
     example: 法務省管轄支局 民事訴訟管理センター
-    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納|(水道|電気|ガス)料金).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構|(被害者?|消費者).{0,4}(救済|回復|保護).{0,4}(センター|機構|協会)|(金融|預金|口座).{0,4}(保護|保全|犯罪対策).{0,2}(センター|協会|機構)
+    pattern: (法務省|国税庁|財務省|総務省|厚生労働省|金融庁|管理庁|法務大臣)(管轄|認可|認定|公認)|法務認可|(訴訟|紛争|民事|裁判).{0,6}(センター|管理局|事務局|管理機構)|(国税|税務|税金|還付金?|在留資格|在留|入国|ビザ|未納料金|滞納|(水道|電気|ガス)料金).{0,2}(特別|緊急)?(徴収|管理|審査|監理|調査|手続|整理|回収|サポート)(センター|機構)|国民.{0,4}(通達|告知)|(還付金?|払戻し?)(センター|事務局)|年金(支援|管理|還付)機構|(被害者?|消費者).{0,4}(救済|回復|保護).{0,4}(センター|機構|協会)|(金融|銀行|預金|口座).{0,4}(保護|保全|保安|犯罪対策).{0,2}(センター|協会|機構)
     unless: 紛争解決|紛争処理|滞納整理|地方税|裁判所
   - gloss: Does not say clearly what the fee is for
     weight: 2
@@ -87,7 +87,7 @@ indicators:
     pattern: 消費料金|有料.{0,6}(サイト|コンテンツ|番組)|(情報|アダルト|動画)サイト|契約会社|運営会社(より|から|側)|退会(処理|手続き?)が
   - gloss: Gives a mobile or internet phone number for an official matter
     weight: 2
-    context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win, 振込先: account to pay into}]
+    context: [official_sender, {訴訟: lawsuit, 法的: legal action, 当選: prize win, 振込先: account to pay into, 機構: organization, 預金者: depositor}]
     example: 担当者直通 070-0000-1234
     pattern: (担当|直通|窓口|連絡先|問い?合|センター|専用|ダイヤル|電話|TEL|☎).{0,16}(?<![\d-])0[5789]0-?\d{4}-?\d{4}|携帯.{0,4}0[789]0-\d{4}-\d{4}|^\W?[①-⑳]?0[5789]0-\d{4}-\d{4}|0[5789]0-\d{4}-\d{4}(へ|まで|に)|(?<!\d)\+\d{1,3}-\d{1,4}-\d{3}
     unless: ドライバー|配達員|ご利用|ご契約|対象
@@ -105,7 +105,7 @@ indicators:
   - gloss: Asks for a transfer to a private person's account
     weight: 3
     example: 担当者の口座へお振り込みください。
-    pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座
+    pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座|受取人.{0,12}個人名|名義[ァ-ヶー]{4,14}\(.{0,4}担当|担当官[ァ-ヶー]{5,14}$
     unless: ご?本人|世帯主|代理人
   - gloss: Gives a bank account that seems to be in a person's name
     weight: 2
@@ -117,7 +117,7 @@ indicators:
     weight: 2
     context: official_sender
     example: 通常の払込票や口座振替ではお支払いいただけません。
-    pattern: (通常|従来|これまで|お手元|お手持ち|いつも)の.{0,20}(口座振替|窓口|支払い?方法).{0,20}(できません|いただけません)|(金融機関|銀行)(の)?(窓口)?(や|・|、|及び|および).{0,12}(窓口|コンビニ).{0,20}(できません|いただけません|おりません)|口座振替.{0,3}(コンビニ|払込票|窓口).{0,16}(できません|いただけません)|振込先.{0,15}(電話|口頭)(で|にて)
+    pattern: (通常|従来|これまで|お手元|お手持ち|いつも)の.{0,20}(口座振替|窓口|支払い?方法).{0,20}(できません|いただけません)|(金融機関|銀行)(の)?(窓口)?(や|・|、|及び|および).{0,12}(窓口|コンビニ).{0,20}(できません|いただけません|おりません)|口座振替.{0,3}(コンビニ|払込票|窓口).{0,16}(できません|いただけません)|(警察署|税務署|市役所)や(銀行|金融機関)では.{0,6}できません|振込先.{0,15}(電話|口頭)(で|にて)
   - gloss: Says that the usual bank account can no longer be used
     weight: 2
     example: システム障害により、従来の口座が使用できなくなりました。
@@ -162,7 +162,7 @@ indicators:
   - gloss: Asks you to move your savings to another account
     weight: 4
     example: 預金を安全な口座へ移してください。
-    pattern: (保護|保全|安全な?|調査用?|監視|一時保管)口座[へに]|(預金|資産|資金|残高).{0,20}(調査|保全|保護|潔白).{0,30}(送金|振り?込|移し|移動).{0,6}(くだ|下さ|いただ|必要)
+    pattern: (保護|保全|安全な?|調査用?|監視|一時保管)口座」?[へに]|(預金|資産|資金|残高).{0,20}(調査|保全|保護|潔白).{0,30}(送金|振り?込|移し|移動).{0,6}(くだ|下さ|いただ|必要)
   - gloss: Promises a profit with no risk
     weight: 4
     context: {配当: dividend, 利回り: yield, 月利: monthly return, 未公開株: unlisted shares, 出資: investment, 儲か: make a profit, 社債: corporate bond}
@@ -200,7 +200,24 @@ indicators:
     context: {掲載: listing, 商標: trademark, ドメイン: domain name, 名簿: directory, 名鑑: directory}
     example: お振込みをもって掲載のお申込みとみなします。
     pattern: (振り?込み?|支払い?|入金)をもって.{0,16}(申し?込|契約)
-  - gloss: Tells you to act first and ask questions later
+  - gloss: Says that you owe money although you never signed up
+    weight: 4
+    example: お申込みの有無にかかわらず、お支払いの義務があります。
+    pattern: (申し?込み?|契約|同意|注文)の有無に(かかわ|関わ)らず.{0,16}(支払|料金|費用)|(全て|すべて)の方.{0,16}自動(的に)?(登録|入会)され
+  - gloss: Lets you cancel only after sending money
+    weight: 2
+    example: 解約はご入金後にのみ承ります。
+    pattern: (解約|退会)は.{0,4}(入金|支払い)(の確認)?後に?(のみ|しか)
+  - gloss: Threatens to put you on a blacklist
+    weight: 2
+    example: ブラックリストに登録されます。
+    pattern: ブラックリスト
+  - gloss: Offers a discount on a fine or tax if you act at once
+    weight: 3
+    context: {反則金: traffic fine, 違反金: penalty, 罰金: fine, 滞納: arrears}
+    example: 本日中なら半額
+    pattern: (本日中|今日中|時間以内|今)(なら|に限り|の納付で).{0,8}(半額|割引|減額)
+  - gloss: Asks for money even if you do not recognise the bill
     weight: 3
     example: お心当たりがない場合も、一旦お支払いください。
     pattern: (心当た?り|身に覚え).{0,10}(場合|方|なくて)(も|でも).{0,16}(支払|振り?込|納付|入金)
@@ -225,7 +242,7 @@ indicators:
     weight: 3
     context: official_sender
     example: お支払いは下記のQRコードからのみ受け付けます。
-    pattern: (支払|納付).{0,20}(QR|二次元コード|専用(サイト|ページ)|URL).{0,12}(のみ|に限)|(QR|二次元コード|専用(サイト|ページ)).{0,12}のみ.{0,10}(支払|納付)|PayPay.{0,12}(送金|ID)
+    pattern: (支払|納付).{0,20}(QR|二次元コード|専用(サイト|ページ)|URL).{0,12}(のみ|に限)|(QR|二次元コード|専用(サイト|ページ)).{0,12}のみ.{0,10}(支払|納付)|PayPay.{0,12}(送金|ID)|残高を送金
   - gloss: Uses the promise of money to get a response
     weight: 1
     example: 払い戻しがあります。
@@ -254,7 +271,7 @@ indicators:
   - gloss: Does not address you by name
     weight: 1
     example: ご契約者様
-    pattern: ^(ご?契約者|ご?利用者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|ご?入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
+    pattern: ^(ご?契約者|.{0,8}利用者|預金者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|ご?入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
 
 counter_indicators:
   - gloss: Is about preventing fraud

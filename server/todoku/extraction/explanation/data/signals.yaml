@@ -277,3 +277,7 @@ already_suspended:
   gloss: A card or service is suspended now
   example: 現在、カードのご利用を停止しております
   pattern: 利用を?(一時)?停止(して|させていただいて)(おり|い)ます
+stop_using:
+  gloss: The product must not be used
+  example: 直ちに使用を中止してください
+  pattern: 使用を(中止|おやめ|お控え)

@@ -76,3 +76,4 @@ terms:
   - 組戻し | くみもどし | 4 | recall of a transfer | Asking for a transfer to be sent back.
   - 出資金 | しゅっしきん | 3 | member's share | The stake that you put in on joining a co-operative.
   - 融資残高 | ゆうし ざんだか | 4 | loan balance | What is still owed in total.
+  - 不正使用 | ふせい しよう | 4 | misuse | Use of a card or account by someone else.

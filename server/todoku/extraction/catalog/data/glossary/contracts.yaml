@@ -44,3 +44,6 @@ terms:
   - 自主回収 | じしゅ かいしゅう | 5 | voluntary recall | The maker is taking a product back because of a fault.
   - 実質無料 | じっしつ むりょう | 4 | effectively free | A charge that is offset by discounts. Check what is left if you leave early.
   - 契約事務手数料 | けいやく じむ てすうりょう | 4 | sign-up fee | A one-off charge for setting up a contract.
+  - 一時停止 | いちじ ていし | 3 | temporary stop | Something is paused rather than ended.
+  - 製造番号/型番 | せいぞう ばんごう/かたばん | 3 | serial or model number | Compare it with the label on your own product.
+  - 発火 | はっか | 4 | catching fire | The letter is describing a fire risk.

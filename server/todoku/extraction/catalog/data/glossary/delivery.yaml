@@ -30,3 +30,4 @@ terms:
   - 住所不明 | じゅうしょ ふめい | 4 | address unclear | The carrier could not find or confirm the address.
   - 返送料 | へんそうりょう | 3 | return postage | The cost of sending something back.
   - 個人使用 | こじん しよう | 3 | personal use | Customs treats goods for yourself differently from goods for sale.
+  - 仕入書 | しいれしょ | 3 | commercial invoice | The seller's list of the goods and their prices.

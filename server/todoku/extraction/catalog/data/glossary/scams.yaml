@@ -51,7 +51,7 @@ terms:
   - 逮捕/逮捕状/刑事告訴/刑事告発 | たいほ/たいほじょう/けいじ こくそ/けいじ こくはつ | 5 scam | arrest or criminal charge | The police never ask for money to prevent an arrest.
   - 本人確認 | ほんにん かくにん | 3 scam | identity check | A common excuse for collecting your personal details.
   - 給水停止/供給停止/送電停止 | きゅうすい ていし/きょうきゅう ていし/そうでん ていし | 5 scam | cutting off the supply | Scams use this threat to hurry you. Ask your supplier, on the number from an earlier bill.
-  - 口座名義/個人口座 | こうざ めいぎ/こじん こうざ | 4 scam | account holder | A public office does not collect money through a private person's account.
+  - 口座名義/名義/個人口座 | こうざ めいぎ/めいぎ/こじん こうざ | 4 scam | whose name it is in | Be wary of an account in a stranger's name, and of anyone who wants to use your name.
   - 管理会社/大家 | かんり がいしゃ/おおや | 4 scam | managing agent or landlord | Ask yours about this letter, on a number that you already have.
   - 掲載料/登録料 | けいさいりょう/とうろくりょう | 5 scam | listing or registration fee | Check whether you ever ordered this. Some offers are made to look like bills.
   - 自動更新 | じどう こうしん | 4 scam | automatic renewal | Scams claim that a contract you never made has renewed itself.

@@ -76,6 +76,25 @@
     期限の利益: If you lose this, the whole balance can be demanded at once.
     信用情報機関: A record here can affect later cards and loans.
 
+- id: card_security_hold
+  category: bank
+  match:
+    title: {一時停止: temporary stop, 利用停止: use stopped, 利用確認: check of use, 利用内容の確認: check of purchases, 利用制限: use restricted}
+    subject: {不正使用: misuse, 不正利用: misuse}
+    min_subject_evidence: 0.15
+    text: {カード: card}
+    not_in_text: [arrears_statements, due_labels]
+  traits: [hidden_phone]
+  title: Possible misuse of your card
+  summary:
+    - The sender says that someone else may have used your card.
+    - The card may not work until you get in touch.
+  steps:
+    - Call the number on the back of your card, not one from this letter, and say whether the purchases were yours.
+    - Never give anyone your PIN or the card itself.
+  guides: [scam-mail]
+  phrase: unknown_charge
+
 - id: bank_residence_card_request
   category: bank
   match:

@@ -66,9 +66,15 @@
   title: Product recall
   summary:
     - The maker says that a vehicle or product you may own has a fault.
+    - when: stop_using
+      text: It tells you to stop using it.
   steps:
-    - Check the model or number against yours, then contact the dealer or maker. Ask whether it is safe to use meanwhile.
-  phrase: book_garage
+    - when: stop_using
+      text: If you own this model, stop using it now.
+    - Check the model or number against yours, then contact the dealer or maker.
+    - unless: stop_using
+      text: Ask whether it is safe to use meanwhile.
+  phrase: ask_action
   terms:
     車台番号: Compare this with your vehicle's papers.
     不具合: The fault that needs fixing.

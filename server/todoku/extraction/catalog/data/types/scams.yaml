@@ -8,10 +8,10 @@
     subject: {未納: unpaid, 未払: unpaid, 滞納: arrears, 請求: billing}
   deadline_kind: pay
   amount_kind: due
-  title: “Unpaid fee” demand
+  title: Suspicious request for money
   summary:
-    - It claims that you owe money, in a way that is typical of scams.
-    - We cannot tell for certain, so get advice before you respond.
+    - It asks you for money, in a way that is typical of scams.
+    - &uncertain We cannot tell for certain, so get advice before you respond.
   steps:
     - &do_not_respond Do not send money, and do not use any phone number, link or QR code on it.
     - &get_advice Call the consumer hotline on 188, or show the letter at city hall.
@@ -44,7 +44,7 @@
   title: “Money for you” notice
   summary:
     - It promises you a refund, benefit or prize, in a way that is typical of scams.
-    - We cannot tell for certain, so get advice before you respond.
+    - *uncertain
 
 - <<: *scam
   id: suspected_immigration_scam
@@ -53,7 +53,7 @@
   title: “Visa problem” notice
   summary:
     - It claims that your visa is at risk, in a way that is typical of scams aimed at foreign residents.
-    - We cannot tell for certain, so get advice before you respond.
+    - *uncertain
   steps:
     - *do_not_respond
     - Ask immigration's own information line on 0570-013904, or show the letter at city hall.
@@ -68,7 +68,7 @@
   title: “Missed delivery” notice
   summary:
     - It says that a parcel is waiting, in a way that is typical of scams.
-    - We cannot tell for certain, so get advice before you respond.
+    - *uncertain
   guides: [scam-mail, missed-deliveries]
 
 - <<: *scam
@@ -79,5 +79,46 @@
   amount_kind: none
   title: “Account problem” notice
   summary:
-    - It asks for your bank card or its details, in a way that is typical of scams.
-    - We cannot tell for certain, so get advice before you respond.
+    - It is about your bank card or account, in a way that is typical of scams.
+    - *uncertain
+
+- <<: *scam
+  id: suspected_rent_scam
+  match:
+    subject: {家賃: rent, 賃料: rent}
+  title: “Rent account” notice
+  summary:
+    - It tells you where to send your rent, in a way that is typical of scams.
+    - *uncertain
+  steps:
+    - *do_not_respond
+    - Ask your landlord or agent about it, on the number in your lease.
+    - *get_advice
+    - *already_responded
+
+- <<: *scam
+  id: suspected_police_scam
+  match:
+    subject: {捜査: investigation, 逮捕状: arrest warrant, 取調: questioning, 資金洗浄: money laundering, 潔白: innocence, 検察: prosecutors, 身柄: custody, 命令書: order}
+  deadline_kind: reply
+  amount_kind: none
+  title: “Investigation” notice
+  summary:
+    - It claims that you are under investigation, in a way that is typical of scams.
+    - *uncertain
+  steps:
+    - *do_not_respond
+    - "Take it to a police box (交番), or call the police advice line on #9110, even if it tells you to keep it secret."
+    - *get_advice
+    - If you have already sent money or details, call your bank.
+
+- <<: *scam
+  id: suspected_investment_scam
+  match:
+    subject: {元本保証: guaranteed principal, 利回り: yield, 社債: corporate bond, 未公開株: unlisted shares, 出資: investment, 副業: side job, 高額報酬: high earnings, 融資: loan}
+  deadline_kind: reply
+  amount_kind: none
+  title: “Easy money” offer
+  summary:
+    - It offers an investment, job or loan, in a way that is typical of scams.
+    - *uncertain
