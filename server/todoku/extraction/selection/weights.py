@@ -82,7 +82,8 @@ class InstallmentWeights(DataModel):
 
 
 class ConfidenceWeights(DataModel):
-    sufficient_margin: float
+    sufficient_deadline_margin: float
+    sufficient_amount_margin: float
     sufficient_kind_margin: float
     sufficient_deadline_score: float
     sufficient_amount_score: float

@@ -46,10 +46,10 @@ def _list_due_dates(selection: ValueSelection) -> list[Candidate[object]]:
 
 
 def _rate_deadline(selection: ValueSelection) -> float:
-    ratings = [_rate_margin(selection.deadline.margin)]
+    weights = load_weights().confidence
+    ratings = [_rate_surplus(selection.deadline.margin - weights.sufficient_deadline_margin)]
     if deadline := selection.deadline.candidate:
-        sufficient_score = load_weights().confidence.sufficient_deadline_score
-        ratings.append(_rate_surplus(deadline.score - sufficient_score))
+        ratings.append(_rate_surplus(deadline.score - weights.sufficient_deadline_score))
         ratings.append(_rate_unused_label(deadline, selection.unread_values.deadline_score))
     ratings += [
         _rate_legibility(due_date, selection.dates.dates)
@@ -62,7 +62,9 @@ def _rate_deadline(selection: ValueSelection) -> float:
 def _rate_amount(selection: ValueSelection) -> float:
     weights = load_weights().confidence
     amount = selection.payment.candidate
-    margin_rating = _rate_margin(selection.payment.amount_margin)
+    margin_rating = _rate_surplus(
+        selection.payment.amount_margin - weights.sufficient_amount_margin
+    )
     if amount is None:
         return margin_rating
     if contradicts_other_amounts(amount, selection.amounts):
@@ -88,10 +90,6 @@ def _rate_unused_label(value: Candidate[object], unused_label_score: float) -> f
     weights = load_weights().confidence
     is_strong = unused_label_score >= weights.min_unused_label_score
     return weights.unused_label if is_strong and unused_label_score > value.score else 1
-
-
-def _rate_margin(margin: float) -> float:
-    return _rate_surplus(margin - load_weights().confidence.sufficient_margin)
 
 
 def _rate_surplus(surplus: float) -> float:

@@ -43,7 +43,7 @@ amount:
   named_by_period: 2 # Its only label is a month or an installment name.
   barcode: 4 # The digits under a payment barcode encode this amount.
   only_amount: 1.5 # The letter prints no other sum of money.
-  result_over_operand: 1.5 # How far a verified sum or difference outranks its best operand.
+  result_over_operand: 2.5 # How far a verified sum or difference outranks its best operand.
   total_with_surcharge: 6 # The least score of an amount that is another plus a fee or tax.
   min_remainder_score: 6.5 # A last part with this strong a label is what remains after deductions.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
@@ -73,10 +73,11 @@ installments:
 
 confidence:
   # Evidence that is exactly sufficient gives the low-confidence threshold, 0.6.
-  sufficient_margin: 1
+  sufficient_deadline_margin: 1
+  sufficient_amount_margin: 1.7
   sufficient_kind_margin: 1.5
   sufficient_deadline_score: 4.5
-  sufficient_amount_score: 5
+  sufficient_amount_score: 5.5
   confidence_per_point: 0.1
   sufficient_ocr_score: 0.7
   reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.
