@@ -89,6 +89,12 @@ def test_scan_of_two_different_bills_is_doubted():
     assert fields.doubts == {Doubt.SEVERAL_BILLS}
 
 
+def test_one_scam_warning_sign_is_doubted():
+    fields = select_from_layout(CLEAR_BILL, priors=replace(BILL, has_warning_sign=True))
+
+    assert fields.doubts == {Doubt.SCAM_WARNING_SIGN}
+
+
 def test_values_that_a_fraud_warning_quotes_are_dropped_with_a_doubt():
     fields = select_from_layout(CLEAR_BILL, priors=replace(INFORMATION, quotes_other_letters=True))
 

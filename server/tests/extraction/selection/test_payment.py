@@ -141,8 +141,11 @@ def test_salary_deduction_gives_the_first_month():
 @pytest.mark.parametrize(
     "layout", ["還付額 3,200円", "合計 ▲3,200円", "電気料金 | 1,800円\nご請求金額 | -3,200円"]
 )
-def test_credit_is_never_due(layout):
-    assert select_from_layout(layout).amount_kind != AmountKind.DUE
+def test_credit_is_a_refund_with_nothing_to_pay(layout):
+    fields = select_from_layout(f"{layout}\nお支払期限 | 2027年1月29日")
+
+    assert (fields.amount_yen, fields.amount_kind) == (3200, AmountKind.REFUND)
+    assert fields.deadline is None
 
 
 def test_refund_that_must_be_claimed_keeps_its_deadline():

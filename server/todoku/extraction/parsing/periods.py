@@ -7,16 +7,20 @@ from datetime import date, timedelta
 from todoku.extraction.parsing.duration import Duration, DurationUnit, add_duration
 from todoku.extraction.parsing.numerals import parse_number
 
+# Day, week, month and year.
 _UNITS = {
     "日": DurationUnit.DAY,
     "週": DurationUnit.WEEK,
     "月": DurationUnit.MONTH,
     "年": DurationUnit.YEAR,
 }
+# The words that name the origin, back to a comma, a particle (は, に) or a label that ends in
+# 期限, 期日 or 期間 ("time limit", "due date", "period").
+_ORIGIN = r"(?P<origin>(?:(?<!期)[^\s、。:(はに]){1,10}?)"
 # Example: 発行日の翌日から起算して14日以内, "within 14 days, counting from the day after issue".
 _PERIOD = re.compile(
-    r"""
-    (?P<origin>[^\s、。:(はに]{1,10}?)                # the origin, back to a particle or a comma
+    _ORIGIN
+    + r"""
     (?P<next_day>の?翌日)?                            # "the day after"
     (?:から|より|後|の(?=.{2,5}[前後]))、?\ ?         # "from" or "after"
     (?P<inclusive>起算して|数えて)?、?\ ?             # "counting from"
@@ -29,7 +33,7 @@ _PERIOD = re.compile(
 )
 
 # 停止日の前日まで is "by the day before the cut-off".
-_DAY_BEFORE = re.compile(r"(?P<origin>[^\s、。:(はに]{1,10}?)の前日(?=まで)")
+_DAY_BEFORE = re.compile(rf"{_ORIGIN}の前日(?=まで)")
 
 
 @dataclass(frozen=True)

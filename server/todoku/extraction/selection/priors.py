@@ -17,14 +17,16 @@ class Priors:
     is_broad: bool = False
     is_recognized: bool = True
     is_suspected_scam: bool = False
+    has_warning_sign: bool = False
     has_several_bills: bool = False
     quotes_other_letters: bool = False
 
 
 def derive_priors(classification: Classification) -> Priors:
     document_type = classification.document_type
+    has_warning_sign = classification.warning_sign is not None
     if document_type is None:
-        return Priors(is_recognized=False)
+        return Priors(is_recognized=False, has_warning_sign=has_warning_sign)
     return Priors(
         deadline_kind=document_type.deadline_kind,
         amount_kind=document_type.amount_kind,
@@ -33,6 +35,7 @@ def derive_priors(classification: Classification) -> Priors:
         is_information_only=document_type.is_information_only,
         is_broad=document_type.is_broad,
         is_suspected_scam=classification.is_suspected_scam,
+        has_warning_sign=has_warning_sign,
         has_several_bills=classification.has_several_bills,
         quotes_other_letters=document_type.quotes_other_letters,
     )

@@ -17,6 +17,7 @@ class Doubt(StrEnum):
     """A reason why confidence is below the low-confidence threshold."""
 
     UNKNOWN_DOCUMENT_TYPE = "unknown_document_type"
+    SCAM_WARNING_SIGN = "scam_warning_sign"
     SEVERAL_BILLS = "several_bills"
     DEADLINE_MISSING = "deadline_missing"
     DEADLINE_UNCERTAIN = "deadline_uncertain"

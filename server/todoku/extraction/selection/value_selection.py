@@ -44,6 +44,8 @@ class ValueSelection:
     deadline: DeadlineChoice
     transfer_date: Candidate[date] | None
     unread_values: UnreadValues
+    denies_payment: bool
+    """The letter or its type says that nothing is to be paid."""
     installments: tuple[Installment, ...] = ()
     may_hide_installment: bool = False
 
@@ -56,10 +58,11 @@ def select_values(
     dates = collect_dates(grid, letter_text, scan_date)
     amounts = collect_amounts(grid, letter_text)
     schedule = find_schedule(dates, amounts, grid)
+    kind_scores = score_amount_kinds(grid, priors)
     payment = select_payment(
         amounts=prefer_totals(amounts, grid),
         scheduled_amounts=[installment.amount for installment in schedule.unpaid_installments],
-        kind_scores=score_amount_kinds(grid, priors),
+        kind_scores=kind_scores,
         priors=priors,
     )
     selection = ValueSelection(
@@ -69,6 +72,7 @@ def select_values(
         deadline=select_deadline(dates, payment.kind, apply_presence_request(priors, letter_text)),
         transfer_date=select_transfer_date(dates, payment.kind),
         unread_values=find_unread_values(grid, letter_text, dates, amounts),
+        denies_payment=kind_scores[AmountKind.NONE] > 0,
     )
     if payment.candidate is None or payment.kind is not AmountKind.DUE:
         return selection

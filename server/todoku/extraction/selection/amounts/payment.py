@@ -40,6 +40,10 @@ def select_payment(
     kind_scores: Mapping[AmountKind, float],
     priors: Priors,
 ) -> PaymentChoice:
+    if any(total.value < 0 for total in _list_nonpositive_totals(amounts)):
+        # Whatever shows that this is a bill also shows that its negative total is a refund.
+        bill_score = max(kind_scores[kind] for kind in _MONEY_KINDS)
+        kind_scores = {**kind_scores, AmountKind.REFUND: bill_score}
     if max(AmountKind, key=lambda kind: kind_scores[kind]) is AmountKind.DIRECT_DEBIT:
         amounts = prefer_first_debit(amounts, scheduled_amounts)
     elif scheduled_amounts:
@@ -80,16 +84,24 @@ def _score_no_payment(
 ) -> float:
     weights = load_weights().payment
     threshold = weights.threshold_if_expected if priors.expects_amount else weights.threshold
-    # A bill that comes to zero or less asks for nothing, whatever its items are.
-    settled_bill_scores = [
-        amount.score + kind_scores[AmountKind.DUE]
+    zero_bill_scores = [
+        total.score + kind_scores[AmountKind.DUE]
+        for total in _list_nonpositive_totals(amounts)
+        if total.value == 0
+    ]
+    return max([threshold + kind_scores[AmountKind.NONE], *zero_bill_scores])
+
+
+def _list_nonpositive_totals(amounts: Sequence[Candidate[int]]) -> list[Candidate[int]]:
+    """A bill that comes to zero or less asks for nothing, whatever its items are."""
+    return [
+        amount
         for amount in amounts
         if amount.value <= 0
         and amount.allows_kind(AmountKind.DUE)
-        and amount.score >= weights.min_zero_total_score
+        and amount.score >= load_weights().payment.min_zero_total_score
         and all(other.value <= 0 for other in list_siblings(amount, amounts))
     ]
-    return max([threshold + kind_scores[AmountKind.NONE], *settled_bill_scores])
 
 
 def _list_candidates(amounts: Sequence[Candidate[int]], kind: AmountKind) -> list[Candidate[int]]:

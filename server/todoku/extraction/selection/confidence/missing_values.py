@@ -25,7 +25,7 @@ def is_amount_missing(selection: ValueSelection, priors: Priors) -> bool:
     if selection.payment.candidate or priors.is_suspected_scam:
         return False
     is_expected = priors.expects_amount or selection.deadline.kind is DeadlineKind.PAY
-    is_usual = priors.amount_kind is not AmountKind.NONE
+    is_usual = priors.amount_kind is not AmountKind.NONE and not selection.denies_payment
     return is_expected or (is_usual and _announces_amount(selection))
 
 

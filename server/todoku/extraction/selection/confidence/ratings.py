@@ -20,6 +20,7 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
     """Return, for each possible doubt, the confidence from 0 to 1 that it does not apply."""
     weights = load_weights().confidence
     conflicts = {
+        Doubt.SCAM_WARNING_SIGN: priors.has_warning_sign,
         Doubt.SEVERAL_BILLS: priors.has_several_bills,
         Doubt.DEADLINE_MISSING: is_deadline_missing(selection, priors),
         Doubt.AMOUNT_MISSING: is_amount_missing(selection, priors),

@@ -4,11 +4,11 @@ prefix:
   example: お問い合わせ先
   pattern: >-
     ^\W*([①-⑳]|お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
-    (管理|引受保険)会社|名称|原告|債権者|貸主(代理)?|支払者|加入者名|.{0,8}受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可|認定)(法人)?)\W*
+    (管理|引受保険)会社|名称|広告|原告|債権者|貸主(代理)?|支払者|加入者名|.{0,8}受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可|認定)(法人)?)\W*
 names:
   - meaning: a mayor, who signs for the municipality
     example: 若葉市長
-    pattern: (東京都|北海道|[一-鿿]{2,3}[府県])?([一-鿿]{1,3}郡)?(?P<name>[^\W\d]{1,7}?[市区町村])長(?![0-9町田]|[^\W\d]{1,3}[0-9])
+    pattern: (東京都|北海道|[一-鿿]{2,3}[府県])?([一-鿿]{1,3}郡)?(?P<name>[^\W\d]{1,7}?[市区町村])長(?![0-9町田にへがを]|[^\W\d]{1,3}[0-9])
     weight: 9
   - meaning: a governor, who signs for the prefecture, or a prefectural tax office
     example: 千葉県知事
@@ -21,7 +21,7 @@ names:
   - meaning: a national office, a court, the police or a public insurer
     example: 東京出入国在留管理局
     pattern: >-
-      (?P<name>[^\W\d]{1,14}?(税務署|国税局|出入国在留管理局|裁判所|公安委員会|警察署|広域連合|健康保険組合|共済組合|公共職業安定所|
+      (?P<name>[^\W\d]{1,14}?(税務署|国税局|税関|出入国在留管理局|裁判所|公安委員会|警察署|広域連合|健康保険組合|共済組合|公共職業安定所|
       労働基準監督署|労働局|法務局|水道企業団)|出入国在留管理庁|国税庁)
     weight: 8.5
   - meaning: a municipal office, board or department
@@ -34,7 +34,7 @@ names:
     example: 株式会社やまびこ銀行
     pattern: >-
       ((株式|有限|合同)会社|\([株有]\))
-      (?P<name>[\w・&]{2,20}?)(?=$|[^\w・&]|[0-9]{2}|代表|お客|カスタマー|担当|本[社店]|TEL|電話|(総務|人事|管理|営業|経理|業務)[部課])
+      (?P<name>[\w・&]{2,20}?)(?=$|[^\w・&]|[0-9]{2}|代表|お客|カスタマー|担当|本[社店]|TEL|電話|(届出|登録)番号|(総務|人事|管理|営業|経理|業務)[部課])
     weight: 7
     unless:
       meaning: the legal form follows the name, so the text after it is a department
@@ -110,6 +110,6 @@ modifiers:
     weight: -12
   - meaning: a general word for any municipality, bank or service desk
     example: お住まいの市区町村
-    pattern: 市区?町村|区市町村|都道府県|お住まい|お近く|最寄り|^(お客様|カスタマー|サポート|コール|料金)センター
+    pattern: 市区?町村|区市町村|都道府県|お住まい|お近く|最寄り|所轄|以内に|^(お客様|カスタマー|サポート|コール|料金)センター
     scope: sentence
     weight: -6

@@ -92,10 +92,10 @@ def _find_origin(
         return resolve_date(origin_dates[-1], year_context)
     if load_vocabulary().markers.issue_origin.occurs_in(period.origin_text):
         return issue_date
-    origin_stems = tuple(list_label_stems(period.origin_text))
+    origin_stems = list_label_stems(period.origin_text)
     for candidate in dates:
         labels = candidate.context.labels[:1]
         stems = [stem for label in labels for stem in list_label_stems(label.text)]
-        if any(stem.startswith(origin_stems) for stem in stems):
+        if any(origin_stem in stem for origin_stem in origin_stems for stem in stems):
             return candidate.value
     return None
