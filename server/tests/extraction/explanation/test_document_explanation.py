@@ -70,7 +70,7 @@ def test_direct_debit_asks_for_a_sufficient_balance():
     explanation = explain_layout(ELECTRICITY_BILL + "振替予定日 | 1月27日", DIRECT_DEBIT)
 
     assert list_steps(explanation) == [
-        "Have enough money in your account by the day before the debit."
+        "Have enough money in your account by the last working day before the debit."
     ]
 
 

@@ -161,6 +161,10 @@ def test_verb_stem_before_a_noun_particle_is_a_term():
     assert "差止め" in select_terms("手当が差止めになります")
 
 
+def test_term_that_the_letter_denies_ranks_lower():
+    assert next(iter(select_terms("給付金ではありません。 敷金"))) == "敷金"
+
+
 def test_every_key_term_of_the_catalog_is_in_the_glossary():
     key_terms = {
         term for document_type in load_document_types().values() for term in document_type.terms

@@ -97,3 +97,9 @@ def test_remark_after_a_list_is_not_an_item():
 )
 def test_start_time_is_a_single_clock_time(text, expected):
     assert find_start_time(text) == expected
+
+
+def test_copy_is_not_listed_as_the_original():
+    assert find_required_items(["添付するもの", "本人確認書類の写し"]) == [
+        "a copy of ID such as your residence card"
+    ]

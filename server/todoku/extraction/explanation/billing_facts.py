@@ -25,7 +25,7 @@ MONTH_RANGE = re.compile(
     r"(?<!\d)(1[0-2]|0?[1-9])月 ?~ ?(?:(?:令和)?\d+年)?(1[0-2]|0?[1-9])月(?!\d)"
 )
 # Usage or water used, but not last time's (前, 昨, 先): ご使用量, 今回使用水量(m3)
-USAGE_LABEL = re.compile(r"^[^前昨先]{0,14}?使用(電力|水)?量(?!の|等)")
+USAGE_LABEL = re.compile(r"^[^前昨先]{0,14}?使用(電力|水)?量(?!の|等)|^水量")
 KILOWATT_HOURS = re.compile(r"(\d[\d,]*) ?kWh", re.IGNORECASE)
 # 12m3, 12立方メートル (cubic meters) or 12㎥
 CUBIC_METERS = re.compile(r"(\d[\d,]*(?:\.\d)?) ?(?:m(?!m)|立方|㎥)")

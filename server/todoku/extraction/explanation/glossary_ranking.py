@@ -1,5 +1,6 @@
 """Score how much a reader needs a printed term explained."""
 
+import re
 from collections.abc import Sequence
 
 from todoku.extraction.catalog.glossary import Condition
@@ -16,8 +17,11 @@ FIELD_LABEL_WEIGHT = 0.8
 TOPIC_WEIGHT = 0.2
 REPETITION_WEIGHT = 0.4
 LENGTH_WEIGHT = 0.12
+DENIAL_PENALTY = 1.0
 MAX_COUNTED_REPETITIONS = 3
 MAX_COUNTED_LENGTH = 6
+# The rest of a clause that ends in "is not" or "we do not": 給付金をお支払いするものではありません
+DENIAL_ENDING = r"[^、。]{0,14}(で[はも]ありません|いたしません)"
 
 
 def score_candidate(
@@ -30,6 +34,10 @@ def score_candidate(
         for region in source_regions
     )
     is_on_first_page = any(occurrence.line.page_index == 0 for occurrence in candidate.occurrences)
+    denial = re.compile(re.escape(spelling) + DENIAL_ENDING)
+    is_only_denied = all(
+        denial.search(occurrence.line.text) for occurrence in candidate.occurrences
+    )
     return (
         candidate.entry.importance
         + TITLE_WEIGHT * (spelling in title)
@@ -40,6 +48,7 @@ def score_candidate(
         + TOPIC_WEIGHT * candidate.is_on_topic
         + REPETITION_WEIGHT * min(len(candidate.occurrences) - 1, MAX_COUNTED_REPETITIONS)
         + LENGTH_WEIGHT * min(len(spelling), MAX_COUNTED_LENGTH)
+        - DENIAL_PENALTY * is_only_denied
     )
 
 

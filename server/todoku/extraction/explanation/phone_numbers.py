@@ -63,7 +63,7 @@ def _score_numbers(line: TextLine, lines: Sequence[TextLine]) -> Iterator[tuple[
         if (
             len("".join(match.groups())) not in PHONE_DIGIT_COUNTS
             or line.get_span_score(*match.span()) < min_score
-            or OTHER_NUMBER_LABEL.search(label[-MAX_LABEL_LENGTH:])
+            or OTHER_NUMBER_LABEL.search(label.rpartition("。")[-1][-MAX_LABEL_LENGTH:])
         ):
             continue
         nearby_text = _get_nearby_text(line, lines)

@@ -395,6 +395,7 @@ words:
   工業: Industries
   産業: Industries
   製作所: Manufacturing
+  機械: Machinery
   精機: Precision Machinery
   食品: Foods
   日本: Japan
@@ -434,6 +435,7 @@ words:
   コーポ: Corpo
   コーポレーション: Corporation
   ビル: Building
+  ビルサービス: Building Services
   パートナーズ: Partners
   ホールディングス: Holdings
   コミュニケーションズ: Communications

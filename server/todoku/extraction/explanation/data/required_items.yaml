@@ -8,10 +8,20 @@ identity_document:
   gloss: ID such as your residence card
   example: 本人確認書類
   pattern: 本人確認|身分証|本人であること
+  unless: (写し|コピー)(?!不可|は)
+identity_document_copy:
+  gloss: a copy of ID such as your residence card
+  example: 本人確認書類(在留カード等)の写し
+  pattern: (本人確認|身分証).*(写し|コピー)(?!不可|は)
 passport:
   gloss: your passport
   example: 旅券(パスポート)
   pattern: 旅券|パスポート
+  unless: 本人確認|身分証|免許証|(旅券|パスポート).{0,12}(写し|コピー)
+passport_copy:
+  gloss: a copy of your passport
+  example: パスポートの写し
+  pattern: (旅券|パスポート).{0,12}(写し|コピー)
   unless: 本人確認|身分証|免許証
 residence_card:
   gloss: your residence card
@@ -66,8 +76,13 @@ personal_seal:
   unless: 署名可|サイン|印鑑(登録)?証明
 bank_details:
   gloss: your bank account details
-  example: 通帳の写し
+  example: 預金通帳
   pattern: 通帳|口座.{0,8}(わかる|分かる|確認できる)
+  unless: 通帳.{0,16}(写し|コピー)
+bank_book_copy:
+  gloss: a copy of your bank book
+  example: 通帳の写し
+  pattern: 通帳.{0,16}(写し|コピー)
 photo:
   gloss: a photo
   example: 写真1枚

@@ -195,7 +195,10 @@ action_steps:
       text: Keep the date free, and tell the sender if you cannot make it.
   time:
     - when: to_visit
+      unless: times_by_floor
       text: The letter gives the time as {time}.
+    - when: [to_visit, times_by_floor]
+      text: Find your floor (階) in the letter for the time. 午前 is morning and 午後 is afternoon.
   booking:
     - when: [to_visit, reservation]
       unless: already_booked
@@ -250,16 +253,19 @@ payment_steps:
       text: Look for the charge on your next card statement.
     - when: [direct_debit, account_debit]
       unless: from_salary
-      text: Have enough money in your account by the day before the debit.
+      text: Have enough money in your account by the last working day before the debit.
     - when: [refund, bank_refund]
       unless: [to_submit, to_reply, to_visit]
       text: Check that the money reaches your bank account.
     - when: refund
       unless: [to_submit, to_reply, to_visit]
       text: We could not see how the money reaches you, so ask the sender whether you have to claim it.
-  receipt:
+  detail:
+    - when: [due, transfer_reference]
+      text: For a transfer, the letter asks you to type a reference number (番号) before your name.
     - when: [due, exact_cash]
-      text: Use the exact amount, as no change is given.
+      text: Have the exact amount ready, as the letter asks.
+  receipt:
     - when: due
       text: Keep the receipt.
     - when: paid

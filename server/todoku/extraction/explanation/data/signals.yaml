@@ -281,3 +281,27 @@ stop_using:
   gloss: The product must not be used
   example: 直ちに使用を中止してください
   pattern: 使用を(中止|おやめ|お控え)
+rent_unchanged:
+  gloss: The rent stays the same
+  example: 月額72,000円(変更なし)
+  pattern: 円\(.{0,8}(変更なし|据え?置)|(賃料|家賃)[のには].{0,3}変更は?(ありません|ございません)
+no_extension:
+  gloss: No more time will be given
+  example: 再度の延期は認められません
+  pattern: (延期|延納|延長)は.{0,2}(認められません|認めません|できません)
+transfer_reference:
+  gloss: A number must be entered with the payer's name
+  example: お名前の前に部屋番号を入力してください
+  pattern: (名前?|名義)の前に.{0,12}番号
+advance_debit:
+  gloss: Several months are debited in advance
+  example: 6カ月前納
+  pattern: ^(振替方法:?)?(6[かカヶケ]月|[12]年)前納$
+collection_pause:
+  gloss: Rubbish is not collected on some days
+  example: 12月31日~1月3日は収集を休みます
+  pattern: 収集[をは]?(お?休み|休止|ありません|行いません)
+times_by_floor:
+  gloss: Each group of floors has its own hours
+  example: 5階~8階
+  pattern: ^\d+階?[~・]\d+階

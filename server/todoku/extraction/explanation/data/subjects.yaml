@@ -23,3 +23,4 @@ purchases:
   National Pension contributions: {国民年金保険料: contribution}
   vehicle tax: {自動車税: vehicle tax}
   home insurance: {家財保険: contents insurance, 火災保険: fire insurance}
+  official certificates: {住民票: residence certificate, 課税証明書: taxation certificate, 印鑑登録証明: seal certificate}

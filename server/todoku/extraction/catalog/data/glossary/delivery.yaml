@@ -2,7 +2,7 @@
 # term | reading | importance and conditions | meaning | why it matters
 categories: []
 terms:
-  - 不在連絡票/不在票/不在通知/不在等連絡票 | ふざい れんらくひょう/ふざいひょう/ふざい つうち/ふざいとう れんらくひょう | 5 | missed call slip | Left when nobody was at home. You normally have to ask for another delivery or visit.
+  - 不在連絡票/不在票/不在通知/不在等連絡票 | ふざい れんらくひょう/ふざいひょう/ふざい つうち/ふざいとう れんらくひょう | 5 | “we missed you” slip | Left when nobody was at home. You normally have to ask for another delivery or visit.
   - 再配達 | さいはいたつ | 4 | redelivery | You choose a new day and time, online or by phone.
   - 保管期限/保管期間 | ほかん きげん/ほかん きかん | 4 | how long it is kept | After this, the item is sent back or disposed of.
   - お知らせ番号/追跡番号/伝票番号/送り状番号 | おしらせ ばんごう/ついせき ばんごう/でんぴょう ばんごう/おくりじょう ばんごう | 4 topic | tracking number | You enter it to book redelivery or to see where the item is.

@@ -140,7 +140,7 @@ terms:
   - 月謝 | げっしゃ | 4 | monthly lesson fee | The charge for one month of classes.
   - 教習料金 | きょうしゅう りょうきん | 4 | driving lesson fees | The charge for a driving school course.
   - 内金 | うちきん | 4 | part payment | Money that was given earlier and is taken off the total.
-  - 翌月末 | よくげつまつ | 4 | end of the next month | Count from the date that the letter names.
+  - 翌月末/翌月末日 | よくげつまつ/よくげつ まつじつ | 3 | end of the next month | Count from the date that the letter names.
   - 納付目的 | のうふ もくてき | 3 | purpose of payment | It says what the money is for.
   - 支払(い)期間 | しはらい きかん | 3 | payment period | Either the months that the charge covers or the days on which it is accepted.
   - 納入指定日/入金指定日 | のうにゅう していび/にゅうきん していび | 4 | set payment date | The day that the sender has set for the money to arrive.
@@ -164,4 +164,3 @@ terms:
   - 売上票 | うりあげひょう | 4 | sales slip | Your record of a purchase made by card or e-money.
   - インボイス | いんぼいす | 3 | invoice | A seller's statement of the goods, their prices and any tax.
   - 請求書発行日 | せいきゅうしょ はっこうび | 3 | date of the bill | Some bills count the days that you have from this date.
-  - 翌月末日 | よくげつ まつじつ | 4 | last day of the next month | Counted from the month that the bill is for or was issued in.

@@ -10,7 +10,7 @@ terms:
   - 給食費/学校給食費 | きゅうしょくひ/がっこう きゅうしょくひ | 5 | school lunch fee | The charge for meals at school. Families on a low income can apply for help.
   - 給食 | きゅうしょく | 2 | school lunch | On days without it, children need a packed lunch or come home early.
   - 弁当 | べんとう | 2 | packed lunch | A meal brought from home or bought ready-made.
-  - 学校徴収金/学校納入金/学年費/諸費 | がっこう ちょうしゅうきん/がっこう のうにゅうきん/がくねんひ/しょひ | 4 | school and sundry charges | Costs such as materials and activities, which are separate from tuition.
+  - 学校徴収金/学校納入金/学年費/諸費 | がっこう ちょうしゅうきん/がっこう のうにゅうきん/がくねんひ/しょひ | 4 | school or other charges | Costs such as materials and activities, which are separate from tuition.
   - 教材費 | きょうざいひ | 3 | materials fee | Covers workbooks and other things used in class.
   - 積立金 | つみたてきん | 4 | money saved in advance | Collected bit by bit to cover a large cost, such as a trip or repairs.
   - PTA会費 | ピーティーエー かいひ | 3 | parents' association fee | Funds the activities of the parent and teacher association.

@@ -324,6 +324,8 @@
   title: Rubbish and recycling
   summary:
     - This is about how or when to put out rubbish and recycling.
+    - when: collection_pause
+      text: It says that there is no collection on some days.
   steps:
     - Note any days or rules that differ from what you do now. 可燃 or 燃やす is burnable, 不燃 is non-burnable and 資源 is recycling.
   phrase: ask_rubbish

@@ -15,7 +15,8 @@
   steps:
     - If you would rather leave, tell the agent now, as your lease sets a notice period.
     - when: new_rent
-      text: Compare the rent after renewal (新賃料 or 更新後) with your current rent, as it may have gone up.
+      unless: rent_unchanged
+      text: Compare the rent after renewal (新賃料 or 更新後) with your current rent.
     - unless: new_rent
       text: Check the rent and fees against your lease.
     - when: answer_form
@@ -48,6 +49,8 @@
       text: Your guarantor company has covered it and now wants the money from you.
   steps:
     - Check your bank records. If the rent has already gone out, tell the sender the date.
+    - when: [due, guarantor_paid]
+      text: Send this money to the guarantor company, not to your landlord.
   closing_steps:
     - If you cannot pay it all, call before the deadline and agree a plan in writing.
   guides: [missed-payments]

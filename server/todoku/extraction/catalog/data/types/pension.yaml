@@ -12,6 +12,8 @@
   title: National Pension contribution
   summary:
     - This is your National Pension contribution[ for {period}].
+    - when: [direct_debit, advance_debit]
+      text: It covers several months in advance.
   steps:
     - when: partial_waiver
       text: A partly waived month counts as unpaid unless you pay the rest.

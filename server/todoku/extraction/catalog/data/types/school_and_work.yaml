@@ -14,7 +14,10 @@
     - when: [due, expulsion]
       text: The school warns that unpaid fees can cost you your place.
   closing_steps:
-    - If you cannot pay in time, ask the school office before the deadline about paying later (延納) or in parts (分納).
+    - when: no_extension
+      text: The letter says that no more time will be given, so talk to the school office now if you cannot pay.
+    - unless: no_extension
+      text: If you cannot pay in time, ask the school office before the deadline about paying later (延納) or in parts (分納).
   guides: [paying-bills]
   phrase: tuition_extension
   terms:

@@ -391,6 +391,27 @@
   guides: [paying-bills, tax-return]
   phrase: pay_tax
 
+- id: property_acquisition_tax_notice
+  category: tax
+  match:
+    title: [bill, assessment]
+    subject: {不動産取得税: property acquisition tax}
+    min_subject_evidence: 0.9
+    not_in_title: [demand, refund]
+    not_in_text: arrears_statements
+  deadline_kind: pay
+  amount_kind: due
+  expects_deadline: true
+  expects_amount: true
+  title: Property acquisition tax
+  summary:
+    - This is the prefecture's one-off tax on land or a building that you have acquired.
+    - It is separate from the yearly property tax.
+  steps:
+    - If the property is your home, ask the sender whether a reduction (軽減) applies before you pay.
+  guides: [paying-bills]
+  phrase: pay_tax
+
 - id: withholding_slip
   category: tax
   match:
