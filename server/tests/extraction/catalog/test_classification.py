@@ -152,6 +152,10 @@ def test_small_print_about_seizure_is_not_urgent():
     assert not classify_layout(layout).is_urgent
 
 
+def test_certificate_listed_on_a_receipt_is_not_the_type():
+    assert get_type_id("# 領収書\n# 課税証明書\n合計 | ¥300\nお釣り | ¥700") == "receipt"
+
+
 @settings(max_examples=50, derandomize=True, deadline=None)
 @given(st.text(alphabet="# |\n。(督促状市民税請求書のお知らせ0-円", max_size=60))
 def test_any_text_gets_a_category(layout):

@@ -103,3 +103,7 @@ def test_copy_is_not_listed_as_the_original():
     assert find_required_items(["添付するもの", "本人確認書類の写し"]) == [
         "a copy of ID such as your residence card"
     ]
+
+
+def test_items_read_before_their_centered_label_are_listed():
+    assert find_required_items(["タオル、歯ブラシ", "持ち物"]) == ["a towel", "a toothbrush"]

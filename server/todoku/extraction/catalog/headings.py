@@ -127,11 +127,10 @@ def _score_line(line: TextLine, body_size: float, text_area: Box) -> float:
 
 def _has_title_form(line: TextLine) -> bool:
     # A seal is read as a few large, uncertain characters.
-    is_fragment = len(line.text) < MIN_TITLE_LENGTH and not TITLE_ENDING.search(line.text)
+    is_fragment = len(line.text) < MIN_TITLE_LENGTH
+    is_uncertain = fmean(line.character_scores) < MIN_MEAN_CHARACTER_SCORE
     is_sentence = is_prose(line.text) and len(line.text) > MAX_SLOGAN_LENGTH
-    if is_sentence and not TITLE_ENDING.search(line.text):
-        return False
-    if is_fragment or fmean(line.character_scores) < MIN_MEAN_CHARACTER_SCORE:
+    if (is_fragment or is_uncertain or is_sentence) and not TITLE_ENDING.search(line.text):
         return False
     return not any(pattern.search(line.text) for pattern in (NOT_A_TITLE, BODY_TEXT, STAMP))
 

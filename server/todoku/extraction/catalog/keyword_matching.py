@@ -3,6 +3,7 @@
 import re
 from collections.abc import Collection
 
+from todoku.extraction.catalog.glossary import load_glossary
 from todoku.extraction.catalog.headings import Heading
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.ocr.text_line import TextLine
@@ -36,7 +37,8 @@ def _matches_with_misread(line: TextLine, keyword: str, misread_index: int) -> b
     if prefix not in line.text or suffix not in line.text:
         return False
     match = re.search(f"{re.escape(prefix)}(.?){re.escape(suffix)}", line.text)
-    if match is None:
+    # A known word is not a misread: 納税証明書 (tax certificate) is not 納付証明書 (of payments).
+    if match is None or match[0] in load_glossary():
         return False
     if _count_content_characters(keyword) >= MIN_LENGTH_FOR_ANY_MISREAD:
         return True

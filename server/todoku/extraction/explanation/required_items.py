@@ -6,10 +6,11 @@ from collections.abc import Iterator, Sequence
 from todoku.extraction.explanation.wording import load_patterns
 
 # A heading such as "what to bring" or "documents needed", or "bring the following": 持ち物
+# A list with no heading starts with "this notice": 本通知書
 LIST_START = re.compile(
     r"持ち(物|もの)|持ってくる|持参(品|物|する|いただく)|必要な(もの|物|書類)|(必要|添付|提出)(書類|資料)"
     r"|(提出|添付|お持ち)(する|いただく|していただく)(もの|書類|資料)|(もの|書類).{0,2}(持って|お持ち|持参)"
-    r"|下記の(資料|書類)"
+    r"|下記の(資料|書類)|^\W?(この|本)通知書$"
 )
 # The next heading (notes, place, hours, deadline, cost, inquiries) or a footnote: ご注意, ※
 LIST_END = re.compile(
@@ -25,7 +26,11 @@ REMARK = re.compile(r"(?<!必要)(?<!必要となり)(?<!お願いし)(ます|�
 QUESTIONS_HEADING = re.compile(r"^\W?よくあるご?質問")
 # "Is not needed": 学生証のコピーは不要です
 NOT_NEEDED = re.compile(r"不要|必要(は)?(あり|ござい)ません|いりません|使えません")
+# Items between commas, with no full stop: 母子健康手帳、バスタオル、
+ENUMERATION = re.compile(r"^[^。]+、[^。]*$")
 MAX_LIST_LENGTH = 12
+# A label that is centered beside its cell is read after the cell's first lines.
+MAX_LINES_BEFORE_LABEL = 2
 # "ID such as your residence card" adds nothing to a list that names the card.
 SUPERSEDING_ITEMS = {"identity_document": "residence_card"}
 
@@ -47,11 +52,14 @@ def find_required_items(sentences: Sequence[str]) -> list[str]:
 
 def _iterate_list_texts(sentences: Sequence[str]) -> Iterator[str]:
     remaining_count = 0
-    for sentence in sentences:
+    for index, sentence in enumerate(sentences):
         if QUESTIONS_HEADING.search(sentence):
             return
         if LIST_START.search(sentence):
             remaining_count = MAX_LIST_LENGTH + 1
+            preceding_texts = sentences[:index][-MAX_LINES_BEFORE_LABEL:]
+            if LIST_START.fullmatch(sentence):
+                yield from filter(ENUMERATION.search, preceding_texts)
         elif LIST_END.search(sentence):
             remaining_count = 0
         is_list_item = remaining_count > 0 and not REMARK.search(sentence)

@@ -213,7 +213,7 @@ action_steps:
       text: Take {items}. Check the letter's list for anything else.
     - when: to_submit
       unless: [packing_list, optional]
-      text: Its list of papers includes {items}. Check the full list for what applies to you.
+      text: Its list of papers includes {items}. Check the full list for what applies to you, and where a copy (写し) is enough.
   post:
     - when: [deadline, must_arrive]
       unless: [to_pay, to_visit]

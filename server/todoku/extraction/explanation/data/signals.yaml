@@ -296,7 +296,7 @@ transfer_reference:
 advance_debit:
   gloss: Several months are debited in advance
   example: 6カ月前納
-  pattern: ^(振替方法:?)?(6[かカヶケ]月|[12]年)前納$
+  pattern: ^(振替方法:?)?(6.月|[12]年)前納$
 collection_pause:
   gloss: Rubbish is not collected on some days
   example: 12月31日~1月3日は収集を休みます

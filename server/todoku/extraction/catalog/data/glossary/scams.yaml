@@ -1,4 +1,4 @@
-# The only entries used for a suspected scam, where the usual advice would mislead.
+# The only sentences shown for a suspected scam, where the usual advice would mislead.
 # term | reading | importance and conditions | meaning | why it matters
 categories: []
 terms:

@@ -485,7 +485,7 @@
   match:
     title: {課税証明書: taxation certificate, 所得証明書: income certificate, 納税証明書: tax payment certificate, 課税)証明書: taxation certificate}
     not_in_title: [form, notice]
-    not_in_text: {納税通知書: tax notice, 済通知書: payment slip}
+    not_in_text: {納税通知書: tax notice, 済通知書: payment slip, お釣: change, お預り: cash tendered, 領収しました: received}
   is_information_only: true
   title: Tax certificate
   summary:
