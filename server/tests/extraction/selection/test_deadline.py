@@ -209,3 +209,11 @@ def test_event_is_a_deadline_only_if_presence_is_required(sentence, expected):
     fields = select_from_layout(f"日時 | 2月20日\n{sentence}", priors=NO_PRIORS)
 
     assert fields.deadline == expected
+
+
+@pytest.mark.parametrize(
+    "layout",
+    ["提出締切 | 3月5日(金)→3月19日(金)", "締切を3月5日としていましたが、3月19日に変更します。"],
+)
+def test_changed_deadline_replaces_the_old_one(layout):
+    assert select_from_layout(layout, priors=FORM).deadline == date(2027, 3, 19)

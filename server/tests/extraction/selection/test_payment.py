@@ -219,6 +219,23 @@ def test_comparison_table_gives_the_new_premium():
     assert fields.amount_yen == 5830
 
 
+def test_negative_refund_is_due():
+    layout = "差引返還額 | ▲18,460\n4月16日までにお振込みください。"
+
+    assert select_from_layout(layout, priors=REFUND_NOTICE).amount_kind == AmountKind.DUE
+
+
+def test_gross_amount_does_not_outrank_the_labeled_result():
+    fields = select_from_layout("""
+        支給済額 | 80,000円
+        正当支給額 | 50,000円
+        過払額 | 30,000円
+        返還額 | 20,000円
+    """)
+
+    assert fields.amount_yen == 20_000
+
+
 def test_ticked_fee_is_the_amount():
     assert select_from_layout("収入印紙\n□4,000円 ☑6,000円 □10,000円").amount_yen == 6000
 

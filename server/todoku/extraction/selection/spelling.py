@@ -12,8 +12,8 @@ _PARENTHESIS = re.compile(r"\(([^()]*)\)")
 # "And" between two terms, as in 申込期間・方法 (sign-up period and method).
 _CONJUNCTION = re.compile("・|及び|および")
 # Everything but kanji and katakana, and the honorific 御. Also 税込 ("tax included"), 円 (yen) and
-# the 金 that opens a formal sum: 合計金12,000円.
-_LABEL_NOISE = re.compile(r"[^一-鿿々ァ-ヶー]|御|(消費)?税込|円|(?<=[計額])金$")
+# the 金 that opens a formal sum: 合計金12,000円. A trailing 一 or ー is a misread dash.
+_LABEL_NOISE = re.compile(r"[^一-鿿々ァ-ヶー]|御|(消費)?税込|円|(?<=[計額])金$|[一ー]$")
 _NON_HIRAGANA = re.compile("[^ぁ-ん]")
 
 

@@ -52,6 +52,7 @@ class AmountWeights(DataModel):
     only_amount: float
     result_over_operand: float
     total_with_surcharge: float
+    max_line_item_score: float
     min_remainder_score: float
     min_total_score: float
     first_installment: float
@@ -66,6 +67,7 @@ class PaymentWeights(DataModel):
     usually_no_payment: float
     information_only: float
     min_zero_total_score: float
+    unsupported_kind: float
     specific_label: float
     tolerated_statement_deficit: float
     max_statement_score: float

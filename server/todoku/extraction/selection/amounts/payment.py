@@ -99,6 +99,7 @@ def _list_nonpositive_totals(amounts: Sequence[Candidate[int]]) -> list[Candidat
         for amount in amounts
         if amount.value <= 0
         and amount.allows_kind(AmountKind.DUE)
+        and not _is_labeled_as_refund(amount)
         and amount.score >= load_weights().payment.min_zero_total_score
         and all(other.value <= 0 for other in list_siblings(amount, amounts))
     ]
@@ -106,18 +107,21 @@ def _list_nonpositive_totals(amounts: Sequence[Candidate[int]]) -> list[Candidat
 
 def _list_candidates(amounts: Sequence[Candidate[int]], kind: AmountKind) -> list[Candidate[int]]:
     """Return the amounts that can be of `kind`, scored as that kind."""
-    if kind is AmountKind.REFUND:
-        amounts = [_convert_credit_to_refund(amount) for amount in amounts]
     specific_label = load_weights().payment.specific_label
     return [
         amount.add_score(specific_label) if amount.kinds == (kind,) else amount
-        for amount in amounts
+        for amount in map(_resolve_sign, amounts)
         if amount.value > 0 and amount.score > 0 and amount.allows_kind(kind)
     ]
 
 
-def _convert_credit_to_refund(amount: Candidate[int]) -> Candidate[int]:
-    """A negative total on a bill is money that the reader gets back."""
+def _resolve_sign(amount: Candidate[int]) -> Candidate[int]:
+    """A minus sign reverses the direction: a negative bill is a refund, and vice versa."""
     if amount.value >= 0:
         return amount
-    return replace(amount, value=-amount.value, kinds=(AmountKind.REFUND,))
+    kind = AmountKind.DUE if _is_labeled_as_refund(amount) else AmountKind.REFUND
+    return replace(amount, value=-amount.value, kinds=(kind,))
+
+
+def _is_labeled_as_refund(amount: Candidate[int]) -> bool:
+    return amount.kinds[:1] == (AmountKind.REFUND,)

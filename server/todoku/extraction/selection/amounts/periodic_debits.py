@@ -25,15 +25,24 @@ def prefer_first_debit(
 
     run_cells = {amount.cell for amount in [*run, *periodic]}
     run_total = sum(amount.value for amount in run)
+    min_total = sum(amount.value for amount in run[:MIN_RUN_LENGTH])
     current_bill_label = load_vocabulary().markers.current_bill_label
     others = [
         amount
         for amount in amounts
         if amount.cell not in run_cells
         and amount.value != run_total
-        and (amount.value < run_total or amount.has_label(current_bill_label))
+        and (amount.value < min_total or amount.has_label(current_bill_label))
     ]
-    return [run[0].raise_score_to(load_weights().amount.first_installment), *others]
+    score = load_weights().amount.first_installment
+    return [*(amount.raise_score_to(score) for amount in _list_possible_firsts(run)), *others]
+
+
+def _list_possible_firsts(run: Sequence[Candidate[int]]) -> list[Candidate[int]]:
+    """A run that changes midway was revised, so its next debit may be the first changed one."""
+    changed = [amount for amount in run[:-1] if amount.value != run[0].value]
+    is_revised = bool(changed) and run[1].value == run[0].value
+    return [changed[0], run[0]] if is_revised else [run[0]]
 
 
 def _select_run(periodic: Sequence[Candidate[int]]) -> list[Candidate[int]]:

@@ -26,7 +26,7 @@ def _weigh_prior(kind: AmountKind, priors: Priors, is_stated: bool) -> float:
     if is_stated and {kind, priors.amount_kind} == _BILL_KINDS:
         return weight + weights.other_payment_method
     if not priors.is_recognized or kind is not priors.amount_kind:
-        return 0
+        return 0 if is_stated or kind is AmountKind.NONE else weights.unsupported_kind
     if kind is not AmountKind.NONE:
         return weight
     return weights.information_only if priors.is_information_only else weights.usually_no_payment

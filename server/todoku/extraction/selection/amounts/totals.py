@@ -26,13 +26,14 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
 
     for total in filter(_may_be_total, amounts):
         for path in (grid.walk_up(total.cell), grid.walk_left(total.cell)):
-            if addends := _find_addends(total, list_amounts(path)):
+            addends = _find_addends(total, list_amounts(path))
+            if addends and (total.label or _are_line_items(addends)):
                 by_cell[total.cell] = _raise_above(total, addends)
         for path in (grid.walk_down(total.cell), grid.walk_right(total.cell)):
             parts = _find_addends(total, list_amounts(path))
             if parts and _is_subtraction(parts):
                 by_cell[parts[-1].cell] = _raise_above(parts[-1], [by_cell[total.cell]])
-            elif parts:
+            elif parts and _are_line_items(parts):
                 by_cell[total.cell] = _raise_above(by_cell[total.cell], parts)
         if principals := _find_principals(total, amounts, surcharges):
             by_cell[total.cell] = _raise_above(by_cell[total.cell], principals).raise_score_to(
@@ -42,8 +43,13 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
 
 
 def _may_be_total(amount: Candidate[int]) -> bool:
-    is_unlabeled = amount.label is None and amount.score >= 0
+    is_unlabeled = amount.label is None and amount.score >= 0 and not amount.cell.is_in_prose
     return is_unlabeled or amount.score >= load_weights().amount.min_total_score
+
+
+def _are_line_items(parts: Sequence[Candidate[int]]) -> bool:
+    """No part is itself labeled as the amount to pay or to receive."""
+    return all(part.score <= load_weights().amount.max_line_item_score for part in parts)
 
 
 def _is_subtraction(parts: Sequence[Candidate[int]]) -> bool:

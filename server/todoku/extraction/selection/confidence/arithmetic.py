@@ -11,7 +11,16 @@ YEN_SIGN_LOOKALIKE = "4"
 
 
 def contradicts_other_amounts(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:
-    return _may_include_yen_sign(amount, amounts) or _is_below_own_charge(amount, amounts)
+    checks = _may_include_yen_sign, _may_lack_last_digit, _is_below_own_charge
+    return any(check(amount, amounts) for check in checks)
+
+
+def _may_lack_last_digit(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:
+    """The amount has no separator to fix its length, and another amount extends it by one digit."""
+    has_separator = "," in amount.cell.text
+    return not has_separator and any(
+        other.value // 10 == amount.value and other.score > 0 for other in amounts
+    )
 
 
 def _may_include_yen_sign(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:

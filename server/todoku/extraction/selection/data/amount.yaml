@@ -8,9 +8,9 @@ labels:
       (合計|総)?(金額|額|計)?|残高|可能枠|ポイント|点数|単価|価格|総医療費|医療費総額|年金(見込)?額
     weight: -3
     unless:
-      meaning: an unpaid balance or an installment
+      meaning: an unpaid balance, an installment or a salary deduction
       example: 未納残高
-      pattern: (未納|未払|滞納|請求)残高|分割(金?額)
+      pattern: (未納|未払|滞納|請求)残高|分割(金?額)|給与控除
   - meaning: a number that is not money, such as a code, a meter reading or a quantity
     example: 通知書番号
     pattern: 番号|記号|コード|指針|指示数|使用量|水量|数量|日数|月数|回数|人数|口径|電話|内線|普通|当座|年度|区分
@@ -53,7 +53,7 @@ labels:
     kinds: [due, direct_debit]
   - meaning: amount to be debited
     example: 今回振替予定額
-    pattern: (振替|引落|決済|天引)(予定)?(合計)?(金額|額)(合計)?
+    pattern: (振替|引落|決済|天引|給与控除)(予定)?(合計)?(金額|額)(合計)?
     weight: 9
     kinds: [direct_debit, due, paid]
   - meaning: amount billed or to pay, in total or this time
@@ -77,7 +77,7 @@ labels:
     weight: 8.5
   - meaning: unpaid amount
     example: 未納額
-    pattern: (未納|滞納|未払|不足|未収|延滞|督促)(金額|税額|額|料金|保険料額?|残高|残額|賃料|家賃|金)
+    pattern: (未納|滞納|未払|不足|未収|延滞|督促)(金額|税額|額|料金|保険料額?|残高|残額|賃料|家賃|金)|^残[金額]
     weight: 7
     kinds: [due, direct_debit]
   - meaning: total
@@ -152,7 +152,7 @@ phrases:
 modifiers:
   - meaning: an earlier, a later or a superseded amount, or one given for reference
     example: 前月ご請求金額
-    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|減免)前|現行|現在の|従前|これまで|累計|増減|[0-9]回目以降
+    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|減免)前|現行|現在の|従前|^当初$|月分?まで$|これまで|累計|増減|[0-9]回目以降
     scope: label
     weight: -7
   - meaning: the next bill

@@ -138,9 +138,18 @@ phrases:
       ^[^、]{0,16}?(まで(に|の間に|、|必着|[おご])|以内に|限り|を期限|が期限).*
       (ください|願い|必要があります|必要です|すること|なければなりません|催告|請求(いた)?します|求めます|ましょう)
     weight: 8
-  - meaning: must arrive by, postmarked by, or strictly by this date
+  - meaning: must arrive by, or be postmarked by, this date
     example: 【当日消印有効】
-    pattern: ^[^、]{0,12}(必着|消印|厳守)|^.{0,8}(締切(?!分)|期限です|期限とな)
+    pattern: ^[^、]{0,12}(必着|消印)
+    weight: 7.5
+    kinds: [submit, reply]
+  - meaning: moved or extended to this date
+    example: に変更します
+    pattern: ^[^、]{0,16}(に|へ|まで)(変更|延期|延長)((いた)?しま|[とに]なりま|させて)
+    weight: 7.5
+  - meaning: strictly by this date, or this is the closing date
+    example: 17時厳守
+    pattern: ^[^、]{0,12}厳守|^.{0,8}(締切(?!分)|期限です|期限とな)
     weight: 7.5
   - meaning: we will keep the item until this date
     example: まで保管いたします
@@ -199,13 +208,17 @@ modifiers:
     pattern: バーコード|コンビニ|CVS|スマホ
     scope: label
     weight: -6
-  - meaning: only for a reader who wants to reschedule, cancel, decline or correct something
+  - meaning: only in bad weather, or for a reader who wants to reschedule, decline or correct
     example: 日時の変更をご希望の方のみ、
     pattern: >-
-      (都合.{0,2}(悪|つかな|合わな|より)|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|覚え|間に合わない|困難|難しい|欠席|届かない|返品)
+      (都合.{0,2}(悪|つかな|合わな|より)|変更|辞退|解約|キャンセル|取消|希望(し|され)ない|更新(し|され)ない|継続(し|され)ない|誤り|相違|心当たり|覚え|間に合わない|困難|難しい|欠席|届かない|返品|雨天|荒天|悪天候)
       .{0,14}(場合|方|とき|際|は)
     scope: before
     weight: -7.5
+    unless:
+      meaning: in either case, or regardless
+      example: どちらの場合も
+      pattern: 場合も|いずれ|かかわらず|有無
   - meaning: time limit for rescheduling, canceling or declining
     example: 日程変更の受付期限
     pattern: 変更(の?(ご?連絡|受付|お?申込み?|お?申出|お?手続き?))?の?(期限|締切)|辞退|拒否|キャンセル|解約|延納|減免
@@ -236,9 +249,14 @@ modifiers:
     pattern: 現に有する
     scope: label
     weight: -2
+  - meaning: a date that the letter goes on to replace
+    example: としていましたが、
+    pattern: ^[^、]{0,8}[→⇒]|^[^、]{0,30}して(い|おり)ましたが
+    scope: after
+    weight: -8
   - meaning: previous, next or substitute occasion
     example: 次回お支払期限
-    pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考
+    pattern: 前回|次回|前月|翌月|前年|来年度|予備|雨天|延期|参考|^(当初|変更前)$
     scope: label
     weight: -5
     unless:
@@ -247,7 +265,7 @@ modifiers:
       pattern: 次回の?(ご?予約|認定|受診|来所|来院|面談|期日|出頭|訪問)
   - meaning: as of, dated, born, issued, or starting on this date
     example: 現在
-    pattern: ^\)?(現在|時点|(から|より|~)$|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))
+    pattern: ^\)?(現在|時点|(から|より|~)(通年|随時)?$|付|生|発行|作成|以降|以後|受付|分|を過ぎ(まし|て))
     scope: after
     weight: -7
   - meaning: days on which an office is closed

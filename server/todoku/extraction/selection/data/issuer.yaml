@@ -22,7 +22,7 @@ names:
     example: 東京出入国在留管理局
     pattern: >-
       (?P<name>[^\W\d]{1,14}?(税務署|国税局|税関|出入国在留管理局|裁判所|公安委員会|警察署|広域連合|健康保険組合|共済組合|公共職業安定所|
-      労働基準監督署|労働局|法務局|水道企業団)|出入国在留管理庁|国税庁)
+      労働基準監督署|労働局|法務局|水道企業団|公社)|出入国在留管理庁|国税庁)
     weight: 8.5
   - meaning: a municipal office, board or department
     example: 若葉市役所
@@ -110,6 +110,6 @@ modifiers:
     weight: -12
   - meaning: a general word for any municipality, bank or service desk
     example: お住まいの市区町村
-    pattern: 市区?町村|区市町村|都道府県|お住まい|お近く|最寄り|所轄|以内に|^(お客様|カスタマー|サポート|コール|料金)センター
+    pattern: 市区?町村|区市町村|都道府県|お住まい|お近く|最寄り|所轄|する学校|以内に|^(お客様|カスタマー|サポート|コール|料金)センター
     scope: sentence
     weight: -6

@@ -32,7 +32,7 @@ billing_month:
 paid_mark:
   meaning: paid
   example: 納付済
-  pattern: ^\W*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替)?済み?|完納)\W*$
+  pattern: ^[\W0-9]*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替)?済み?|完納)\W*$
 paid_note:
   meaning: a clause or a cashier's stamp which says that something has been paid
   example: 第1期から第3期までは納付済みです
@@ -68,7 +68,7 @@ presence_request:
 table_entry:
   meaning: a table cell that is data and not a label, such as "none", "exempt" or a quantity
   example: なし
-  pattern: ^(なし|あり|無し?|有り?|無制限|無料|免除|対象外|未定|同[上左]|[0-9.,]+(%|等級|人|名|件|点|m[3³]?|kWh))$
+  pattern: ^(なし|あり|無し?|有り?|無制限|無料|免除|対象外|未定|法律による金額|同[上左]|[0-9.,]+(%|等級|人|名|件|点|m[3³]?|kWh))$
 surcharge_label:
   meaning: a demand fee, a handling fee, a late charge or consumption tax
   example: 督促手数料

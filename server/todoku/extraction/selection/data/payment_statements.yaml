@@ -66,6 +66,12 @@ rules:
     weight: 3
     kinds: [due]
     unless: *conditional
+  - meaning: we will collect a sum in cash
+    example: 当日、教材費3,500円を集金します
+    pattern: 円を.{0,8}集金(いた)?します
+    weight: 2
+    kinds: [due]
+    unless: *conditional
   - meaning: payment is overdue
     example: ご入金の確認がとれておりません
     pattern: (未納|滞納|未払い?)(と|に|の)(なって|まま)|(入金|納付|支払い?).{0,4}確認.{0,5}て(おり|い)ません
@@ -214,6 +220,11 @@ rules:
     pattern: 印.{0,2}(ない|無い|なき)もの
     weight: -3
     kinds: [paid]
+  - meaning: the balance is zero
+    example: 残額:0
+    pattern: ^(残額|残金):¥?0円?$
+    weight: 3
+    kinds: [paid]
 
   # No money changes hands.
   - meaning: this is not a bill, or there is nothing to pay
@@ -221,3 +232,8 @@ rules:
     pattern: (請求書|納付書|請求するもの)では(あり|ござい)ません|(支払い|請求|ご負担)は(あり|ござい)ません
     weight: 3
     kinds: [none, direct_debit, refund, paid]
+  - meaning: joining, applying or donating is optional
+    example: ご加入は任意です
+    pattern: ^(ご加入|ご入会|お申込み?|ご寄[付附])は任意
+    weight: 3
+    kinds: [none]

@@ -45,6 +45,7 @@ amount:
   only_amount: 1.5 # The letter prints no other sum of money.
   result_over_operand: 2.5 # How far a verified sum or difference outranks its best operand.
   total_with_surcharge: 6 # The least score of an amount that is another plus a fee or tax.
+  max_line_item_score: 7.4
   min_remainder_score: 6.5 # A last part with this strong a label is what remains after deductions.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
   first_installment: 8 # The least score of the first installment or monthly deduction.
@@ -58,6 +59,7 @@ payment:
   usually_no_payment: 1.5 # Added to `threshold` for a type that usually has no amount.
   information_only: 4.5 # Added in its place for a type that asks nothing at all.
   min_zero_total_score: 7.4 # A zero or negative amount with a weaker label is only an item.
+  unsupported_kind: -1.5 # Neither a statement nor the type suggests this kind.
   specific_label: 1.5 # The label allows this amount kind and no other.
   tolerated_statement_deficit: 2.5 # How far statements and type may favor another kind unnoticed.
   max_statement_score: 7 # The cap on the sum of payment_statements.yaml weights for one kind.

@@ -16,6 +16,8 @@ def score_as_deadline(candidate: Candidate[Value]) -> Candidate[Value]:
     scored = score_candidate(candidate, load_vocabulary().deadline)
     if scored.label is None and scored.score >= 0:
         scored = scored.add_score(_weigh_unlabeled_date(scored))
+    elif scored.score > 0 and scored.has_label(load_vocabulary().markers.installment_name):
+        scored = scored.raise_score_to(load_weights().installments.min_date_score)
     return replace(scored, kinds=scored.kinds or _find_verb_kinds(candidate.context))
 
 
