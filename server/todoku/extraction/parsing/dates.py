@@ -28,7 +28,7 @@ _WEEKDAY = rf"(?: ?\(? ?(?P<weekday>[{WEEKDAYS}])(?:(?:曜日?)?(?:.?[祝休]日
 _DATE_FORMATS = tuple(
     re.compile(pattern + _WEEKDAY)
     for pattern in (
-        # 令和8年6月30日, 6月30日 or 6月末日
+        # Year (年), month (月) and day (日): 令和8年6月30日, 6月30日 or 6月末日
         rf"(?:{_YEAR}|(?<![0-9]))(?P<month>1 [0-2]|[0-9]{{1,2}}|[〇一二三四五六七八九十]{{1,2}})"
         rf" ?月 ?{_DAY}",
         # R8.6.30, 2026/06/30, or 2026.6.-5 from a date stamp that pads with a hyphen

@@ -5,6 +5,7 @@ from datetime import date
 
 from todoku.extraction.parsing.numerals import parse_number
 
+_CENTURY_FIRST_YEAR = 2001
 _REIWA_FIRST_YEAR = 2019
 # Year 1 of the eras before Reiwa (令和, R), by name and by initial: Heisei and Showa.
 _ERA_FIRST_YEARS = {"平成": 1989, "H": 1989, "昭和": 1926, "S": 1926}
@@ -34,9 +35,10 @@ def parse_years(era: str | None, year_text: str) -> tuple[int, ...]:
         return ()
     if number in _WESTERN_YEARS:
         return (number,)
-    first_years = (
-        [_ERA_FIRST_YEARS.get(era, _REIWA_FIRST_YEAR)] if era else [_REIWA_FIRST_YEAR, 2001]
-    )
+    if era:
+        first_years = [_ERA_FIRST_YEARS.get(era, _REIWA_FIRST_YEAR)]
+    else:
+        first_years = [_REIWA_FIRST_YEAR, _CENTURY_FIRST_YEAR]
     years = (first_year + number - 1 for first_year in first_years)
     return tuple(year for year in years if year in _WESTERN_YEARS)
 

@@ -18,6 +18,7 @@ ValueMatch = DateMatch | PeriodMatch | RelativeDayMatch | AmountMatch
 # 円 (yen), 税込 ("tax included") and まで ("until").
 _FILLER = re.compile(r"([\W_0-9金也円ー一]|税込み?|まで)*")
 
+# 1/2 or (1/2).
 _PAGE_NUMBER = re.compile(r"\W*[1-9]/[1-9]\W*")
 
 

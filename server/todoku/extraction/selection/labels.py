@@ -52,7 +52,7 @@ def _find_inline_label(value: Cell, grid: Grid) -> Label | None:
     line = value.line
     for cell in grid.get_page_cells(value):
         if cell.line is line and cell.end == value.start and cell.has_words:
-            # A comma directly before the value is part of the label: 期限は、6月30日.
+            # A comma directly before the value is part of the label: 期限は、 ("the deadline is,").
             comma_index = line.text.rfind("、", 0, value.start - 1)
             clause_start = max(comma_index, line.text.rfind("。", 0, value.start)) + 1
             start = max(cell.start, clause_start, value.start - MAX_INLINE_LABEL_LENGTH)

@@ -1,4 +1,4 @@
-"""The schema of `data/weights.yaml`, where each number is explained."""
+"""The schema of `data/weights.yaml`."""
 
 from functools import cache
 from pathlib import Path

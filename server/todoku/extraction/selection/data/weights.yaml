@@ -45,14 +45,14 @@ amount:
   only_amount: 1.5 # The letter prints no other sum of money.
   result_over_operand: 2.5 # How far a verified sum or difference outranks its best operand.
   total_with_surcharge: 6 # The least score of an amount that is another plus a fee or tax.
-  max_line_item_score: 7.4
+  max_line_item_score: 7.4 # A part with a stronger label is a result in its own right.
   min_remainder_score: 6.5 # A last part with this strong a label is what remains after deductions.
   min_total_score: 4.5 # A sum with a weaker label is not taken for the total to pay.
   first_installment: 8 # The least score of the first installment or monthly deduction.
 
 payment:
   threshold: 8 # The score of "no money changes hands", which an amount and its kind must beat.
-  threshold_if_expected: 5.5
+  threshold_if_expected: 5.5 # For a type that nearly always prints an amount.
   usual_kind: 3 # The amount kind that this document type usually has.
   usual_kind_if_broad: 1.5
   other_payment_method: -1 # Added for due or direct debit, when the type usually has the other.
