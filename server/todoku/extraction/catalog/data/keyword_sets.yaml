@@ -53,6 +53,7 @@ payment_request:
   集金: collection of money
   振込みのお願い: request to transfer
   振り込みのお願い: request to transfer
+  お支払予定表: payment schedule
 assessment:
   決定通知: notice of the decided amount
   額通知: notice of the amount

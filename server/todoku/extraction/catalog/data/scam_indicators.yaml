@@ -66,7 +66,7 @@ indicators:
   - gloss: Tells you to keep it secret
     weight: 3
     example: ご家族や第三者へは口外しないで下さい。
-    pattern: 口外|他言|内密に|捜査上の秘密|(話|漏ら|相談)した場合.{0,12}(処罰|罰|無効|取り?消)|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|他の方|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を|なさら|され)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ
+    pattern: 口外|他言|内密に|捜査上の秘密|(話|漏ら|相談)した場合.{0,12}(処罰|罰|無効|取り?消)|(家族|第三者|警察|勤務先|学校|弁護士|店員|銀行員|行員|誰|他人|他の方|センター).{0,15}(相談|話|伝え|知らせ)(し|さ|は|を|なさら|され)?(ない(で|よう)|せず|禁止|お控え|ご遠慮|すると)|(店員|行員).{0,12}聞かれ|(理由|用途|目的)を(聞かれ|尋ねられ).{0,24}と(お?答え|お?伝え|言って)
   - gloss: Tells you not to contact the real office
     weight: 3
     example: 市役所の窓口では対応できません。
@@ -106,7 +106,7 @@ indicators:
     weight: 3
     example: 担当者の口座へお振り込みください。
     pattern: 個人名義|個人口座|(担当者?|担当官|代理人|責任者|職員)(個人)?(の|名義の?)?口座|受取人.{0,12}個人名|名義[ァ-ヶー]{4,14}\(.{0,4}担当|担当官[ァ-ヶー]{5,14}$
-    unless: ご?本人|世帯主|代理人
+    unless: ご?本人|世帯主|委任|代理人.*(場合|希望|とき|指定)
   - gloss: Gives a bank account that seems to be in a person's name
     weight: 2
     context: {振り込みください: please transfer, 振込みください: please transfer, 振込ください: please transfer, 振り込んで: transfer it, 振込み下さい: please transfer, 振り込み下さい: please transfer, 送金してください: please send}
@@ -141,7 +141,7 @@ indicators:
   - gloss: Threatens arrest or deportation
     weight: 2
     example: 入国管理局へ通報され、在留資格が取り消されます。
-    pattern: 逮捕|強制送還|退去強制|国外退去|身柄|収容|刑事告[発訴]|(入管|管理局|警察).{0,4}通報|(在留資格|ビザ|在留カード).{0,3}(取り?消|失効|無効)
+    pattern: 逮捕|強制送還|退去強制|国外退去|身柄|収容|刑事告[発訴]|起訴され|(入管|管理局|警察).{0,4}通報|(在留資格|ビザ|在留カード).{0,3}(取り?消|失効|無効)
     unless: 制度|学校|出席|除籍|退学
   - gloss: Asks for money to protect your visa
     weight: 3
@@ -154,6 +154,11 @@ indicators:
     example: 再配達手数料をお支払いください。
     pattern: 再配[達送](の|には)?(手数料|料金?|費用)|(クレジット)?カード(情報|番号).{0,20}(入力|登録)|アプリ.{0,20}提供元不明
     unless: 無料|かかりません
+  - gloss: Says that a parcel for you holds cash or valuables
+    weight: 3
+    context: {通関: customs clearance, 税関: customs}
+    example: 荷物の中に現金が見つかりました。
+    pattern: (現金|金塊|宝石|米ドル).{0,20}(見つかりました|発見されました|入っていました)
   - gloss: Asks you to enter bank or card details on a website
     weight: 2
     example: QRコードからカード情報を入力してください。
@@ -271,7 +276,7 @@ indicators:
   - gloss: Does not address you by name
     weight: 1
     example: ご契約者様
-    pattern: ^(ご?契約者|.{0,8}利用者|預金者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|ご?入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$
+    pattern: ^(ご?契約者|.{0,8}利用者|預金者|納税者|お客|対象者|被保険者|受取人|世帯主|ご?当選者|外国人住民|在留外国人|外国籍|ご?入居者|会員)(の皆)?(様|さま|各位|殿|の方)(各位|へ)?$|^親愛なる
 
 counter_indicators:
   - gloss: Is about preventing fraud

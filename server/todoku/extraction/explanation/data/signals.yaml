@@ -305,3 +305,7 @@ times_by_floor:
   gloss: Each group of floors has its own hours
   example: 5階~8階
   pattern: ^\d+階?[~・]\d+階
+revised_amounts:
+  gloss: The notice changes an earlier tax amount
+  example: 特別徴収税額の変更通知書
+  pattern: 税額の?変更通知

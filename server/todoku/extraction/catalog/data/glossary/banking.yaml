@@ -77,3 +77,4 @@ terms:
   - 出資金 | しゅっしきん | 3 | member's share | The stake that you put in on joining a co-operative.
   - 融資残高 | ゆうし ざんだか | 4 | loan balance | What is still owed in total.
   - 不正使用 | ふせい しよう | 4 | misuse | Use of a card or account by someone else.
+  - 印鑑相違/名義相違 | いんかん そうい/めいぎ そうい | 4 | seal or name does not match | A bank rejects a form that differs from its records.

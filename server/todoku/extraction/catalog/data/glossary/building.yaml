@@ -46,3 +46,4 @@ terms:
   - 管理規約 | かんり きやく | 3 | building rules | The rules that bind owners and residents.
   - 理事会 | りじかい | 3 | board | The committee that runs the association.
   - 汲み置き | くみおき | 4 | storing water | Filling containers before the water goes off.
+  - 再訪問 | さいほうもん | 4 | second visit | Another visit after nobody was at home.

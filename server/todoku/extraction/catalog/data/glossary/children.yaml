@@ -59,3 +59,4 @@ terms:
   - 保護者同伴 | ほごしゃ どうはん | 4 | with a parent | An adult has to come with the child.
   - 子育て支援 | こそだて しえん | 2 | support for parents | Services for families with young children.
   - 送迎 | そうげい | 3 | drop-off and pick-up | Taking someone there and back.
+  - 退園/退所 | たいえん/たいしょ | 3 | leaving childcare | Giving up, or losing, the place.

@@ -47,3 +47,7 @@ terms:
   - 一時停止 | いちじ ていし | 3 | temporary stop | Something is paused rather than ended.
   - 製造番号/型番 | せいぞう ばんごう/かたばん | 3 | serial or model number | Compare it with the label on your own product.
   - 発火 | はっか | 4 | catching fire | The letter is describing a fire risk.
+  - 取消料/キャンセル料 | とりけしりょう/きゃんせるりょう | 4 | cancellation fee | It applies only if you cancel, and often rises as the day gets closer.
+  - 延長保証 | えんちょう ほしょう | 4 | extended warranty | Optional repair cover after the maker's own warranty ends.
+  - メーカー保証 | めーかー ほしょう | 3 | maker's warranty | The repair cover that comes with a product.
+  - 旅行代金 | りょこう だいきん | 3 | price of the trip | The full cost, before anything that has already been collected.

@@ -176,3 +176,5 @@ terms:
   - 在学予定期間 | ざいがく よてい きかん | 3 | expected period of study | From when you enrolled until you expect to graduate.
   - 吉日 | きちじつ | 2 | a lucky day | Written instead of an exact day of writing. It is not a deadline.
   - 限度額 | げんどがく | 3 | upper limit | The highest sum that applies.
+  - 実施期間 | じっし きかん | 3 | period when it runs | It takes place or is available between these dates.
+  - 手続(き)中 | てつづきちゅう | 3 | being processed | It has been asked for but has not taken effect yet.

@@ -65,3 +65,5 @@ terms:
   - 擬制世帯主 | ぎせい せたいぬし | 4 | head of household who is not insured | This person still gets the bill for the members who are.
   - 海外療養費 | かいがい りょうようひ | 5 | refund for treatment abroad | A claim for part of what treatment outside Japan cost.
   - 付加給付 | ふか きゅうふ | 4 | extra benefit | What some insurers add to the legal benefit.
+  - 返納金 | へんのうきん | 4 | money to give back | A sum that the sender covered or gave you and now wants returned.
+  - 保険者負担 | ほけんしゃ ふたん | 4 | insurer's share | The part of a medical bill that the insurer covered.

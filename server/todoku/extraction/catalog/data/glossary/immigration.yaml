@@ -48,3 +48,4 @@ terms:
   - みなし再入国 | みなし さいにゅうこく | 4 | special re-entry | Leaving and coming back without an advance permit.
   - 出国準備 | しゅっこく じゅんび | 5 | preparing to leave Japan | Ask immigration how long you may stay and what you may do.
   - 指定書 | していしょ | 4 | designation slip | The paper in your passport that says what you may do.
+  - 事情聴取 | じじょう ちょうしゅ | 4 | interview | Officials ask you questions about your situation.

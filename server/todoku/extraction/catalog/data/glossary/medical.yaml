@@ -56,3 +56,6 @@ terms:
   - 負担率 | ふたん りつ | 3 | your share | The percentage of the cost that falls to you.
   - 保険点数 | ほけん てんすう | 4 | insurance points | Treatment is priced in points. These are not yen.
   - 絶食 | ぜっしょく | 4 | fasting | Not eating for a time before a test.
+  - 内視鏡 | ないしきょう | 4 | endoscopy | A camera examination, which usually has rules about eating beforehand.
+  - 予約票 | よやくひょう | 4 | appointment slip | Take it with you on the day.
+  - お薬手帳 | おくすり てちょう | 3 | medicine record book | A booklet from the pharmacy that lists what you take.

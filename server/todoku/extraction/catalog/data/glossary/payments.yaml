@@ -164,3 +164,8 @@ terms:
   - 売上票 | うりあげひょう | 4 | sales slip | Your record of a purchase made by card or e-money.
   - インボイス | いんぼいす | 3 | invoice | A seller's statement of the goods, their prices and any tax.
   - 請求書発行日 | せいきゅうしょ はっこうび | 3 | date of the bill | Some bills count the days that you have from this date.
+  - 残金/残額 | ざんきん/ざんがく | 4 | remaining balance | What is left after earlier payments. Zero means that it is settled.
+  - 再請求 | さいせいきゅう | 4 | repeat bill | A bill that is sent again. Take care not to settle the same one twice.
+  - 内払調整 | うちばらい ちょうせい | 4 | offset against later payments | Money that was overpaid to you is taken off what you receive later.
+  - 運賃 | うんちん | 3 | transport charge | The price of carrying people or goods.
+  - 申込金/手付金 | もうしこみきん/てつけきん | 3 | deposit on signing up | Money handed over at the start, which usually counts towards the total.

@@ -29,3 +29,4 @@ terms:
   - 契約者貸付 | けいやくしゃ かしつけ | 4 | policy loan | Borrowing against the value of your policy.
   - 満期保険金 | まんき ほけんきん | 5 | maturity benefit | What the policy gives you at the end of its term.
   - 払込猶予 | はらいこみ ゆうよ | 5 | grace period | The policy can lapse if the premium has not arrived when this ends.
+  - 未経過 | みけいか | 3 | unused period | The part of the cover that had not yet run.

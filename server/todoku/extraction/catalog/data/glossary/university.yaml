@@ -46,3 +46,4 @@ terms:
   - 割賦金 | かっぷきん | 4 | instalment | One regular repayment.
   - 寮費 | りょうひ | 4 | dormitory fee | The charge for your room.
   - 退寮 | たいりょう | 4 | leaving the dormitory | Check the date by which the room must be empty.
+  - 入学料 | にゅうがくりょう | 4 | admission fee | A one-off fee to take up a place, separate from tuition.

@@ -45,3 +45,4 @@ terms:
   - 車庫証明 | しゃこ しょうめい | 4 | parking space certificate | Proof that you have somewhere to keep the car.
   - 放置車両 | ほうち しゃりょう | 4 | illegally parked vehicle | A vehicle that was left where parking is not allowed.
   - 重課 | じゅうか | 4 | higher tax rate | A surcharge, typically on an older vehicle.
+  - 技能検定/卒業検定 | ぎのう けんてい/そつぎょう けんてい | 3 | practical test | Taking it again usually costs extra.

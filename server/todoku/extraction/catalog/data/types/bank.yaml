@@ -36,6 +36,8 @@
   title: Direct debit failed
   summary:
     - A direct debit from your account did not go through.
+    - when: direct_debit
+      text: The sender will try again.
     - when: due
       text: The sender is asking you to pay it yourself this time.
   closing_steps:

@@ -31,8 +31,8 @@
     title: [bill, payment_request]
     labels: [due_labels, {請求金額: billed amount, 請求額: billed amount, 振込先: bank account to pay into, 加入者名: payee, 日附印: space for the date stamp, 領収日付印: space for the receipt stamp, 納付額: amount to pay}]
     text: [due_labels, payment_orders, amount_labels, {振込先: bank account to pay into, 集金: collection of money}]
-    not_in_title: [form, refund, {保険金: insurance payout, 給付金: benefit}]
-    not_in_text: arrears_statements
+    not_in_title: [form, refund, {解約精算: settlement on cancellation, 保険金: insurance payout, 給付金: benefit}]
+    not_in_text: [arrears_statements, {請求書ではありません: this is not a bill}]
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true
@@ -86,7 +86,7 @@
   has_variable_category: true
   is_broad: true
   match:
-    title: refund
+    title: [refund, {解約精算: settlement on cancellation}]
   amount_kind: refund
   expects_amount: true
   traits: [title_gloss]
@@ -146,6 +146,7 @@
   has_variable_category: true
   match:
     title: {書の返戻: form returned, 書類の返戻: documents returned, 書類返戻: documents returned, 不備: incomplete, 再提出: resubmission, 不足書類: missing documents, 補正: correction}
+    statements: {再提出をお願い: please send it again, 印鑑相違: the seal does not match}
     text: {申請: application, 申込: application, 提出: submission}
   deadline_kind: submit
   title: Your form needs correcting
@@ -180,7 +181,7 @@
   is_broad: true
   match:
     title: [price_change, {契約更新: contract renewal, 更新のご案内: renewal guide, 更新のお知らせ: renewal notice, 継続のご案内: renewal guide, 規約変更: change of terms, 契約内容: contract details, 解約: cancellation}]
-    text: {契約: contract, 会員: member, 会費: membership fee, 規約: terms, 料金: charges}
+    text: {契約: contract, 会員: member, 会費: membership fee, 規約: terms, 料金: charges, 手数料: fees}
   traits: [title_gloss]
   title: Notice about prices or terms
   summary:

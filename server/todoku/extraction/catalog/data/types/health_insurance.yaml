@@ -367,6 +367,7 @@
   category: health_insurance
   match:
     title: {返還: repayment, 返納: repayment, 不当利得: benefit received without entitlement}
+    statements: {保険者負担分: the insurer's share, 返納金: money to give back}
     subject: {医療費: medical costs, 療養給付: medical benefit, 保険給付: insurance benefit, 資格喪失後: after cover ended}
   deadline_kind: pay
   amount_kind: due

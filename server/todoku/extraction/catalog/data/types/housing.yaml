@@ -169,7 +169,7 @@
   match:
     title: [renewal, bill, payment_request]
     subject: {火災保険: fire insurance, 家財: household contents, 借家人賠償: tenant's liability}
-    not_in_title: {賃貸借契約: lease}
+    not_in_title: {賃貸借契約: lease, 解約: cancellation}
   deadline_kind: pay
   amount_kind: due
   expects_deadline: true

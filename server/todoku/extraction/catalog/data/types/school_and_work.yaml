@@ -27,6 +27,24 @@
     延納願: The form for asking for more time.
     除籍: Losing your place, which also puts a student visa at risk.
 
+- id: admission_offer
+  category: other
+  match:
+    title: {合格通知: notice of passing, 入学許可: permission to enroll, 入学手続: enrollment procedure}
+    subject: {入学料: admission fee, 入学金: admission fee, 入学手続: enrollment procedure}
+    not_in_title: {不合格: not passed}
+  deadline_kind: pay
+  amount_kind: due
+  title: Offer of a place
+  summary:
+    - This is about taking up your place at a school or university.
+    - You can lose the place if you do not finish enrolling in time.
+  steps:
+    - Check both the fee and the documents (書類), as each can have its own deadline.
+  phrase: ask_documents
+  terms:
+    入学手続: What you must finish to keep the place.
+
 - id: scholarship_notice
   category: other
   match:
@@ -88,6 +106,9 @@
   title: School trip
   summary:
     - This is about a school trip[ on {event_date}].
+    - when: due
+      unless: consent_form
+      text: It asks you for money towards the cost.
     - when: [deadline, consent_form]
       text: The school needs your consent form first.
   steps:

@@ -91,6 +91,40 @@
     点数: Treatment is priced in points. These are not yen.
     保険外負担: Extras that insurance does not cover.
 
+- id: medical_appointment
+  category: other
+  match:
+    title: {予約票: appointment slip, 予約券: appointment ticket, 予約確認: booking confirmation}
+    subject: [medical_care, {病院: hospital, 診察券: patient card}]
+  deadline_kind: visit
+  expects_deadline: true
+  title: Medical appointment
+  summary:
+    - This confirms an appointment at a hospital or clinic.
+  steps:
+    - Ask the clinic, or someone who reads Japanese, about any instructions on food, drink and medicines before the day.
+  phrase: reschedule
+
+- id: optional_payment_offer
+  category: other
+  match:
+    title: {延長保証のご案内: extended warranty offer}
+    statements: {をもってお申込み: paying counts as signing up, をもってお申し込み: paying counts as signing up}
+    text: {任意: optional, 請求書ではありません: this is not a bill}
+    not_in_text: {請求金額: billed amount}
+  is_information_only: true
+  traits: [optional]
+  title: Optional offer
+  summary:
+    - This offers you an extra service.
+    - Any payment slip with it is a way to sign up, not a bill.
+  steps:
+    - Use the slip only if you want the service.
+  phrase: decline
+  terms:
+    任意: You are free to say no.
+    払込取扱票: Using this slip signs you up.
+
 - id: pay_later_invoice
   category: other
   match:
@@ -140,7 +174,7 @@
   category: other
   match:
     title: [bill, payment_request, debit_notice, {会費: membership fee, 月謝: monthly lesson fee}]
-    subject: {会費: membership fee, 月謝: monthly lesson fee, 受講料: course fee}
+    subject: {会費: membership fee, 月謝: monthly lesson fee, 受講料: course fee, 教習料金: driving lesson fee}
     not_in_title: [form, demand, failed_debit, price_change, {無料: free, 募集: call for members}]
     not_in_text: [neighborhood, {PTA: parent-teacher association, リボ: revolving credit, キャンペーン: promotion}]
   deadline_kind: pay
@@ -150,7 +184,7 @@
   summary:
     - This is the fee for a club, course or other membership.
   steps:
-    - Check that you are still a member and want to stay one. If not, tell the sender.
+    - Check that you signed up for it. If you no longer want it, tell the sender.
   guides: [paying-bills]
   phrase: pay
   terms:

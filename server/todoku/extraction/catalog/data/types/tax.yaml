@@ -68,7 +68,10 @@
   title: Residence tax from your salary
   summary:
     - This shows your residence tax[ for {fiscal_year}, based on your {income_year} income].
-    - It is normally spread over twelve months, from June to May.
+    - when: revised_amounts
+      text: The monthly figure has changed to the one marked 変更後.
+    - unless: revised_amounts
+      text: It is normally spread over twelve months, from June to May.
   closing_steps:
     - Compare the monthly figure with the residence tax (住民税) line on your payslip.
     - If you leave your job, ask your employer whether the rest comes out of your last salary or is billed to you.

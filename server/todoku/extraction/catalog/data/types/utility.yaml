@@ -81,7 +81,7 @@
 - id: water_bill
   category: utility
   match:
-    title: [bill, payment_request, debit_notice]
+    title: [bill, payment_request, debit_notice, {減免決定: decision on a reduction}]
     subject: water
     not_in_title: [demand, failed_debit, price_change]
     not_in_text: arrears_statements
