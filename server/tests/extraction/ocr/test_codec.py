@@ -11,9 +11,9 @@ from todoku.extraction.ocr.codec import decode_page, encode_page
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 
 
-def create_png(mode, size):
+def create_png(mode, size, color=0):
     output = BytesIO()
-    Image.new(mode, size).save(output, "PNG")
+    Image.new(mode, size, color).save(output, "PNG")
     return output.getvalue()
 
 
@@ -31,6 +31,19 @@ def test_undecodable_page_is_named(content):
 
 def test_transparent_background_becomes_white():
     assert decode_page(create_png("RGBA", (10, 10)), page_index=0).min() == 255
+
+
+def test_sixteen_bit_gray_keeps_its_level():
+    page = decode_page(create_png("I;16", (10, 10), color=100 * 256), page_index=0)
+
+    assert page.max() == 100
+
+
+def test_extremely_narrow_image_is_too_small():
+    with pytest.raises(ExtractionError) as error:
+        decode_page(create_png("L", (60_000, 2)), page_index=0)
+
+    assert error.value.code == FailureCode.PAGE_TOO_SMALL
 
 
 def test_stored_page_has_no_exif_data():

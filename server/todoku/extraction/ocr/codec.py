@@ -27,7 +27,7 @@ def decode_page(page_image: bytes, page_index: int) -> Image:
 
     Raises:
         ExtractionError: `page_image` is not a complete image in one of ACCEPTED_FORMATS, or it
-            decodes to more than MAX_DECODED_PIXEL_COUNT pixels.
+            decodes to no pixels or to more than MAX_DECODED_PIXEL_COUNT.
     """
     try:
         with PIL.Image.open(BytesIO(page_image), formats=ACCEPTED_FORMATS) as source:
@@ -40,6 +40,12 @@ def decode_page(page_image: bytes, page_index: int) -> Image:
             photo = PIL.ImageOps.exif_transpose(source) if is_rotated else source.copy()
     except (OSError, SyntaxError, ValueError, PIL.Image.DecompressionBombError) as error:
         raise ExtractionError(FailureCode.NOT_AN_IMAGE, page_index) from error
+    # The thumbnail of an extremely narrow image can have no pixels.
+    if 0 in photo.size:
+        raise ExtractionError(FailureCode.PAGE_TOO_SMALL, page_index)
+    # Pillow clips 16-bit gray, which scanners can save, instead of scaling it.
+    if photo.mode == "I;16":
+        photo = photo.point(lambda level: level / 256)
     if photo.has_transparency_data:
         photo = PIL.Image.alpha_composite(
             PIL.Image.new("RGBA", photo.size, "white"), photo.convert("RGBA")
