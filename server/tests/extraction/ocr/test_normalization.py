@@ -24,6 +24,7 @@ def test_characters_take_their_japanese_form(recognized, expected):
     ("recognized", "expected"),
     [
         ("在留力一ド", "在留カード"),
+        ("みどリ坂", "みどり坂"),
         ("ロ座", "口座"),
         ("窓ロ", "窓口"),
         ("ー括", "一括"),

@@ -17,9 +17,7 @@ from todoku.extraction.ocr.glyphs import (
     is_same_row,
     remove_glyphs,
 )
-from todoku.extraction.ocr.images import (
-    Image,
-)
+from todoku.extraction.ocr.images import Image
 from todoku.extraction.ocr.row_marks import MAX_GLYPH_WIDTH, find_marks, fit_mark_rows, read_marks
 from todoku.extraction.ocr.table_rules import find_column_rules
 from todoku.extraction.ocr.text_line import Box, TextLine
@@ -46,7 +44,7 @@ def merge_digit_boxes(engine: OcrEngine, gray: Image, lines: Sequence[TextLine])
         if any(number.box.contains_center(seed) for number in numbers):
             continue
         boxes = _select_evenly_spaced(find_marks(gray, seed), seed)
-        number = _read_number(engine, gray, boxes, line.page_index)
+        number = _read_number(engine, gray, boxes, lines)
         if number and not _covers_dotted_date(number.box, lines):
             remaining_lines = remove_glyphs(remaining_lines, number.box)
             numbers = _add_number(numbers, number)
@@ -114,16 +112,29 @@ def _follow_pitch(marks: Sequence[Box], pitch: float) -> list[Box]:
 
 
 def _read_number(
-    engine: OcrEngine, gray: Image, boxes: Sequence[Box], page_index: int
+    engine: OcrEngine, gray: Image, boxes: Sequence[Box], lines: Sequence[TextLine]
 ) -> TextLine | None:
     if len(boxes) < MIN_GLYPH_COUNT:
         return None
     marks = [fit_mark_rows(gray, box) for box in boxes]
     # The edge of the sheet or a thick frame can continue the spacing at either end.
-    readings = (read_marks(engine, gray, part) for part in (marks, marks[1:], marks[:-1]))
+    trimmed_runs = [
+        run
+        for run, end_mark in ((marks[1:], marks[0]), (marks[:-1], marks[-1]))
+        if not _is_recognized_digit(end_mark, lines)
+    ]
+    readings = (read_marks(engine, gray, run) for run in (marks, *trimmed_runs))
     glyphs: list[Glyph] = next(filter(None, readings), [])
     match = BOXED_NUMBER.search("".join(glyph.text for glyph in glyphs))
-    return create_line(glyphs[match.start() : match.end()], page_index) if match else None
+    return create_line(glyphs[match.start() : match.end()], lines[0].page_index) if match else None
+
+
+def _is_recognized_digit(mark: Box, lines: Sequence[TextLine]) -> bool:
+    return any(
+        glyph.text.isdecimal() and glyph.score >= CERTAIN_SCORE and glyph.box.contains_center(mark)
+        for line in lines
+        for glyph in get_glyphs(line)
+    )
 
 
 def _find_date_field_marks(gray: Image, unit: Box, lines: Sequence[TextLine]) -> list[Box]:

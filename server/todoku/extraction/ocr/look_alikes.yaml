@@ -62,6 +62,10 @@ contexts:
   - pattern: "(?:^|(?<={katakana}))り(?={katakana})"
     misread: り
     printed: リ
+  # A lone katakana inside a hiragana word: みどリ坂 -> みどり坂 (Midorizaka, a place name).
+  - pattern: "(?<=[ぁ-ゖ])リ(?=[ぁ-ゖ]|{kanji})"
+    misread: リ
+    printed: り
   # A lone katakana beside a kanji: ロ座 -> 口座 (account), 協カ -> 協力. カ月 (months) is real.
   - pattern: "(?<={kanji})(カ(?![月所国年])|[ロエ])(?!{katakana})|(?<!{katakana})[ロエ](?={kanji})"
     misread: カロエ
