@@ -55,11 +55,25 @@ def test_texts_that_copy_the_date_or_amount_are_replaced(builtin, lines):
     assert (document.summary_en, document.next_steps) == (builtin.summary_en, builtin.next_steps)
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"issuerJa": "水道局 000-999-9999"},
+        {"issuerEn": "Waterworks, on 000-999-9999"},
+        {"scamIndicators": ["The real office is on 000-999-9999."]},
+    ],
+)
+def test_unprinted_contact_never_reaches_the_result(builtin, lines, fields):
+    document = merge_answer(create_answer(**fields), builtin, lines)
+
+    assert "000-999-9999" not in document.model_dump_json()
+
+
 def test_terms_that_are_not_printed_are_dropped(builtin, lines):
     printed_terms = ["納期限", "請求金額", "督促状"]
     glossary = [
         {"termJa": term, "reading": "よみ · yomi", "meaningEn": "Meaning", "contextEn": "Context."}
-        for term in [*printed_terms, "差押"]
+        for term in [*printed_terms, "差押", "…"]
     ]
 
     document = merge_answer(create_answer(glossary=glossary), builtin, lines)

@@ -18,7 +18,9 @@ LETTER_TEXT = "電話000(123)4567 www.wakaba.example"
         "Pay 500 yen.",
         "Pay 12,340.",
         "Call 000-999-9999.",
+        "Call 00(9999)9999.",
         "Pay at pay.example.",
+        "Pay at PAY.EXAMPLE.",
     ],
 )
 def test_sentence_with_a_value_or_an_unprinted_contact_is_dropped(sentence):

@@ -12,6 +12,7 @@ from todoku.extraction.selection.paragraphs import join_paragraphs
 DISAGREEMENT_CONFIDENCE = 0.5
 UNLOCATED_VALUE_CONFIDENCE = 0.3
 MIN_GLOSSARY_LENGTH = 3
+DEFAULT_SCAM_INDICATOR = "Some of its details look like those of a fake letter."
 CONSUMER_HOTLINE_STEP = ExtractedStep(
     text="Before you pay or contact the sender, call the consumer hotline on 188 for advice."
 )
@@ -43,8 +44,8 @@ def merge_answer(
         document_type=builtin.document_type,
         category=answer.category,
         title_en=filter_sentences(answer.title_en, letter_text) or builtin.title_en,
-        issuer_ja=answer.issuer_ja,
-        issuer_en=answer.issuer_en,
+        issuer_ja=filter_sentences(answer.issuer_ja, letter_text) or builtin.issuer_ja,
+        issuer_en=filter_sentences(answer.issuer_en, letter_text) or builtin.issuer_en,
         summary_en=filter_sentences(answer.summary_en, letter_text) or builtin.summary_en,
         deadline=answer.deadline,
         deadline_kind=answer.deadline_kind,
@@ -56,7 +57,7 @@ def merge_answer(
         confidence=confidence,
         is_information_only=builtin.is_information_only and is_confirmed,
         is_suspected_scam=bool(answer.scam_indicators),
-        scam_indicators=answer.scam_indicators,
+        scam_indicators=_filter_scam_indicators(answer, letter_text),
         is_urgent=answer.is_urgent or builtin.is_urgent,
         service_desk_phrase=builtin.service_desk_phrase,
         next_steps=[CONSUMER_HOTLINE_STEP, *steps] if answer.scam_indicators else steps,
@@ -79,6 +80,11 @@ def _filter_steps(answer: ModelAnswer, letter_text: str) -> list[ExtractedStep]:
     """Return the model's steps, or none if one is lost: the others could omit the payment."""
     texts = [filter_sentences(step, letter_text) for step in answer.next_steps]
     return [ExtractedStep(text=text) for text in texts] if all(texts) else []
+
+
+def _filter_scam_indicators(answer: ModelAnswer, letter_text: str) -> list[str]:
+    texts = (filter_sentences(indicator, letter_text) for indicator in answer.scam_indicators)
+    return list(dict.fromkeys(text or DEFAULT_SCAM_INDICATOR for text in texts))
 
 
 def _filter_glossary(answer: ModelAnswer, letter_text: str) -> list[ExtractedTerm]:

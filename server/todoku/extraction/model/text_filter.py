@@ -24,12 +24,13 @@ AMOUNT = re.compile(
     r"(?:¥|JPY) ?\d|(?:\d|hundred|thousand|million)[ -]?(?:yen|JPY)|[\d万千]円|\d,\d{3}", re.I
 )
 # A web or e-mail address, or a telephone or account number.
-CONTACT = re.compile(r"[\w.@-]+\.[a-z]{2,}\b|\d[\d -]{5,}\d", re.ASCII)
+CONTACT = re.compile(r"[\w.@-]+\.(?:[a-z]{2,}|[A-Z]{2,})\b|\d[\d ()-]{5,}\d", re.ASCII)
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+(?=[A-Z])")
 
 
 def is_printed(text: str, letter_text: str) -> bool:
-    return _strip_punctuation(text) in _strip_punctuation(letter_text)
+    characters = _strip_punctuation(text)
+    return bool(characters) and characters in _strip_punctuation(letter_text)
 
 
 def filter_sentences(text: str, letter_text: str) -> str:
