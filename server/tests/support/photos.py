@@ -46,6 +46,11 @@ def blur_photo(photo, sigma):
     return add_noise(cv2.GaussianBlur(photo, (0, 0), sigma))
 
 
+def blur_lower_half(photo, sigma):
+    middle = len(photo) // 2
+    return add_noise(np.vstack([photo[:middle], cv2.GaussianBlur(photo, (0, 0), sigma)[middle:]]))
+
+
 def curl_page(page, amplitude):
     """Bend the right side of `page` downward by `amplitude` pixels."""
     y, x = np.indices(page.shape[:2], dtype=np.float32)

@@ -1,7 +1,9 @@
 import cv2
+import numpy as np
 import pytest
 
 from tests.support.photos import (
+    blur_lower_half,
     blur_photo,
     create_blank_page,
     encode_image,
@@ -15,6 +17,12 @@ BILL = load_page("bill")
 BILL_PHOTO = project_page(BILL)
 BLANK_PHOTO = project_page(create_blank_page())
 SHOW_THROUGH_PHOTO = project_page(255 - cv2.GaussianBlur(255 - BILL[:, ::-1], (0, 0), 1.5) // 12)
+STRONG_SHOW_THROUGH = 255 - cv2.GaussianBlur(255 - BILL[:, ::-1], (0, 0), 3) // 5
+SMALL_PRINT = np.full_like(BILL, 255)
+SMALL_PRINT[:180, :140] = cv2.resize(BILL, (140, 180), interpolation=cv2.INTER_AREA)
+BLURRED_PICTURE = cv2.resize(
+    np.random.default_rng(seed=0).integers(0, 256, (12, 12, 3), dtype=np.uint8), BILL.shape[1::-1]
+)
 
 
 def get_failure(page_reader, photos):
@@ -30,8 +38,16 @@ def test_blurry_page_among_readable_pages_is_named(page_reader, sigma):
     assert get_failure(page_reader, photos) == (FailureCode.PAGE_BLURRY, 1)
 
 
-def test_camera_shake_is_reported_as_blur(page_reader):
-    photos = [cv2.blur(BILL_PHOTO, (40, 1))]
+@pytest.mark.parametrize("sigma", [4, 8], ids=["illegible", "beyond detection"])
+def test_half_blurred_page_is_blurry(page_reader, sigma):
+    photos = [blur_lower_half(np.vstack([BILL, BILL]), sigma)]
+
+    assert get_failure(page_reader, photos) == (FailureCode.PAGE_BLURRY, 0)
+
+
+@pytest.mark.parametrize("shake_length", [12, 40])
+def test_camera_shake_is_reported_as_blur(page_reader, shake_length):
+    photos = [cv2.blur(BILL_PHOTO, (shake_length, 1))]
 
     assert get_failure(page_reader, photos) == (FailureCode.PAGE_BLURRY, 0)
 
@@ -55,6 +71,15 @@ def test_blank_reverse_side_is_accepted(page_reader, reverse_side):
     pages = page_reader.read_pages([encode_image(BILL), encode_image(reverse_side)])
 
     assert pages[1].lines == []
+
+
+@pytest.mark.parametrize(
+    "lower_half",
+    [STRONG_SHOW_THROUGH, SMALL_PRINT, BLURRED_PICTURE],
+    ids=["print shows through", "small print", "picture"],
+)
+def test_sharp_page_with_an_unreadable_part_is_accepted(read_photo, lower_half):
+    assert "12,340円" in get_texts(read_photo(np.vstack([BILL, lower_half])).lines)
 
 
 def test_sharp_narrow_slip_is_accepted(read_photo):

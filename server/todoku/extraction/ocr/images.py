@@ -93,7 +93,8 @@ def measure_darkness(gray: Image, kernel_width: int, kernel_height: int) -> NDAr
 
 def find_runs(flags: ArrayLike) -> list[tuple[int, int]]:
     """Return the start and the exclusive end of each run of true values in `flags`."""
-    edges = np.flatnonzero(np.diff(flags, prepend=False, append=False)).tolist()
+    padded_flags = np.concatenate(([False], flags, [False]))
+    edges = np.flatnonzero(padded_flags[1:] != padded_flags[:-1]).tolist()
     return list(zip(edges[::2], edges[1::2], strict=True))
 
 

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from statistics import fmean
+from functools import cached_property
 
 import cv2
 
@@ -32,10 +32,19 @@ LONE_LETTER = re.compile("(?![円年月日様])[ぁ-ヺ一-鿿]")
 
 @dataclass(frozen=True)
 class PageText:
-    """`legible_share` is the part of the detected text, by length, that was read with certainty."""
+    """The assembled `lines`, and the detected runs that were and were not read with certainty."""
 
     lines: list[TextLine]
-    legible_share: float
+    legible_quads: list[Quad]
+    illegible_quads: list[Quad]
+
+    @cached_property
+    def detected_length(self) -> float:
+        return estimate_text_length(self.legible_quads + self.illegible_quads)
+
+    @cached_property
+    def legible_share(self) -> float:
+        return estimate_text_length(self.legible_quads) / max(1, self.detected_length)
 
 
 def read_page_text(
@@ -48,13 +57,17 @@ def read_page_text(
     lines = [line for line in readings if line and get_line_score(line) >= MIN_LINE_SCORE]
     for seal in seals:
         lines = _apply_seal(engine, seal, lines, page_index)
-    return PageText(_assemble_lines(engine, clean_page, lines), _get_legible_share(quads, readings))
+    scored_quads = list(zip(quads, map(get_line_score, readings), strict=True))
+    return PageText(
+        lines=_assemble_lines(engine, clean_page, lines),
+        legible_quads=[quad for quad, score in scored_quads if score >= CERTAIN_SCORE],
+        illegible_quads=[quad for quad, score in scored_quads if score < CERTAIN_SCORE],
+    )
 
 
-def _get_legible_share(quads: Sequence[Quad], readings: Sequence[TextLine | None]) -> float:
-    lengths = [max(size) / max(1, min(size)) for size in map(get_quad_size, quads)]
-    is_legible = [get_line_score(line) >= CERTAIN_SCORE for line in readings]
-    return fmean(is_legible, weights=lengths) if quads else 0.0
+def estimate_text_length(quads: Sequence[Quad]) -> float:
+    """Return the number of square glyphs that would fill `quads`."""
+    return sum(max(size) / max(1, min(size)) for size in map(get_quad_size, quads))
 
 
 def _assemble_lines(

@@ -70,9 +70,10 @@ class PageReader:
         text = read_page_text(
             self._engine, image, _get_detection_scale(image, text_quads), page_index
         )
+        image = brighten_page(image)
         if failure_code := find_failure(photo, image, text):
             raise ExtractionError(failure_code, page_index)
-        return OcrPage(page_index, brighten_page(image), text.lines)
+        return OcrPage(page_index, image, text.lines)
 
 
 def _get_detection_scale(page: Image, text_quads: Sequence[Quad]) -> float:

@@ -43,18 +43,18 @@ def reread_box(engine: OcrEngine, page: OcrPage, box: Box) -> list[TextLine]:
 def _read_box(
     engine: OcrEngine, page: OcrPage, box: Box, is_vertical: bool, preprocessing: Preprocessing
 ) -> TextLine | None:
-    def orient(along: float, across: float) -> tuple[float, float]:
+    def convert_to_xy(along: float, across: float) -> tuple[float, float]:
         return (across, along) if is_vertical else (along, across)
 
     text_height = max(4.0, box.width if is_vertical else box.height)
     area = box.add_margin(
-        *orient(CROP_MARGIN_ALONG * text_height, CROP_MARGIN_ACROSS * text_height)
+        *convert_to_xy(CROP_MARGIN_ALONG * text_height, CROP_MARGIN_ACROSS * text_height)
     )
     scale = ENLARGED_TEXT_HEIGHT / text_height
-    stretch_x, stretch_y = orient(preprocessing.stretch, 1)
+    stretch_x, stretch_y = convert_to_xy(preprocessing.stretch, 1)
     gray = _enhance_crop(crop_quad(page.image, get_box_corners(area), scale), preprocessing)
     gray = cv2.resize(gray, None, fx=stretch_x, fy=stretch_y)
-    pad_x, pad_y = map(round, orient(ENLARGED_TEXT_HEIGHT / 3, 0))
+    pad_x, pad_y = map(round, convert_to_xy(ENLARGED_TEXT_HEIGHT / 3, 0))
     gray = cv2.copyMakeBorder(
         gray, pad_y, pad_y, pad_x, pad_x, cv2.BORDER_CONSTANT, value=[float(np.median(gray))]
     )

@@ -30,7 +30,7 @@ class Seal:
 
 
 def separate_seals(page: Image) -> tuple[Image, list[Seal]]:
-    """Return `page` without the seals that cover text, and those seals. Red text is kept."""
+    """Return `page` without the seals that cover text, and all its seals. Red text is kept."""
     clean_page = page.copy()
     seals = []
     for box in _find_seal_boxes(page):
