@@ -59,8 +59,8 @@ def test_invalid_row_is_reported_with_its_file(tmp_path, row):
         load_row(tmp_path, row)
 
 
-def test_glossary_has_at_least_800_terms():
-    assert len({entry.headword for entry in list_entries()}) >= 800
+def test_glossary_has_at_least_1800_terms():
+    assert len({entry.headword for entry in list_entries()}) >= 1800
 
 
 def test_no_spelling_has_two_entries_for_the_same_conditions():

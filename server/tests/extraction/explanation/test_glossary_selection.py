@@ -1,3 +1,4 @@
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -179,3 +180,13 @@ def test_chosen_terms_are_always_printed(spellings, is_scam):
     text = " ".join(spellings)
 
     assert all(spelling in text for spelling in select_terms(text, is_scam=is_scam))
+
+
+@pytest.mark.parametrize(
+    "spelling",
+    ["卒業要件", "退職勧奨", "登園届", "転貸", "休薬", "過失割合", "中継銀行", "世帯分離"],
+)
+def test_specialist_term_is_explained_by_the_glossary(spelling):
+    terms = select_terms(f"{spelling}についてお知らせします。")
+
+    assert terms[spelling].context_en == load_glossary()[spelling][0].context

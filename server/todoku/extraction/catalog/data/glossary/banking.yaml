@@ -78,3 +78,27 @@ terms:
   - 融資残高 | ゆうし ざんだか | 4 | loan balance | What is still owed in total.
   - 不正使用 | ふせい しよう | 4 | misuse | Use of a card or account by someone else.
   - 印鑑相違/名義相違 | いんかん そうい/めいぎ そうい | 4 | seal or name does not match | A bank rejects a form that differs from its records.
+  - 口座開設 | こうざ かいせつ | 3 | opening an account | Banks usually ask to see your residence card.
+  - 当座預金 | とうざ よきん | 2 | business current account | A different account type from ordinary savings.
+  - 外貨預金 | がいか よきん | 3 | foreign currency deposit | Its yen value changes with the exchange rate.
+  - 為替手数料 | かわせ てすうりょう | 3 | exchange fee | A bank's charge for converting or sending money.
+  - 為替レート/換算レート | かわせ れーと/かんさん れーと | 3 | exchange rate | The rate used to convert between yen and another currency.
+  - 中継銀行 | ちゅうけい ぎんこう | 3 | intermediary bank | It may take its own fee from an overseas transfer.
+  - 振込限度額 | ふりこみ げんどがく | 3 | transfer limit | The most that can be sent at once or in a day.
+  - 記帳 | きちょう | 2 | updating the record | Entering transactions in a bank book or ledger.
+  - 紛失届 | ふんしつ とどけ | 3 | loss report | Tells the issuer that a card or document is lost.
+  - ワンタイムパスワード | わんたいむ ぱすわーど | 3 | one-time password | Never tell it to anyone, even bank staff.
+  - 生体認証 | せいたい にんしょう | 2 | biometric check | Identifies you by finger, palm or face.
+  - 家族カード | かぞく かーど | 2 | family card | Its spending is billed to the main cardholder.
+  - デビットカード | でびっと かーど | 2 | debit card | Purchases leave your bank account at once.
+  - 固定金利 | こてい きんり | 3 | fixed interest rate | It stays the same for the agreed period.
+  - 最低返済額 | さいてい へんさいがく | 4 | minimum repayment | Interest continues on the rest of the balance.
+  - 支払停止の抗弁 | しはらい ていし の こうべん | 3 | right to withhold instalments | It can apply when a seller fails to deliver as agreed.
+  - 投資信託 | とうし しんたく | 3 | investment fund | Its value can fall as well as rise.
+  - 元本割れ | がんぽんわれ | 3 | loss of capital | Getting back less than you put in.
+  - 相続人 | そうぞくにん | 3 | heir | An heir can inherit debts as well as property.
+  - 相続放棄 | そうぞく ほうき | 4 | renouncing an inheritance | Done at a family court, within a short time limit.
+  - 自己破産 | じこ はさん | 3 | personal bankruptcy | A court procedure for debts that cannot be repaid.
+  - 納税者番号 | のうぜいしゃ ばんごう | 3 | taxpayer number | Banks ask for it if you are a tax resident of another country.
+  - 自動送金 | じどう そうきん | 3 | standing order | The bank sends a fixed sum on a regular date.
+  - 暗証番号相違 | あんしょう ばんごう そうい | 4 | wrong PIN | A card is locked after several wrong tries.

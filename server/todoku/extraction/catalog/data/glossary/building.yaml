@@ -47,3 +47,7 @@ terms:
   - 理事会 | りじかい | 3 | board | The committee that runs the association.
   - 汲み置き | くみおき | 4 | storing water | Filling containers before the water goes off.
   - 再訪問 | さいほうもん | 4 | second visit | Another visit after nobody was at home.
+  - 防水工事 | ぼうすい こうじ | 3 | waterproofing work | Balconies may have to be cleared for it.
+  - オートロック | おーとろっく | 2 | self-locking entrance | It opens with a key, a code or the intercom.
+  - 害虫駆除 | がいちゅう くじょ | 3 | pest control | Treatment against insects such as cockroaches or termites.
+  - 避難経路 | ひなん けいろ | 3 | escape route | It must be kept clear of belongings.

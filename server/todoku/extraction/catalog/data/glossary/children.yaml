@@ -60,3 +60,24 @@ terms:
   - 子育て支援 | こそだて しえん | 2 | support for parents | Services for families with young children.
   - 送迎 | そうげい | 3 | drop-off and pick-up | Taking someone there and back.
   - 退園/退所 | たいえん/たいしょ | 3 | leaving childcare | Giving up, or losing, the place.
+  - 妊娠届 | にんしん とどけ | 4 | pregnancy notification | Filing it gets you the maternal handbook and check-up vouchers.
+  - 出産予定日 | しゅっさん よていび | 3 | expected date of birth | Maternity leave and some benefits are counted from it.
+  - 出生連絡票 | しゅっしょう れんらくひょう | 4 | birth contact card | Tells the health centre about a birth so that it can arrange a visit.
+  - 里帰り出産 | さとがえり しゅっさん | 3 | giving birth away from home | Check-up costs in another area can often be claimed back.
+  - 両親学級/母親学級 | りょうしん がっきゅう/ははおや がっきゅう | 3 | antenatal class | Teaches expecting parents about birth and baby care.
+  - 保健師 | ほけんし | 2 | public health nurse | Gives advice on health and raising children.
+  - 助産師 | じょさんし | 2 | midwife | Helps with pregnancy, birth and feeding.
+  - 離乳食 | りにゅうしょく | 3 | weaning food | A baby's first solid food.
+  - 発達相談 | はったつ そうだん | 3 | child development advice | A talk with a specialist about speech, movement or behaviour.
+  - 療育 | りょういく | 3 | developmental support | Therapy and education for children who need extra help.
+  - 養育費 | よういくひ | 4 | child maintenance | Money from a parent who lives apart from the child.
+  - 親権者 | しんけんしゃ | 3 | person with parental authority | The adult who can legally sign for a child.
+  - 待機児童 | たいき じどう | 3 | children waiting for a place | Children who applied for childcare but have no place yet.
+  - 転園 | てんえん | 3 | changing nursery | It usually needs a new application.
+  - 登園届/登園許可証 | とうえん とどけ/とうえん きょかしょう | 4 | return-to-nursery form | Needed before a child goes back after certain infections.
+  - 与薬 | よやく | 3 | giving medicine | Staff usually need a parent's written request to do it.
+  - 認可外保育 | にんかがい ほいく | 3 | non-licensed childcare | You apply to the nursery directly, and it sets its own fees.
+  - 小規模保育 | しょうきぼ ほいく | 3 | small-scale nursery | Licensed care for a small group of very young children.
+  - 補助券 | ほじょけん | 3 | subsidy voucher | Hand it over at the visit to lower the cost.
+  - 児童相談所 | じどう そうだんじょ | 3 | child guidance centre | The public office for child welfare and protection.
+  - 児童館 | じどうかん | 2 | children's centre | A public place where children can play.

@@ -87,3 +87,28 @@ terms:
   - 空(き)家 | あきや | 3 | empty house | Its owner is responsible for its upkeep.
   - 市議会/区議会/町議会 | しぎかい/くぎかい/ちょうぎかい | 2 | local assembly | The elected council of your city, ward or town.
   - 傍聴 | ぼうちょう | 3 | watching a meeting | Sitting in without speaking.
+  - 世帯分離 | せたい ぶんり | 3 | splitting a household | It can change insurance premiums and benefits.
+  - 世帯変更届 | せたい へんこう とどけ | 4 | change of household form | Reports a new head of household, or a split or merger.
+  - 除票 | じょひょう | 3 | closed residence record | The record of someone who moved away or died.
+  - 記載事項証明書 | きさい じこう しょうめいしょ | 3 | certificate of recorded details | Confirms chosen items from an official record.
+  - 受理証明書 | じゅり しょうめいしょ | 3 | certificate of acceptance | Proves that a birth, marriage or similar report was filed.
+  - 婚姻要件具備証明書 | こんいん ようけん ぐび しょうめいしょ | 4 | certificate of no impediment | Your own country's proof that you are free to marry.
+  - 離婚届 | りこん とどけ | 4 | divorce notification | A divorce can affect a spouse visa.
+  - 死亡届 | しぼう とどけ | 4 | death notification | Filed at city hall with a doctor's certificate.
+  - 不受理申出 | ふじゅり もうしで | 4 | request to refuse a filing | Stops a marriage or divorce from being filed without you.
+  - 住居表示 | じゅうきょ ひょうじ | 3 | address numbering | The official way that an address is written.
+  - 住居地届出 | じゅうきょち とどけで | 4 | reporting your address | Foreign residents do this at city hall soon after moving.
+  - 継続利用手続(き) | けいぞく りよう てつづき | 4 | procedure for continued use | Without it, a card or service can stop working.
+  - 出張所 | しゅっちょうじょ | 2 | branch office | It may handle fewer procedures than the main office.
+  - 生活困窮 | せいかつ こんきゅう | 3 | financial hardship | Cities have a free advice desk for it.
+  - 緊急小口資金 | きんきゅう こぐち しきん | 4 | emergency small loan | A public loan for a sudden shortage of money.
+  - 償還免除 | しょうかん めんじょ | 4 | loan forgiveness | If it is granted, that part need not be repaid.
+  - 特別児童扶養手当 | とくべつ じどう ふよう てあて | 4 | disabled child allowance | A benefit for those raising a child with a disability.
+  - 家電リサイクル | かでん りさいくる | 3 | appliance recycling | Televisions, fridges, washing machines and air conditioners need a special collection.
+  - し尿 | しにょう | 3 | toilet waste | Collected from homes that have no sewer connection.
+  - 区画整理 | くかく せいり | 3 | land readjustment | A public project that redraws plots and roads.
+  - 地籍調査 | ちせき ちょうさ | 3 | land survey | Owners are asked to confirm their boundaries.
+  - 過料 | かりょう | 3 | administrative fine | A penalty for breaking a rule, with no criminal record.
+  - 教示 | きょうじ | 2 | guidance | On an official decision, it explains how to appeal.
+  - 情報公開 | じょうほう こうかい | 2 | access to information | Making official records available to the public.
+  - 広域交付 | こういき こうふ | 3 | issue by another city | Getting a certificate outside the city that holds the record.

@@ -42,3 +42,7 @@ terms:
   - 消滅時効 | しょうめつ じこう | 4 | time bar | The time after which a claim can lapse. Get advice before you rely on it.
   - 任意整理 | にんい せいり | 4 | negotiated debt settlement | Agreeing new terms with lenders outside court.
   - 答弁書催告状 | とうべんしょ さいこくじょう | 5 | request for a written defence | The court asks for your answer to the claim by a set day.
+  - 執行官 | しっこうかん | 3 | court enforcement officer | Acts only on a court's authority. Fake demands often mention one.
+  - 逮捕状 | たいほじょう | 4 | arrest warrant | The police never send one by post or ask for money to cancel it.
+  - 没収 | ぼっしゅう | 3 | confiscation | Money or goods are taken and not returned.
+  - 公正証書 | こうせい しょうしょ | 4 | notarised deed | It can let a debt be enforced without a trial.

@@ -59,3 +59,31 @@ terms:
   - 駐車場使用料 | ちゅうしゃじょう しようりょう | 4 | parking fee | The charge for your parking space.
   - 水道光熱費 | すいどう こうねつひ | 4 | utility costs | Water, electricity and gas together.
   - 専有面積 | せんゆう めんせき | 2 | floor area of the flat | Shared costs are often divided by it.
+  - 重要事項説明 | じゅうよう じこう せつめい | 3 | explanation of key terms | The main conditions, explained before a contract is signed.
+  - 入居審査 | にゅうきょ しんさ | 3 | tenant screening | A check on income and identity before a lease is offered.
+  - 入居日/入居予定日 | にゅうきょび/にゅうきょ よていび | 2 | move-in date | Rent is usually counted from this day.
+  - 同居人/同居者 | どうきょにん/どうきょしゃ | 2 | person living with you | A lease often requires you to report any change.
+  - 転貸/又貸し | てんたい/またがし | 4 | subletting | Doing it without the landlord's consent can end a lease.
+  - 契約違反 | けいやく いはん | 4 | breach of contract | It can lead to a claim for money or the end of the contract.
+  - 禁止事項 | きんし じこう | 3 | things not allowed | Rules that you are expected to follow.
+  - 正当事由 | せいとう じゆう | 4 | just cause | A landlord needs it to refuse to renew an ordinary lease.
+  - 使用損害金 | しよう そんがいきん | 4 | charge for staying on | Claimed for using a property after the lease has ended.
+  - フリーレント | ふりーれんと | 3 | rent-free period | It may be charged after all if you leave early.
+  - 鍵返却 | かぎ へんきゃく | 3 | returning the keys | Spare keys must go back too.
+  - 耐用年数 | たいよう ねんすう | 3 | useful life | The older an item is, the less of its value remains.
+  - 減価償却 | げんか しょうきゃく | 3 | depreciation | The loss of an item's value over time.
+  - 表替え | おもてがえ | 3 | re-covering tatami | Replacing the surface of straw mats.
+  - 結露 | けつろ | 3 | condensation | Mould from leaving it can be charged to a tenant.
+  - 水漏れ | みずもれ | 3 | water leak | Report one quickly, because it can damage other homes.
+  - ペット飼育 | ぺっと しいく | 3 | keeping pets | Many buildings ban it or need an application.
+  - 民泊 | みんぱく | 3 | short-term letting | Most leases and building rules forbid it.
+  - 建(て)替え | たてかえ | 4 | rebuilding | The building is pulled down and replaced.
+  - 解体工事 | かいたい こうじ | 3 | demolition work | Expect noise, dust and lorries nearby.
+  - 所有者変更 | しょゆうしゃ へんこう | 4 | change of owner | Confirm any new bank details through a contact that you already know.
+  - 抵当権 | ていとうけん | 3 | mortgage charge | Lets a lender have a property sold if the loan is not repaid.
+  - 競売 | けいばい | 4 | court auction | A forced sale of property to settle a debt.
+  - 登記 | とうき | 3 | official registration | The public record of property or a company.
+  - 収入超過者 | しゅうにゅう ちょうかしゃ | 4 | tenant over the income limit | Public housing rent rises, and the tenant is asked to move.
+  - 現状有姿 | げんじょう ゆうし | 3 | as it stands | The property is handed over without repairs.
+  - 敷金償却 | しききん しょうきゃく | 4 | non-refundable part of a deposit | The lease says how much the landlord keeps.
+  - 使用細則 | しよう さいそく | 3 | house rules | Detailed rules for using a building or facility.

@@ -59,3 +59,38 @@ terms:
   - 内視鏡 | ないしきょう | 4 | endoscopy | A camera examination, which usually has rules about eating beforehand.
   - 予約票 | よやくひょう | 4 | appointment slip | Take it with you on the day.
   - お薬手帳 | おくすり てちょう | 3 | medicine record book | A booklet from the pharmacy that lists what you take.
+  - 既往歴/既往症 | きおうれき/きおうしょう | 3 | medical history | Illnesses and operations that you have had.
+  - 服薬/内服薬 | ふくやく/ないふくやく | 3 | medicine taken by mouth | Tell the doctor about everything that you take.
+  - 休薬 | きゅうやく | 4 | pausing a medicine | Do it only as your doctor instructs.
+  - 頓服 | とんぷく | 3 | medicine taken when needed | It is for symptoms, not for fixed times.
+  - 副作用 | ふくさよう | 3 | side effect | Ask a doctor or pharmacist if you notice one.
+  - 要治療/要医療 | ようちりょう/よういりょう | 4 | treatment needed | A result with this grade means that you should see a doctor.
+  - 所見 | しょけん | 2 | findings | What the doctor or examiner observed.
+  - 陽性 | ようせい | 3 | positive result | The test reacted. A doctor can say what that means for you.
+  - 陰性 | いんせい | 3 | negative result | The test did not find what it looks for.
+  - 採血/血液検査 | さいけつ/けつえき けんさ | 2 | blood test | You may be told not to eat beforehand.
+  - 便潜血/検便 | べんせんけつ/けんべん | 3 | stool test | The sample is usually collected at home.
+  - 心電図 | しんでんず | 2 | ECG | A painless recording of the heartbeat.
+  - 超音波検査 | ちょうおんぱ けんさ | 3 | ultrasound scan | An examination that uses sound waves.
+  - バリウム | ばりうむ | 3 | barium | A drink for a stomach X-ray, taken on an empty stomach.
+  - マンモグラフィ | まんもぐらふぃ | 3 | mammogram | A breast X-ray. Tell the staff if you may be pregnant.
+  - 造影剤 | ぞうえいざい | 3 | contrast dye | Tell the staff about allergies or kidney trouble first.
+  - 麻酔 | ますい | 3 | anaesthetic | Ask about eating beforehand and driving afterwards.
+  - 鎮静剤 | ちんせいざい | 3 | sedative | You must not drive or cycle after having one.
+  - 下剤 | げざい | 3 | laxative | Used to clear the bowel before or after some tests.
+  - 手術 | しゅじゅつ | 3 | operation | Surgical treatment, which normally needs written consent.
+  - 退院 | たいいん | 3 | leaving hospital | The bill is usually settled around this day.
+  - 病理検査/病理診断 | びょうり けんさ/びょうり しんだん | 2 | tissue examination | A sample is studied in a laboratory.
+  - 血糖 | けっとう | 2 | blood sugar | Measured to check for diabetes.
+  - 肝機能 | かんきのう | 2 | liver function | Checked with a blood test.
+  - 生活習慣病 | せいかつ しゅうかんびょう | 3 | lifestyle-related disease | Conditions such as diabetes and high blood pressure.
+  - 結核 | けっかく | 3 | tuberculosis | A lung infection that is screened for by chest X-ray.
+  - 歯周病 | ししゅうびょう | 3 | gum disease | A dental check can find it early.
+  - 自立支援医療 | じりつ しえん いりょう | 4 | subsidy for ongoing treatment | Lowers the cost of mental health or disability care.
+  - 指定難病 | してい なんびょう | 3 | designated rare disease | Its treatment can be subsidised on application.
+  - 休日診療/夜間診療 | きゅうじつ しんりょう/やかん しんりょう | 2 | out-of-hours clinic | For urgent care when other clinics are closed.
+  - 休診 | きゅうしん | 3 | clinic closed | No consultations are held at these times.
+  - かかりつけ医 | かかりつけい | 2 | regular doctor | The local doctor whom you see first.
+  - 面会 | めんかい | 2 | visiting | Hospitals and care homes often limit the hours.
+  - 輸血 | ゆけつ | 3 | blood transfusion | It normally needs your written consent.
+  - 抗体検査 | こうたい けんさ | 3 | antibody test | A blood test for immunity or past infection.

@@ -169,3 +169,7 @@ terms:
   - 内払調整 | うちばらい ちょうせい | 4 | offset against later payments | Money that was overpaid to you is taken off what you receive later.
   - 運賃 | うんちん | 3 | transport charge | The price of carrying people or goods.
   - 申込金/手付金 | もうしこみきん/てつけきん | 3 | deposit on signing up | Money handed over at the start, which usually counts towards the total.
+  - 電子マネー | でんし まねー | 2 | electronic money | Prepaid value on a card or app. Never give its code to anyone.
+  - 保証金 | ほしょうきん | 3 | security deposit | Money held as security. Check the terms for its return.
+  - 振込票 | ふりこみひょう | 3 | transfer slip | The form or record of a bank transfer.
+  - 納付受託 | のうふ じゅたく | 2 | collection by an agent | A shop or company takes the money for a public body.

@@ -30,3 +30,8 @@ terms:
   - 満期保険金 | まんき ほけんきん | 5 | maturity benefit | What the policy gives you at the end of its term.
   - 払込猶予 | はらいこみ ゆうよ | 5 | grace period | The policy can lapse if the premium has not arrived when this ends.
   - 未経過 | みけいか | 3 | unused period | The part of the cover that had not yet run.
+  - 告知義務 | こくち ぎむ | 3 | duty to disclose | Wrong answers to an insurer can cancel the cover.
+  - 後遺障害 | こうい しょうがい | 3 | lasting disability | An injury that remains after treatment ends.
+  - 入院給付金 | にゅういん きゅうふきん | 3 | hospital benefit | Insurance money for a hospital stay, which you must claim.
+  - 先進医療 | せんしん いりょう | 3 | advanced treatment | Its special costs are outside public health insurance.
+  - 指定代理請求 | してい だいり せいきゅう | 3 | claim by a named person | Lets someone claim for you if you cannot.

@@ -54,3 +54,12 @@ terms:
   - 保健調査票 | ほけん ちょうさひょう | 4 | school health form | It tells the school about your child's health and allergies.
   - 登校許可 | とうこう きょか | 4 | permission to return to school | The school may want this after some illnesses.
   - 就学予定者 | しゅうがく よていしゃ | 3 | child about to start school | A child who enters school in the coming April.
+  - 通知表 | つうちひょう | 3 | school report | A child's marks and the teacher's comments for the term.
+  - 転校 | てんこう | 3 | changing school | The old school issues papers for the new one.
+  - 通学区域/学区 | つうがく くいき/がっく | 3 | school district | The area whose children go to a given state school.
+  - 部活動 | ぶかつどう | 3 | school clubs | Sport or cultural activities after lessons.
+  - 進路希望 | しんろ きぼう | 3 | plans after leaving school | The schools or work that a pupil hopes to go on to.
+  - 体操服/体操着 | たいそうふく/たいそうぎ | 2 | PE kit | Schools often specify the design and a name label.
+  - 集団登校 | しゅうだん とうこう | 3 | walking to school in a group | Children meet at a set place and time.
+  - 欠席届 | けっせき とどけ | 3 | absence note | Tells a school or organiser that someone will not attend.
+  - 日本語指導 | にほんご しどう | 3 | Japanese language support | Extra lessons for pupils who are still learning Japanese.

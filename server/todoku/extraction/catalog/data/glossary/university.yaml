@@ -47,3 +47,33 @@ terms:
   - 寮費 | りょうひ | 4 | dormitory fee | The charge for your room.
   - 退寮 | たいりょう | 4 | leaving the dormitory | Check the date by which the room must be empty.
   - 入学料 | にゅうがくりょう | 4 | admission fee | A one-off fee to take up a place, separate from tuition.
+  - 単位認定 | たんい にんてい | 3 | credit recognition | Earlier study or a test result is counted towards your course.
+  - 修得単位/取得単位 | しゅうとく たんい/しゅとく たんい | 3 | credits earned | Too few can affect graduation, a scholarship or a student visa.
+  - 卒業要件 | そつぎょう ようけん | 4 | graduation requirements | The credits and courses needed to graduate.
+  - 必修科目 | ひっしゅう かもく | 3 | compulsory course | It must be passed in order to graduate.
+  - 追試験 | ついしけん | 4 | make-up exam | For students who missed an exam for an accepted reason.
+  - 再試験 | さいしけん | 4 | resit | Another try at a failed exam, often for a fee.
+  - 再履修 | さいりしゅう | 3 | retaking a course | A failed course is taken again in a later term.
+  - 進級 | しんきゅう | 3 | moving up a year | Going on to the next school year or class.
+  - 復学 | ふくがく | 4 | return to study | Coming back after a leave of absence usually needs a form.
+  - 停学 | ていがく | 4 | suspension from school | A penalty that bars a student from classes for a time.
+  - 在籍料 | ざいせきりょう | 4 | enrolment fee | Charged to keep your place, usually during a leave of absence.
+  - 指導教員 | しどう きょういん | 3 | academic supervisor | The teacher whose approval many student forms need.
+  - 学業成績 | がくぎょう せいせき | 3 | academic results | Scholarships and fee waivers often depend on them.
+  - 成績不振/学業不振 | せいせき ふしん/がくぎょう ふしん | 4 | poor academic results | It can put a scholarship or a student visa at risk.
+  - 学習奨励費 | がくしゅう しょうれいひ | 4 | honours scholarship | A monthly grant for privately funded international students.
+  - 国費留学生 | こくひ りゅうがくせい | 3 | government-funded student | An international student on a Japanese government scholarship.
+  - 家計急変 | かけい きゅうへん | 3 | sudden loss of family income | It can qualify a student for extra help with fees.
+  - 機関保証 | きかん ほしょう | 3 | institutional guarantee | An organisation acts as guarantor in return for a fee.
+  - 返還誓約書 | へんかん せいやくしょ | 4 | repayment pledge | A signed promise to repay a student loan.
+  - 学生教育研究災害傷害保険/学研災 | がくせい きょういく けんきゅう さいがい しょうがい ほけん/がっけんさい | 3 | student accident insurance | Covers injuries in classes and other university activities.
+  - 後援会費 | こうえんかいひ | 3 | supporters' association fee | Often collected together with tuition.
+  - 入学許可書 | にゅうがく きょかしょ | 4 | letter of admission | Immigration may ask for it with a student visa application.
+  - 出願 | しゅつがん | 3 | filing an application | Formally applying, usually to a school or for an exam.
+  - 学位記 | がくいき | 3 | degree certificate | Keep the original, because it is rarely reissued.
+  - 修了証 | しゅうりょうしょう | 3 | certificate of completion | Proof that you finished a course.
+  - 教務課/学生課 | きょうむか/がくせいか | 2 | student office | The desk for questions about classes and student life.
+  - 通学定期 | つうがく ていき | 3 | student commuter pass | A cheaper season ticket that needs proof of enrolment.
+  - 科目等履修生 | かもくとう りしゅうせい | 3 | non-degree student | Takes single courses without being on a degree programme.
+  - 研究生 | けんきゅうせい | 3 | research student | Studies under a supervisor without being on a degree programme.
+  - 定期試験 | ていき しけん | 3 | end-of-term exams | Ask in advance what to do if you cannot attend.

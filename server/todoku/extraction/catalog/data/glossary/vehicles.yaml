@@ -46,3 +46,32 @@ terms:
   - 放置車両 | ほうち しゃりょう | 4 | illegally parked vehicle | A vehicle that was left where parking is not allowed.
   - 重課 | じゅうか | 4 | higher tax rate | A surcharge, typically on an older vehicle.
   - 技能検定/卒業検定 | ぎのう けんてい/そつぎょう けんてい | 3 | practical test | Taking it again usually costs extra.
+  - 移転登録 | いてん とうろく | 4 | transfer of registration | Records a vehicle's new owner.
+  - 変更登録 | へんこう とうろく | 3 | change of registered details | Updates a name or address on a register.
+  - 運輸支局 | うんゆ しきょく | 3 | transport branch office | Registers cars and larger motorbikes.
+  - 軽自動車検査協会 | けいじどうしゃ けんさ きょうかい | 3 | light vehicle inspection office | Handles the paperwork for kei cars.
+  - ナンバープレート | なんばー ぷれーと | 2 | number plate | It is handed back when a vehicle is deregistered.
+  - 初度登録/初度検査 | しょど とうろく/しょど けんさ | 2 | first registration | A vehicle's age for tax and insurance is counted from it.
+  - 環境性能割 | かんきょう せいのうわり | 3 | vehicle purchase tax | A tax on acquiring a vehicle, based on its fuel efficiency.
+  - リサイクル預託金 | りさいくる よたくきん | 3 | recycling deposit | Covers the cost of scrapping a car later.
+  - 代車 | だいしゃ | 3 | courtesy car | Lent while yours is at the garage. Check its insurance.
+  - 走行距離 | そうこう きょり | 2 | distance driven | It can affect insurance and servicing.
+  - 運転者限定 | うんてんしゃ げんてい | 3 | named driver limit | Drivers outside it are not insured.
+  - 年齢条件 | ねんれい じょうけん | 3 | age condition | People outside the stated ages are not covered.
+  - 弁護士費用特約 | べんごし ひよう とくやく | 2 | legal costs cover | An insurance option for a lawyer's fees after an accident.
+  - ロードサービス | ろーど さーびす | 2 | breakdown service | Roadside help and towing.
+  - 交通事故証明書 | こうつう じこ しょうめいしょ | 4 | traffic accident certificate | Issued only for an accident that was reported to the police.
+  - 過失割合 | かしつ わりあい | 4 | share of fault | Decides how much of the damage each side bears.
+  - 示談 | じだん | 4 | out-of-court settlement | Hard to change once signed, so get advice first.
+  - 物損事故 | ぶっそん じこ | 3 | damage-only accident | An accident recorded as having no injuries.
+  - 人身事故 | じんしん じこ | 3 | accident with injury | An accident in which someone was hurt.
+  - 免許取消 | めんきょ とりけし | 4 | licence revocation | Driving after it takes effect is a crime.
+  - 外免切替 | がいめん きりかえ | 4 | foreign licence conversion | Exchanging a foreign driving licence for a Japanese one.
+  - 国際運転免許証 | こくさい うんてん めんきょしょう | 3 | international driving permit | Valid in Japan only for a limited time after entry.
+  - 仮免許 | かりめんきょ | 3 | learner's permit | Allows supervised practice on public roads.
+  - 高齢者講習 | こうれいしゃ こうしゅう | 3 | course for older drivers | Taken before an older driver renews a licence.
+  - 運転記録証明書 | うんてん きろく しょうめいしょ | 3 | driving record certificate | Lists recent offences and penalty points.
+  - 速度超過/速度違反 | そくど ちょうか/そくど いはん | 4 | speeding | It brings penalty points and a fine.
+  - 酒気帯び/飲酒運転 | しゅきおび/いんしゅ うんてん | 3 | drink-driving | A crime in Japan, on a bicycle too.
+  - 整備不良 | せいび ふりょう | 3 | unroadworthy condition | Driving a vehicle with such a fault is an offence.
+  - 中断証明書 | ちゅうだん しょうめいしょ | 3 | insurance suspension certificate | Keeps a no-claims grade while you have no car or live abroad.

@@ -49,3 +49,38 @@ terms:
   - 履歴書 | りれきしょ | 3 | CV | In Japan it is usually written on a standard form with a photo.
   - 就職説明会/企業説明会/就職面接会 | しゅうしょく せつめいかい/きぎょう せつめいかい/しゅうしょく めんせつかい | 4 | job fair | Employers meet people who are looking for work.
   - シルバー人材センター | しるばー じんざい せんたー | 3 | work centre for older people | Arranges light, short-term jobs for its members.
+  - 所定労働時間 | しょてい ろうどう じかん | 3 | contracted working hours | The hours set by your contract, before overtime.
+  - 固定残業代/みなし残業 | こてい ざんぎょうだい/みなし ざんぎょう | 4 | fixed overtime pay | Covers a set amount of overtime. Hours beyond it earn extra.
+  - 深夜手当/深夜割増 | しんや てあて/しんや わりまし | 3 | night work premium | Extra wages for work late at night.
+  - 休日出勤/休日労働 | きゅうじつ しゅっきん/きゅうじつ ろうどう | 3 | work on a day off | It may earn extra wages or another day off.
+  - 住宅手当 | じゅうたく てあて | 2 | housing allowance | An employer's help with housing costs, taxed like wages.
+  - 家族手当 | かぞく てあて | 2 | family allowance | An employer's addition to wages for dependants.
+  - 欠勤 | けっきん | 3 | absence from work | A missed working day, which is usually unpaid.
+  - 休職 | きゅうしょく | 4 | leave of absence from work | The job continues, and social insurance is usually still charged.
+  - 復職 | ふくしょく | 3 | return to work | Going back to the job after a long leave.
+  - 休業手当 | きゅうぎょう てあて | 4 | lay-off allowance | Owed by an employer who cancels work for its own reasons.
+  - 介護休業 | かいご きゅうぎょう | 3 | family care leave | Time off work to care for a relative.
+  - 自己都合 | じこ つごう | 4 | personal reasons | When it is the reason for leaving a job, unemployment benefit can start later.
+  - 会社都合 | かいしゃ つごう | 4 | employer's reasons | When it is the reason for leaving a job, unemployment benefit starts sooner.
+  - 退職勧奨 | たいしょく かんしょう | 4 | request to resign | An employee does not have to agree to it.
+  - 退職届/退職願 | たいしょく とどけ/たいしょく ねがい | 4 | letter of resignation | Hard to take back once it is accepted.
+  - 懲戒 | ちょうかい | 4 | disciplinary action | A formal penalty for breaking the rules of a workplace or school.
+  - 有期雇用/有期契約 | ゆうき こよう/ゆうき けいやく | 3 | fixed-term contract | It ends on a set date unless it is renewed.
+  - 無期転換 | むき てんかん | 3 | switch to a permanent contract | Long-serving fixed-term staff can ask for it.
+  - 正社員 | せいしゃいん | 2 | permanent employee | A regular employee whose contract has no end date.
+  - 契約社員 | けいやく しゃいん | 2 | contract employee | An employee hired for a fixed term.
+  - 派遣先 | はけんさき | 3 | client workplace | Where an agency worker is sent to work.
+  - 派遣元 | はけんもと | 3 | staffing agency | The legal employer of an agency worker.
+  - 辞令 | じれい | 4 | notice of appointment | An employer's formal notice of a new post, place or salary.
+  - 転勤 | てんきん | 3 | job transfer | A move to another office of the same employer.
+  - 出向 | しゅっこう | 3 | secondment | Working at another company on your employer's orders.
+  - 昇給 | しょうきゅう | 3 | salary increase | A rise in basic wages.
+  - 最低賃金 | さいてい ちんぎん | 3 | minimum wage | Set for each prefecture, and the same for foreign workers.
+  - 労働基準監督署 | ろうどう きじゅん かんとくしょ | 2 | labour standards office | Handles unpaid wages, working hours and work injuries.
+  - 求職活動 | きゅうしょく かつどう | 3 | looking for work | Some benefits and childcare places need a record of it.
+  - 採用通知 | さいよう つうち | 4 | notice of acceptance | Says that you were chosen for a job or scholarship.
+  - 秘密保持 | ひみつ ほじ | 3 | confidentiality | A duty not to pass on certain information.
+  - 副業 | ふくぎょう | 3 | side job | It may need permission from your employer or from immigration.
+  - 業務委託 | ぎょうむ いたく | 2 | contracted-out work | Work done by a freelancer or outside firm, not an employee.
+  - 通勤災害 | つうきん さいがい | 2 | commuting injury | It falls under workers' accident insurance, not health insurance.
+  - 産業医 | さんぎょうい | 2 | company doctor | Advises an employer and its staff on health at work.
