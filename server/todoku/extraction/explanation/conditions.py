@@ -4,6 +4,7 @@ from todoku.extraction.catalog.classification import Classification
 from todoku.extraction.catalog.document_type import DocumentType, Trait
 from todoku.extraction.catalog.letter_text import LetterText
 from todoku.extraction.explanation.billing_facts import has_negative_total
+from todoku.extraction.explanation.language import is_written_in_english
 from todoku.extraction.explanation.wording import load_patterns
 from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.selected_fields import Doubt, SelectedFields
@@ -29,6 +30,7 @@ def evaluate_conditions(
         **_evaluate_fields(fields, action),
         **_evaluate_type(classification.document_type, action),
         CREDIT: is_credit,
+        "english": is_written_in_english(letter),
         "several_bills": classification.has_several_bills,
         "warning_sign": classification.warning_sign is not None,
         "urgent": classification.is_urgent,

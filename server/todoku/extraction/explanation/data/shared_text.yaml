@@ -65,6 +65,9 @@ summary_details:
     - when: asks_call
       unless: recognized
       text: It seems to ask you to get in touch.
+    - when: english
+      unless: recognized
+      text: It does not seem to be in Japanese, so check it yourself for any request, date or amount.
     - unless: [recognized, direct_debit, refund, paid]
       text: We found no clear request in it, but it may still need an answer.
   consequence:
@@ -275,7 +278,10 @@ fallback_step: Keep this letter, and ask the sender if anything is unclear.
 
 contact_steps:
   help:
-    - unless: recognized
+    - when: english
+      unless: recognized
+      text: Read the letter itself to be sure what it asks.
+    - unless: [recognized, english]
       text: Show the letter to someone who reads Japanese, or to city hall, to be sure what it asks.
   phone:
     - unless: [hidden_phone, warning_sign]

@@ -42,7 +42,10 @@
     - when: decided_without_documents
       text: If they do not arrive in time, it decides without them.
   steps:
-    - Go through the list today with someone who reads Japanese. Some certificates take days to get.
+    - when: english
+      text: Go through the list today. Some certificates take days to get.
+    - unless: english
+      text: Go through the list today with someone who reads Japanese. Some certificates take days to get.
     - Send or take everything to the office on the letter, quoting your application number (申請番号). Call before the deadline if you need more time.
   guides: [renewing-period-of-stay]
   phrase: ask_documents

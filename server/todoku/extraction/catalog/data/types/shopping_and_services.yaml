@@ -102,7 +102,10 @@
   summary:
     - This confirms an appointment at a hospital or clinic.
   steps:
-    - Ask the clinic, or someone who reads Japanese, about any instructions on food, drink and medicines before the day.
+    - when: english
+      text: Check the letter for any instructions on food, drink and medicines before the day.
+    - unless: english
+      text: Ask the clinic, or someone who reads Japanese, about any instructions on food, drink and medicines before the day.
   phrase: reschedule
 
 - id: optional_payment_offer
