@@ -4,13 +4,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from itertools import pairwise
+from typing import Any
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
 from todoku.extraction.catalog.keyword_matching import count_keywords
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.catalog.pattern_expansion import expand_pattern
 from todoku.extraction.catalog.text_pattern import TextPattern
 
 SCAM_THRESHOLD = 5
@@ -37,6 +39,17 @@ class ScamRules(DataModel):
     indicators: list[WeightedPattern]
     """The reader sees each `gloss` as a warning sign."""
     counter_indicators: list[WeightedPattern]
+
+    @model_validator(mode="before")
+    @classmethod
+    def expand_indicator_patterns(cls, data: dict[str, Any]) -> dict[str, Any]:
+        fields = dict(data)
+        synonyms = fields.pop("synonyms", {})
+        fields["indicators"] = [
+            {**indicator, "pattern": expand_pattern(indicator["pattern"], synonyms)}
+            for indicator in fields["indicators"]
+        ]
+        return fields
 
 
 @dataclass(frozen=True)
