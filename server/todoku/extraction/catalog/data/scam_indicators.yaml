@@ -7,7 +7,7 @@
 
 synonyms:
   # A cash machine.
-  atm: ATM|自動(預け?払い?|支払)機|(キャッシュ|CD)(サービス)?コーナー|(銀行|コンビニ|郵便局)の(機械|端末)|無人(機|端末|出張所)
+  atm: ATM|自動(預け?払い?|支払)機|(キャッシュ|CD)(サービス)?コーナー|(銀行|郵便局)の機械|無人出張所
   # A messaging app.
   chat_app: LINE|Telegram|テレグラム|WhatsApp|WeChat|微信|Signal|Messenger|Zalo|カカオトーク|SNS
   # A charge that is said to release money or goods.
@@ -73,7 +73,7 @@ indicators:
     weight: 4
     context: {キャッシュカード: bank card, クレジット: credit card, 口座: bank account, バンキング: online banking}
     example: 口座番号と暗証番号をご記入ください。
-    pattern: <secret>.{0,25}(記入|書いて|書き、|のメモを(封筒|同封)|お知らせ(くだ|下さ|いただ)|お伝え|返送|お聞き|お伺い|ご回答)|(カード番号|口座番号).{0,30}(暗証番号|セキュリティー?コード).{0,20}入力|^(現在の|カード|キャッシュカードの?)?(暗証番号|セキュリティー?コード)(\(.{0,8}\))?:?$
+    pattern: <secret>.{0,25}(記入|書いて|書き、|お書き(くだ|下さ)|のメモを(封筒|同封)|お知らせ(くだ|下さ|いただ)|お伝え|返送|お聞き|お伺い|ご回答)|(カード番号|口座番号).{0,30}(暗証番号|セキュリティー?コード).{0,20}入力|^(現在の|カード|キャッシュカードの?)?(暗証番号|セキュリティー?コード)(\(.{0,8}\))?:?$
     unless: 電子証明書|マイナ|住民基本台帳|署名用|窓口|端末|不要|ません
   - gloss: Asks you to hand over or post your bank card
     weight: 4
@@ -172,7 +172,7 @@ indicators:
     unless: ドライバー|配達員|ご利用|ご契約|対象
   - gloss: Asks you to get in touch by chat app or free e-mail
     weight: 3
-    context: [official_sender, {ビザ: visa, 審査官: examiner}]
+    context: [official_sender, {審査官: examiner}]
     example: LINE IDを追加してご連絡ください。
     pattern: LINE ?(の)?ID|LINE(で|にて|から|へ|のみ).{0,12}(担当|ご?連絡|送)|担当.{0,8}LINE|Telegram|テレグラム|WhatsApp|WeChat|SNS(へ|に|で).{0,4}(送|連絡)|@(gmail|yahoo|outlook|hotmail|proton)
     unless: 公式
@@ -392,13 +392,13 @@ indicators:
     example: 返金はLINEで行います。
     pattern:
       - (返金|還付|払い?戻し?)(手続き?)?は.{0,6}(<chat_app>(で(?!も)|にて|のみ)|(ペイ|Pay)(で)?のみ)
-      - (数字|コード|番号)を入力.{0,8}送金
+      - 伝え(する|る)(数字|コード|番号)を入力.{0,8}送金
   - gloss: Asks you to share your screen or be questioned by video
     weight: 3
     context: {返金: refund, 逮捕: arrest, 捜査: investigation}
     example: 画面共有をお願いします。
     pattern:
-      - (画面を?共有|遠隔操作).{0,12}(お願い|くだ|下さ)
+      - 画面を?共有.{0,12}(お願い|くだ|下さ)
       - (ビデオ通話|テレビ電話|<chat_app>).{0,8}(取り?調べ|事情聴取|捜査)
   - gloss: Collects a fine by link or bank transfer
     weight: 4
@@ -447,7 +447,7 @@ indicators:
       - 許可を確実に.{0,24}<pay>|(料金|謝礼|現金)を(審査官|入管職員)に
   - gloss: Asks for a fee before you can receive winnings
     weight: 3
-    context: {賞金: prize money, 当選金: winnings, 当せん金: lottery winnings}
+    context: {懸賞金: sweepstake money, 当選金: winnings, 当せん金: lottery winnings}
     example: 手続料の郵便為替をお送りください。
     pattern:
       - <fee>.{0,16}(為替|現金|切手).{0,8}(お送り|同封|郵送)
