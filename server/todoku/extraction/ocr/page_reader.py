@@ -47,7 +47,8 @@ class PageReader:
         for index, photo in enumerate(photos):
             if is_too_small(photo):
                 raise ExtractionError(FailureCode.PAGE_TOO_SMALL, index)
-        pages = [self._read_page(photo, index) for index, photo in enumerate(photos)]
+        # Popping frees each photo once its page is read.
+        pages = [self._read_page(photos.pop(0), index) for index in range(len(page_images))]
         if not any(page.lines for page in pages):
             raise ExtractionError(FailureCode.NO_TEXT, page_index=0)
         return pages
