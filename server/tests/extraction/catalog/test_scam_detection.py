@@ -198,6 +198,14 @@ def test_one_strong_indicator_is_a_warning_sign_without_a_flag():
     assert classification.warning_sign == "Asks for a transfer to a private person's account"
 
 
+def test_flag_near_the_threshold_is_borderline():
+    assert classify_layout(SCAMS["delivery"]).is_borderline_scam
+
+
+def test_flag_with_several_strong_indicators_is_not_borderline():
+    assert not classify_layout(SCAMS["utility"]).is_borderline_scam
+
+
 def test_strongest_warning_sign_comes_first():
     indicators = classify_layout(SCAMS["utility"]).scam_indicators
 

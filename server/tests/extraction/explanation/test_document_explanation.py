@@ -161,6 +161,14 @@ def test_urgent_wording_is_given_as_the_reason():
     assert "It is urgent because it names a day on which the service will be cut off." in summary
 
 
+def test_uncertain_scam_warns_of_a_possible_deadline():
+    layout = "# 未納料金のお知らせ\n本日中にギフトカードを購入し、番号をお伝えください。"
+
+    explanation = explain_layout(layout, SelectedFields(doubts=frozenset({Doubt.SCAM_UNCERTAIN})))
+
+    assert "may have a deadline" in list_steps(explanation)[0]
+
+
 def test_suspected_scam_never_shows_its_own_number():
     layout = """
         # 未納料金のお知らせ

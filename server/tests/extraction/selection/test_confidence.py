@@ -95,6 +95,12 @@ def test_one_scam_warning_sign_is_doubted():
     assert fields.doubts == {Doubt.SCAM_WARNING_SIGN}
 
 
+def test_borderline_scam_flag_is_doubted():
+    priors = replace(BILL, is_suspected_scam=True, is_borderline_scam=True)
+
+    assert select_from_layout(CLEAR_BILL, priors=priors).doubts == {Doubt.SCAM_UNCERTAIN}
+
+
 def test_values_that_a_fraud_warning_quotes_are_dropped_with_a_doubt():
     fields = select_from_layout(CLEAR_BILL, priors=replace(INFORMATION, quotes_other_letters=True))
 

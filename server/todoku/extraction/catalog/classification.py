@@ -25,6 +25,8 @@ class Classification:
     printed_title: str | None = None
     scam_indicators: tuple[str, ...] = ()
     """Warning signs in English. Empty unless the letter is a suspected scam."""
+    is_borderline_scam: bool = False
+    """The letter is a suspected scam on barely enough evidence."""
     warning_sign: str | None = None
     """A strong scam indicator, in English, of a letter that is not a suspected scam."""
     urgency_reason: str | None = None
@@ -46,10 +48,15 @@ def classify_document(lines: Sequence[TextLine]) -> Classification:
     """Classify a letter from the `lines` of all its pages, in reading order."""
     letter = build_letter_text(lines)
     assessment = assess_scam(letter)
-    if scam_indicators := assessment.indicators:
+    if assessment.indicators:
         scam_type = _select_scam_type(letter)
-        printed_title = _select_title(letter, scam_type)
-        return Classification(scam_type, scam_type.category, printed_title, scam_indicators)
+        return Classification(
+            document_type=scam_type,
+            category=scam_type.category,
+            printed_title=_select_title(letter, scam_type),
+            scam_indicators=assessment.indicators,
+            is_borderline_scam=assessment.is_borderline,
+        )
 
     candidate_types = [entry for entry in load_document_types().values() if not entry.is_scam]
     matches = rank_types(letter, candidate_types)

@@ -16,6 +16,8 @@ from todoku.extraction.catalog.pattern_expansion import expand_pattern
 from todoku.extraction.catalog.text_pattern import TextPattern
 
 SCAM_THRESHOLD = 5
+# A flag hides the deadline, so the reader is asked to verify a flag with a lower weight.
+CLEAR_SCAM_THRESHOLD = 7
 # Reached without pressure, by one strong indicator or two unusual ones.
 WARNING_THRESHOLD = 3
 # Real demand letters apply pressure too, so no amount of it can flag a letter.
@@ -56,6 +58,8 @@ class ScamRules(DataModel):
 class ScamAssessment:
     indicators: tuple[str, ...] = ()
     """The glosses of the indicators that flag the letter, strongest first."""
+    is_borderline: bool = False
+    """The letter is flagged, with a weight below `CLEAR_SCAM_THRESHOLD`."""
     warning_sign: str | None = None
     """The gloss of the strongest indicator of a letter that is doubtful but not flagged."""
 
@@ -82,8 +86,12 @@ def assess_scam(letter: LetterText) -> ScamAssessment:
     weights = [indicator.weight for indicator in indicators]
     pressure = weights.count(PRESSURE_WEIGHT) * PRESSURE_WEIGHT
     net_weight = sum(weights) - pressure - counter_weight
-    if net_weight + min(pressure, MAX_TOTAL_PRESSURE) >= SCAM_THRESHOLD:
-        return ScamAssessment(indicators=glosses[:MAX_SHOWN_INDICATORS])
+    total_weight = net_weight + min(pressure, MAX_TOTAL_PRESSURE)
+    if total_weight >= SCAM_THRESHOLD:
+        return ScamAssessment(
+            indicators=glosses[:MAX_SHOWN_INDICATORS],
+            is_borderline=total_weight < CLEAR_SCAM_THRESHOLD,
+        )
     return ScamAssessment(warning_sign=glosses[0] if net_weight >= WARNING_THRESHOLD else None)
 
 

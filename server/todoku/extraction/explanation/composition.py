@@ -35,10 +35,10 @@ def compose_summary(document_type: DocumentType | None, context: RenderContext) 
 
 def compose_steps(document_type: DocumentType | None, context: RenderContext) -> list[str]:
     own_steps = render_templates(document_type.steps if document_type else (), context)
-    if document_type and document_type.is_scam:
-        return own_steps
-
     shared = load_shared_text()
+    if document_type and document_type.is_scam:
+        return [*render_templates(shared.uncertain_scam_steps, context), *own_steps]
+
     steps = [
         *render_first_of_each(shared.opening_steps.values(), context),
         *own_steps,

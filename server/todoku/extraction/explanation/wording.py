@@ -25,6 +25,7 @@ class SharedText(DataModel):
     opening_steps: TemplateGroups
     action_steps: TemplateGroups
     payment_steps: TemplateGroups
+    uncertain_scam_steps: list[Template]
     fallback_step: str
     contact_steps: TemplateGroups
     phrases_by_condition: dict[str, NamedPhrase]

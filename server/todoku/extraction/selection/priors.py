@@ -17,6 +17,7 @@ class Priors:
     is_broad: bool = False
     is_recognized: bool = True
     is_suspected_scam: bool = False
+    is_borderline_scam: bool = False
     has_warning_sign: bool = False
     has_several_bills: bool = False
     quotes_other_letters: bool = False
@@ -35,6 +36,7 @@ def derive_priors(classification: Classification) -> Priors:
         is_information_only=document_type.is_information_only,
         is_broad=document_type.is_broad,
         is_suspected_scam=classification.is_suspected_scam,
+        is_borderline_scam=classification.is_borderline_scam,
         has_warning_sign=has_warning_sign,
         has_several_bills=classification.has_several_bills,
         quotes_other_letters=document_type.quotes_other_letters,

@@ -18,6 +18,7 @@ class Doubt(StrEnum):
 
     UNKNOWN_DOCUMENT_TYPE = "unknown_document_type"
     SCAM_WARNING_SIGN = "scam_warning_sign"
+    SCAM_UNCERTAIN = "scam_uncertain"
     SEVERAL_BILLS = "several_bills"
     DEADLINE_MISSING = "deadline_missing"
     DEADLINE_UNCERTAIN = "deadline_uncertain"

@@ -7,9 +7,9 @@ from datetime import date
 
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import AmountKind, DeadlineKind
+from todoku.extraction.selection.amounts.amount_kinds import score_amount_kinds
 from todoku.extraction.selection.amounts.letter_amounts import collect_amounts
 from todoku.extraction.selection.amounts.payment import PaymentChoice, select_payment
-from todoku.extraction.selection.amounts.statements import score_amount_kinds
 from todoku.extraction.selection.amounts.totals import prefer_totals
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import split_into_cells
@@ -34,10 +34,12 @@ from todoku.extraction.selection.installments.schedule import (
     find_schedule,
 )
 from todoku.extraction.selection.priors import Priors, apply_presence_request
+from todoku.extraction.selection.statements import list_statements
 
 
 @dataclass(frozen=True)
 class ValueSelection:
+    statements: Sequence[str]
     dates: LetterDates
     amounts: Sequence[Candidate[int]]
     payment: PaymentChoice
@@ -58,7 +60,8 @@ def select_values(
     dates = collect_dates(grid, letter_text, scan_date)
     amounts = collect_amounts(grid, letter_text)
     schedule = find_schedule(dates, amounts, grid)
-    kind_scores = score_amount_kinds(grid, priors)
+    statements = list_statements(grid)
+    kind_scores = score_amount_kinds(statements, priors)
     payment = select_payment(
         amounts=prefer_totals(amounts, grid),
         scheduled_amounts=[installment.amount for installment in schedule.unpaid_installments],
@@ -66,6 +69,7 @@ def select_values(
         priors=priors,
     )
     selection = ValueSelection(
+        statements=statements,
         dates=dates,
         amounts=amounts,
         payment=payment,

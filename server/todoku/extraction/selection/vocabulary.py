@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.rules import Modifier, Rule, RuleSet, Wording
 from todoku.extraction.selection.weights import DATA_DIRECTORY
 
@@ -35,6 +36,7 @@ class Markers(DataModel):
     billing_month: Wording
     paid_mark: Wording
     paid_note: Wording
+    payment_slip: Wording
     payment_date_label: Wording
     paid_amount_label: Wording
     schedule_total_label: Wording
@@ -48,6 +50,27 @@ class Markers(DataModel):
     contact_details: Wording
 
 
+class KindSignal(Wording):
+    doubted_kinds: tuple[AmountKind, ...] = ()
+    """These kinds need corroboration."""
+    contradicted_kinds: tuple[AmountKind, ...] = ()
+    """These kinds are doubted even if other statements support them."""
+
+
+class ComplicationRules(DataModel):
+    boilerplate: Wording
+    """A statement that matches is never a signal."""
+    amount_signals: tuple[Wording, ...]
+    deadline_signals: tuple[Wording, ...]
+    kind_signals: tuple[KindSignal, ...]
+    net_amount_label: Wording
+    adjustment_label: Wording
+    new_date_label: Wording
+    new_date_prefix: Wording
+    new_date_phrase: Wording
+    debit_retry: Wording
+
+
 @dataclass(frozen=True)
 class Vocabulary:
     deadline: RuleSet
@@ -59,6 +82,7 @@ class Vocabulary:
     issuer: IssuerRules
     line_breaks: LineBreaks
     markers: Markers
+    complications: ComplicationRules
 
 
 @cache
@@ -73,4 +97,5 @@ def load_vocabulary() -> Vocabulary:
         issuer=load_data_file(DATA_DIRECTORY / "issuer.yaml", IssuerRules),
         line_breaks=load_data_file(DATA_DIRECTORY / "line_breaks.yaml", LineBreaks),
         markers=load_data_file(DATA_DIRECTORY / "markers.yaml", Markers),
+        complications=load_data_file(DATA_DIRECTORY / "complications.yaml", ComplicationRules),
     )

@@ -94,7 +94,10 @@ class ConfidenceWeights(DataModel):
     reread_ocr_score: float
     min_reading_score: float
     min_unused_label_score: float
+    max_incidental_kind_score: float
     unused_label: float
+    complication: float
+    borderline_scam: float
     unknown_type: float
     conflict: float
     minimum: float

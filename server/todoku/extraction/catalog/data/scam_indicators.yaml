@@ -1,7 +1,8 @@
 # A letter is a suspected scam when its indicators outweigh its counter-indicators by 5 or more.
 # Weights: 4 for what no real sender does, 3 for what is very unusual, 2 for what is unusual,
 # and 1 for pressure that real demand letters also apply. Pressure counts for 2 at most in all.
-# Below that, 3 or more without pressure shows a warning and lowers confidence.
+# A flag with less than 7 lowers confidence.
+# Without a flag, 3 or more without pressure shows a warning and lowers confidence.
 # Each indicator's gloss completes the sentence "It …".
 # An indicator's pattern may be a list of alternatives, and <name> stands for a group of synonyms.
 

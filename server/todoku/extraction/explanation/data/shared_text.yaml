@@ -274,6 +274,10 @@ payment_steps:
     - when: paid
       text: Keep it as your proof of payment.
 
+uncertain_scam_steps:
+  - when: scam_uncertain
+    text: Have this letter checked today. We are not sure that it is a scam, and a real letter may have a deadline.
+
 fallback_step: Keep this letter, and ask the sender if anything is unclear.
 
 contact_steps:

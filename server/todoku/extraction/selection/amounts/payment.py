@@ -10,7 +10,7 @@ from todoku.extraction.selection.candidates import Candidate, rank_candidates
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.weights import load_weights
 
-_MONEY_KINDS = (AmountKind.DUE, AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID)
+MONEY_KINDS = (AmountKind.DUE, AmountKind.DIRECT_DEBIT, AmountKind.REFUND, AmountKind.PAID)
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,7 @@ def select_payment(
 ) -> PaymentChoice:
     if any(total.value < 0 for total in _list_nonpositive_totals(amounts)):
         # Whatever shows that this is a bill also shows that its negative total is a refund.
-        bill_score = max(kind_scores[kind] for kind in _MONEY_KINDS)
+        bill_score = max(kind_scores[kind] for kind in MONEY_KINDS)
         kind_scores = {**kind_scores, AmountKind.REFUND: bill_score}
     if max(AmountKind, key=lambda kind: kind_scores[kind]) is AmountKind.DIRECT_DEBIT:
         amounts = prefer_first_debit(amounts, scheduled_amounts)
@@ -53,7 +53,7 @@ def select_payment(
     no_payment = _Hypothesis(None, AmountKind.NONE, _score_no_payment(amounts, kind_scores, priors))
     hypotheses = [no_payment] + [
         _Hypothesis(candidate, kind, candidate.score + kind_scores[kind])
-        for kind in _MONEY_KINDS
+        for kind in MONEY_KINDS
         for candidate in rank_candidates(_list_candidates(amounts, kind))
     ]
     best = max(hypotheses, key=lambda hypothesis: hypothesis.score)
@@ -74,7 +74,7 @@ def _measure_kind_margin(
     if best.candidate is None:
         return margin
     # A well labeled amount can win although the letter as a whole speaks for another kind.
-    rival_score = max(kind_scores[kind] for kind in _MONEY_KINDS if kind is not best.kind)
+    rival_score = max(kind_scores[kind] for kind in MONEY_KINDS if kind is not best.kind)
     deficit = rival_score - kind_scores[best.kind]
     return min(margin, load_weights().payment.tolerated_statement_deficit - deficit)
 

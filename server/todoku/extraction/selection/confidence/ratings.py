@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.confidence.arithmetic import contradicts_other_amounts
+from todoku.extraction.selection.confidence.complications import find_complication_doubts
 from todoku.extraction.selection.confidence.missing_values import (
     is_amount_missing,
     is_deadline_missing,
@@ -29,12 +30,15 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
     }
     ratings = {doubt: weights.conflict for doubt, applies in conflicts.items() if applies} | {
         Doubt.UNKNOWN_DOCUMENT_TYPE: 1 if priors.is_recognized else weights.unknown_type,
+        Doubt.SCAM_UNCERTAIN: weights.borderline_scam if priors.is_borderline_scam else 1,
         Doubt.DEADLINE_UNCERTAIN: _rate_deadline(selection),
         Doubt.AMOUNT_UNCERTAIN: _rate_amount(selection),
         Doubt.AMOUNT_KIND_UNCERTAIN: _rate_surplus(
             selection.payment.kind_margin - weights.sufficient_kind_margin
         ),
     }
+    for doubt in find_complication_doubts(selection):
+        ratings[doubt] = min(ratings[doubt], weights.complication)
     return {
         doubt: round(min(max(rating, weights.minimum), weights.maximum), 2)
         for doubt, rating in ratings.items()

@@ -41,6 +41,10 @@ paid_note:
     meaning: an apology in case the payment crossed with the letter
     example: 行き違いで納付済みの場合
     pattern: 場合|行き?違
+payment_slip:
+  meaning: a part of a payment slip, such as the stub, the stamp box or the barcode's digits
+  example: 領収日付印
+  pattern: 日[付附]印|払込取扱票|(領収|納入|納付|受託\))済通知書|原符|店舗控|収納印|\(91\)9[0-9]{5}
 payment_date_label:
   meaning: date on which a payment was received
   example: 領収日

@@ -1,18 +1,17 @@
 """Weigh how a letter's money moves, by what the letter says and by its type."""
 
+from collections.abc import Sequence
+
 from todoku.extraction.result import AmountKind
-from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.priors import Priors
-from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 _BILL_KINDS = {AmountKind.DUE, AmountKind.DIRECT_DEBIT}
 
 
-def score_amount_kinds(grid: Grid, priors: Priors) -> dict[AmountKind, float]:
-    scores = _score_statements(grid)
+def score_amount_kinds(statements: Sequence[str], priors: Priors) -> dict[AmountKind, float]:
+    scores = score_statements(statements)
     return {
         kind: score + _weigh_prior(kind, priors, is_stated=score > scores[AmountKind.NONE])
         for kind, score in scores.items()
@@ -32,9 +31,8 @@ def _weigh_prior(kind: AmountKind, priors: Priors, is_stated: bool) -> float:
     return weights.information_only if priors.is_information_only else weights.usually_no_payment
 
 
-def _score_statements(grid: Grid) -> dict[AmountKind, float]:
+def score_statements(statements: Sequence[str]) -> dict[AmountKind, float]:
     """Return the evidence for each amount kind. A rule counts once, however often it matches."""
-    statements = [canonicalize_text(text) for text in _list_statements(grid)]
     rules = [
         rule
         for rule in load_vocabulary().payment_statements.rules
@@ -45,30 +43,3 @@ def _score_statements(grid: Grid) -> dict[AmountKind, float]:
         kind: min(sum(rule.weight for rule in rules if kind in rule.kinds), max_score)
         for kind in AmountKind
     }
-
-
-def _list_statements(grid: Grid) -> list[str]:
-    """Return the sentences that apply to every reader, and each table cell as `label:text`."""
-    first_cells = {cell.line: cell for cell in reversed(grid.cells)}.values()
-    sentences = [
-        sentence
-        for cell in first_cells
-        if not _is_for_some_readers(cell, grid)
-        for sentence in cell.line.text.split("。")
-    ]
-    table_entries = [
-        f"{label.text}:{cell.line.text}"
-        for cell in grid.cells
-        if not cell.is_in_prose
-        for label in (grid.find_left(cell), grid.find_above(cell))
-        if label and label.line is not cell.line and label.has_words and not label.is_in_prose
-    ]
-    return sentences + table_entries
-
-
-def _is_for_some_readers(cell: Cell, grid: Grid) -> bool:
-    """A heading beside or above the paragraph limits whom it applies to."""
-    audience = load_vocabulary().markers.audience_heading
-    neighbors = [*grid.list_row(cell), grid.find_above(cell)] if cell.is_in_prose else []
-    headings = (other.text for other in neighbors if other and other.box.left < cell.box.center_x)
-    return any(map(audience.occurs_in, headings))
