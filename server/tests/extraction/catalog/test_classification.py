@@ -160,3 +160,7 @@ def test_certificate_listed_on_a_receipt_is_not_the_type():
 @given(st.text(alphabet="# |\n。(督促状市民税請求書のお知らせ0-円", max_size=60))
 def test_any_text_gets_a_category(layout):
     assert classify_layout(layout).category in Category
+
+
+def test_finalized_subsidy_is_a_decision_and_not_a_guide():
+    assert get_type_id("# 住宅改修補助金交付確定通知書") == "benefit_decision"

@@ -1,5 +1,6 @@
 """Find the text that may label a value: before it, to its left and above it."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -20,6 +21,9 @@ MAX_STACKED_LINE_LENGTH = 10
 # In line heights.
 MAX_ALIGNMENT_ERROR = 1.5
 MAX_ROW_TYPE_RUN_COUNT = 2
+
+# Words, then a note with a number in it: 補助金額(5分の1), "subsidy (one fifth)".
+_ANNOTATED_LABEL = re.compile(r"[^0-9()]{2,}\([^()]*[0-9][^()]*\)")
 
 
 class Link(StrEnum):
@@ -67,6 +71,8 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
     for cell in path:
         if cell.is_in_prose and cell.line is not value.line:
             return None
+        if link is Link.ROW and cell.line is not value.line and _is_in_annotated_label(cell):
+            return Label(cell.line.text, cell.line.box, link, tuple(values[1:]))
         if cell.match:
             values.append(cell)
         elif cell.has_words and cell.line is not value.line and not _is_table_entry(cell):
@@ -82,6 +88,11 @@ def _find_table_label(value: Cell, path: Iterable[Cell], link: Link, grid: Grid)
     return None
 
 
+def _is_in_annotated_label(cell: Cell) -> bool:
+    """`cell` is a fragment of a label that was split at a value inside its parentheses."""
+    return not cell.is_whole_line and bool(_ANNOTATED_LABEL.fullmatch(cell.line.text))
+
+
 def _is_table_entry(cell: Cell) -> bool:
     markers = load_vocabulary().markers
     return markers.table_entry.occurs_in(cell.text) or markers.paid_mark.occurs_in(cell.text)
@@ -95,6 +106,9 @@ def _reaches_value(label: Cell, values: Sequence[Cell], link: Link, grid: Grid) 
         # Amounts, a date, then more amounts: the row has crossed into a neighboring table.
         type_runs = list(groupby(type(value.match) for value in values))
         return len(type_runs) <= MAX_ROW_TYPE_RUN_COUNT
+    # A before-and-after table mixes quantities, amounts and dates, which are aligned differently.
+    if load_vocabulary().markers.revision_header.occurs_in(label.text):
+        return True
     is_one_column = not any(starmap(_is_misaligned, pairwise(values)))
     return is_one_column and not _has_row_value(label, values[0], grid)
 

@@ -44,6 +44,8 @@ class Markers(DataModel):
     audience_heading: Wording
     presence_request: Wording
     table_entry: Wording
+    superseded_label: Wording
+    revision_header: Wording
     surcharge_label: Wording
     charge_label: Wording
     deduction_label: Wording

@@ -94,6 +94,7 @@ class ConfidenceWeights(DataModel):
     reread_ocr_score: float
     min_reading_score: float
     min_unused_label_score: float
+    min_explicit_refund_score: float
     max_incidental_kind_score: float
     unused_label: float
     complication: float

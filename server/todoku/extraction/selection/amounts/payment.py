@@ -108,11 +108,25 @@ def _list_nonpositive_totals(amounts: Sequence[Candidate[int]]) -> list[Candidat
 def _list_candidates(amounts: Sequence[Candidate[int]], kind: AmountKind) -> list[Candidate[int]]:
     """Return the amounts that can be of `kind`, scored as that kind."""
     specific_label = load_weights().payment.specific_label
+    min_score = _score_zero_refund(amounts) if kind is AmountKind.REFUND else 0
     return [
         amount.add_score(specific_label) if amount.kinds == (kind,) else amount
         for amount in map(_resolve_sign, amounts)
-        if amount.value > 0 and amount.score > 0 and amount.allows_kind(kind)
+        if amount.value > 0
+        and amount.score > 0
+        and amount.score >= min_score
+        and amount.allows_kind(kind)
     ]
+
+
+def _score_zero_refund(amounts: Sequence[Candidate[int]]) -> float:
+    """A refund printed as zero rules out each amount with a weaker label, such as "overpaid"."""
+    scores = (
+        amount.score
+        for amount in filter(_is_labeled_as_refund, amounts)
+        if amount.value == 0 and not any(other.value for other in list_siblings(amount, amounts))
+    )
+    return max([0, *scores])
 
 
 def _resolve_sign(amount: Candidate[int]) -> Candidate[int]:

@@ -39,7 +39,16 @@ def prefer_totals(amounts: Sequence[Candidate[int]], grid: Grid) -> list[Candida
             by_cell[total.cell] = _raise_above(by_cell[total.cell], principals).raise_score_to(
                 load_weights().amount.total_with_surcharge
             )
-    return list(by_cell.values())
+    return [amount for amount in by_cell.values() if not _is_decrease(amount, amounts)]
+
+
+def _is_decrease(amount: Candidate[int], amounts: Sequence[Candidate[int]]) -> bool:
+    """`amount` is the new total less the old one. The bill shrinks, but nothing is paid back."""
+    superseded_label = load_vocabulary().markers.superseded_label
+    values = {other.value for other in amounts}
+    return amount.value < 0 and any(
+        old.value + amount.value in values and old.has_label(superseded_label) for old in amounts
+    )
 
 
 def _may_be_total(amount: Candidate[int]) -> bool:

@@ -57,5 +57,11 @@ def list_competing_dates(selection: ValueSelection) -> list[Candidate[date]]:
 def _is_sum_of_money(amount: Candidate[int]) -> bool:
     match = amount.cell.match
     has_currency_mark = isinstance(match, AmountMatch) and match.has_currency_mark
-    is_plausible = abs(amount.value) >= load_weights().amount.min_plausible_yen
+    weights = load_weights()
+    is_zero_total = (
+        amount.value == 0
+        and amount.score >= weights.payment.min_zero_total_score
+        and not is_adjustment(amount)
+    )
+    is_plausible = is_zero_total or abs(amount.value) >= weights.amount.min_plausible_yen
     return is_plausible and (has_currency_mark or "," in amount.cell.text)

@@ -51,9 +51,11 @@ def is_deadline_corroborated(
 
 
 def is_kind_corroborated(selection: ValueSelection) -> bool:
-    """The letter's own statements decide the kind, without the help of the document type."""
+    """A slip, a label or the letter's statements decide the kind, without the document type."""
     kind = selection.payment.kind
     if kind is AmountKind.DUE and _has_payment_slip(selection):
+        return True
+    if kind is AmountKind.REFUND and _has_explicit_refund_label(selection):
         return True
     scores = score_statements(selection.statements)
     rival_score = max(scores[other] for other in MONEY_KINDS if other is not kind)
@@ -77,6 +79,18 @@ def is_marked_as_new(day: Candidate[date]) -> bool:
         day.has_label(rules.new_date_label)
         or rules.new_date_prefix.occurs_in(day.context.text_before)
         or rules.new_date_phrase.occurs_in(day.context.text_after)
+    )
+
+
+def _has_explicit_refund_label(selection: ValueSelection) -> bool:
+    """The selected amount is printed as a refund, and not inferred from a minus sign."""
+    selected = selection.payment.candidate
+    min_score = load_weights().confidence.min_explicit_refund_score
+    return selected is not None and any(
+        copy.value == selected.value
+        and copy.kinds == (AmountKind.REFUND,)
+        and copy.score >= min_score
+        for copy in selection.amounts
     )
 
 

@@ -60,7 +60,7 @@ labels:
     example: 今回ご請求額
     pattern: >-
       (今回|今月|当月|差引|合計|総)(請求|支払|納付|納入|払込|振込|納)(予定)?(金額|税額|額|保険料額?|料金)
-      |(請求|支払|納付|納入|払込|振込|未納|滞納|未払)(金?額)?(合計|総)(金額|額)?
+      |(請求|支払|納付|納入|払込|振込|未納|滞納|未払)(金?額)?(合計|総)(金額|額)?|^(請求|納付|納入)残額
     weight: 10
   - meaning: amount billed
     example: ご請求金額
@@ -77,7 +77,7 @@ labels:
     weight: 8.5
   - meaning: unpaid amount
     example: 未納額
-    pattern: (未納|滞納|未払|不足|未収|延滞|督促)(金額|税額|額|料金|保険料額?|残高|残額|賃料|家賃|金)|^残[金額]
+    pattern: (未納|滞納|未払|不足|未収|延滞|督促)(金額|税額|額|料金|保険料額?|残高|残額|賃料|家賃|金)|^残([金額]|債務?額?|代金)
     weight: 7
     kinds: [due, direct_debit]
   - meaning: total
@@ -95,7 +95,7 @@ labels:
     kinds: [due]
   - meaning: tax, premium or share of a cost, also after a revision
     example: 保険料額
-    pattern: 税額|保険[料税]額?|(徴収|負担|期別|利用)金?額|変更後|更正後
+    pattern: 税額|保険[料税]額?|(徴収|負担|期別|利用)金?額|(変更|更正|訂正|免除|減額)後
     weight: 5.5
     kinds: [due, direct_debit, paid]
   - meaning: amount, with no further word, as on a payment slip
@@ -152,9 +152,14 @@ phrases:
 modifiers:
   - meaning: an earlier, a later or a superseded amount, or one given for reference
     example: 前月ご請求金額
-    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|減免)前|現行|現在の|従前|^当初$|月分?まで$|これまで|累計|増減|[0-9]回目以降
+    pattern: 前回|前月|先月|前年|昨年|翌月|来月|翌年|参考|(変更|改定|更正|訂正|減免|減額|免除)前|(決定|申請)時|通知済|^お?見積り?$|現行|現在の|従前|^当初$|月分?まで$|これまで|既(支給|還付|交付)|累計|増減|[0-9]回目以降
     scope: label
     weight: -7
+  - meaning: an installment whose name is marked as paid or received
+    example: 第1期分(納付済)
+    pattern: '[期回]分?\(お?(納付|納入|支払い?|受取り?)済み?\)'
+    scope: label
+    weight: -3
   - meaning: the next bill
     example: 次回お支払金額
     pattern: 次回
@@ -167,7 +172,7 @@ modifiers:
     weight: -6
   - meaning: the new, the net or the first amount
     example: 変更後の月額
-    pattern: (変更|改定|更正|減免|控除|継続)後|^新|決定|差引|今回|今後|初回
+    pattern: (変更|改定|更正|訂正|減免|減額|免除|控除|相殺|充当|継続)後|^新|決定|^確定$|承認額|差引|今回|今後|初回
     scope: label
     weight: 1.5
   - meaning: the share that an insurer, an employer or a landlord pays

@@ -17,7 +17,7 @@ amount_signals:
     example: 一部の納付がありました
     pattern: >-
       一部(?!負担).{0,4}(納付|納入|入金|支払|弁済|返済|振込|振替|引落|返金|返品|免除|取消|キャンセル)|残[額金]|残り.{0,2}[0-9¥額金]|残代金|不足[額分金]|
-      内金|手付|前受|前払金|申込金|既(納|払|収|入金)|(納付|納入|支払い?|入金|受領|収納|領収|徴収|積立)済み?の?([金税]?額|分|[0-9¥])|入金額
+      内金|手付|前受|前払金|申込金|既(納|払|収|入金)|(納付|納入|支払い?|入金|受領|収納|領収|徴収|積立)済み?の?([金税]?額|分|[0-9¥])|入金額|受取り?済
     unless: &device_balance
       meaning: the balance of a handset or an installation, which later bills collect
       example: 工事費残額
@@ -48,6 +48,9 @@ deadline_signals:
     example: 変更前:3月5日
     pattern: (変更|延長|訂正)[前後].{0,14}[0-9]月[0-9]{1,2}日|[0-9]日.{0,12}[→⇒]
   - *replacement
+  - meaning: a right lapses unless it is claimed in time
+    example: 期間を過ぎると権利は失効します
+    pattern: 権利[はが].{0,3}(失効|無効|なくな)
 
 kind_signals:
   - meaning: a debit or a card payment failed
@@ -72,12 +75,16 @@ kind_signals:
     example: 敷金精算書
     pattern: (?<!ご)[精清]算(?!機)|過不足|相殺|返納|(返還|返金|お返し)(して|を)?(ください|いただ|お願い|求め)|返還請求
     doubted_kinds: [due, refund, paid]
+  - meaning: a recalculation, which may lower a bill without paying anything back
+    example: 保険料を更正しました
+    pattern: 更正|再(計算|算定)|(変更|減額|減免)後|充当
+    doubted_kinds: [refund]
 
 net_amount_label:
   meaning: the net, remaining, corrected or new amount
   example: 差引納付額
   pattern: >-
-    差引|残[額金り]|不足[額金分]|追加.{0,4}額|(変更|改定|更正|訂正|修正|減免|減額|免除|充当|相殺|調整|控除|適用)後|正しい|^正$|^新|
+    差引|残[額金り債]|不足[額金分]|追加.{0,4}額|(変更|改定|更正|訂正|修正|減免|減額|免除|充当|相殺|調整|控除|適用)後|正しい|^正$|^新|
     今回.{0,4}(請求|支払|納付|納入|納め|振替|引落|振込|還付|返金|支給)
   unless: *device_balance
 adjustment_label:
@@ -91,7 +98,7 @@ adjustment_label:
 new_date_label:
   meaning: the new or corrected date
   example: 変更後の納期限
-  pattern: (変更|延長|延期|訂正|猶予|延納)後|^新|新しい|新たな|正しい|^正$|(指定|最終お?)(納付?|納入|支払)?期[限日]
+  pattern: (変更|延長|延期|訂正|猶予|延納|許可|決定)後|^新|新しい|新たな|正しい|^正$|(指定|最終お?)(納付?|納入|支払)?期[限日]
 new_date_prefix:
   meaning: an arrow from the old date, or "correctly"
   example: 3月5日(金)→

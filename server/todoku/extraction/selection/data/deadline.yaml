@@ -7,13 +7,13 @@ labels:
     weight: 0
   - meaning: original or statutory due date, quoted by a demand letter
     example: 当初の納期限
-    pattern: (当初|本来|法定|約定|元|旧|変更前).{0,3}(期限|期日|納期|支払日|返済日)日?
+    pattern: (当初|本来|法定|約定|所定|元|旧|変更前).{0,3}(期限|期日|納期|支払日|返済日)日?
     weight: 5
     kinds: [pay]
   - meaning: new or final due date of a demand letter
     example: 最終お支払期限
     pattern: >-
-      ((指定|最終|今回|新|再|変更後|延長後)(納付?|納入|支払|振込|払込|入金)|(納付|納入|支払|振込)指定|督促状?|催告)
+      ((指定|最終|今回|新|再|(変更|延長|延期|延納|猶予|許可|訂正)後)(納付?|納入|支払|振込|払込|入金)|(納付|納入|支払|振込)指定|督促状?|催告)
       (期限|期日|日)日?
     weight: 10.5
     kinds: [pay]
@@ -143,9 +143,9 @@ phrases:
     pattern: ^[^、]{0,12}(必着|消印)
     weight: 7.5
     kinds: [submit, reply]
-  - meaning: moved or extended to this date
+  - meaning: moved, extended or set to this date
     example: に変更します
-    pattern: ^[^、]{0,16}(に|へ|まで)(変更|延期|延長)((いた)?しま|[とに]なりま|させて)
+    pattern: ^[^、]{0,16}(に|へ|まで)(変更|延期|延長)((いた)?しま|[とに]なりま|させて)|^[^、]{0,8}までと(いた)?します
     weight: 7.5
   - meaning: strictly by this date, or this is the closing date
     example: 17時厳守
@@ -251,7 +251,7 @@ modifiers:
     weight: -2
   - meaning: a date that the letter goes on to replace
     example: としていましたが、
-    pattern: ^[^、]{0,8}[→⇒]|^[^、]{0,30}して(い|おり)ましたが
+    pattern: ^[^、]{0,8}[→⇒]|^[^、]{0,30}(し|求め)て(い|おり)ましたが
     scope: after
     weight: -8
   - meaning: previous, next or substitute occasion

@@ -32,7 +32,7 @@ billing_month:
 paid_mark:
   meaning: paid
   example: 納付済
-  pattern: ^[\W0-9]*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替)?済み?|完納)\W*$
+  pattern: ^[\W0-9]*((納付|納入|支払い?|お支払い?|領収|収納|入金|振替|充当)?済み?|完納)\W*$
 paid_note:
   meaning: a clause or a cashier's stamp which says that something has been paid
   example: 第1期から第3期までは納付済みです
@@ -73,6 +73,14 @@ table_entry:
   meaning: a table cell that is data and not a label, such as "none", "exempt" or a quantity
   example: なし
   pattern: ^(なし|あり|無し?|有り?|無制限|無料|免除|対象外|未定|法律による金額|同[上左]|[0-9.,]+(%|等級|人|名|件|点|m[3³]?|kWh))$
+superseded_label:
+  meaning: before a change or a correction
+  example: 更正前年額
+  pattern: (変更|改定|更正|訂正|減免|減額)前|当初
+revision_header:
+  meaning: a column header of a before-and-after table, such as "original", "current" or "after the change"
+  example: 決定後
+  pattern: ^(当初|現行|現在の.{1,4}|確定|[一-鿿]{2}[前後])$
 surcharge_label:
   meaning: a demand fee, a handling fee, a late charge or consumption tax
   example: 督促手数料

@@ -103,13 +103,13 @@ rules:
     unless: *conditional
   - meaning: it is deducted from salary or pension
     example: 毎月の給与から差し引かれます
-    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引[去きか])(.{0,9}ます|(する|される|かれる|く)(保険料|額|金額))|給与(天引き?|控除)([とに]なります|のお知らせ)
+    pattern: (給与|給料|年金)(から|より).{0,12}(差引|天引|徴収|控除|引[去きか])(.{0,9}ます|(する|される|かれる|く)(保険料|額|金額))|給与(天引き?|控除)([とに]なります|のお知らせ)|特別徴収[にへ](変更|切り?替え)(いた)?し?ま(す|した)
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
   - meaning: the payment method is direct debit, a card or deduction
     example: お支払方法:口座振替
-    pattern: (納付|納入|支払い?|徴収|収納|払込|決済|返還|返済)(方法|区分):?(普通徴収)?\(?(口座|自動|クレジット|カード|特別徴収|給与|年金)(?!.*済)
+    pattern: (納付|納入|支払い?|徴収|収納|払込|決済|返還|返済)(方法|区分):?(普通徴収)?\(?(ご登録の|ご指定の)?(口座|自動|クレジット|カード|特別徴収|給与|年金)(?!.*済)
     weight: 6
     kinds: [direct_debit]
   - meaning: the edition of a notice for readers who pay by direct debit
@@ -165,7 +165,7 @@ rules:
   # The reader receives money.
   - meaning: we will refund or pay you
     example: 次のとおりお返しします
-    pattern: (還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(を決定|することに決定|することと)?(いたし|し|され|させていただき)?ま(す|した)|振込む(予定|手続)|お支払い(いたし|し)ま(す|した)
+    pattern: (還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(を決定|することに決定|することと)?(いたし|し|され|させていただき)?ま(す|した)|振込む(予定|手続)|(お支払い(いたし|し)|口座[にへ]支払い)ま(す|した)
     weight: 4
     kinds: [refund]
     unless: *conditional
@@ -187,7 +187,7 @@ rules:
       pattern: 前回|前月|先月
   - meaning: a cashier's dated stamp, or a payment method marked as settled
     example: 領収:26.10.27
-    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|方法:.*済
+    pattern: ^(領収|収納|出納|受領)(済|日[付附]印|印)?:?'?R?[0-9]{1,4}\.-?[0-9]{1,2}\.-?[0-9]|.方法:.*(?<!決)済
     weight: 6
     kinds: [paid]
   - meaning: a stamp that says "paid"
@@ -222,7 +222,7 @@ rules:
     kinds: [paid]
   - meaning: the balance is zero
     example: 残額:0
-    pattern: ^(残額|残金):¥?0円?$
+    pattern: ^(未納|未払い?)?残[額金高]:¥?0円?$
     weight: 3
     kinds: [paid]
 

@@ -130,7 +130,7 @@
 - id: benefit_decision
   category: city_hall
   match:
-    title: {支給決定: decision to pay, 支給のお知らせ: payment notice, 交付決定: decision to grant, 振込のお知らせ: transfer notice, 振込通知: transfer notice, 助成決定: decision to subsidize}
+    title: {支給決定: decision to pay, 支給のお知らせ: payment notice, 交付決定: decision to grant, 交付確定: grant finalized, 振込のお知らせ: transfer notice, 振込通知: transfer notice, 助成決定: decision to subsidize}
     subject: {給付金: benefit payment, 補助金: subsidy, 助成: subsidy, 支援金: support payment}
     not_in_title: {不支給: refusal, 不交付: refusal, 休業給付: leave benefit}
     not_in_text: {療養費: medical cost benefit, 健康保険: health insurance, 証券番号: policy number}
