@@ -15,8 +15,8 @@ from todoku.extraction.redaction import encode_pages, redact_pages
 from todoku.extraction.result import MIN_DATE, UNKNOWN_DOCUMENT_TYPE, ExtractedDocument
 from todoku.extraction.selection.field_selection import select_fields
 from todoku.extraction.selection.legibility import discount_edge_characters
-from todoku.extraction.selection.priors import derive_priors
 from todoku.extraction.selection.rereading import RegionReader
+from todoku.extraction.type_priors import derive_priors
 
 # "Notice from the Sakura residents' association". It has a sender and no type in the catalog, so
 # interpreting it loads the readings and the dictionary as well as the data files.

@@ -3,9 +3,9 @@ from pathlib import Path
 import pytest
 
 from tests.extraction.catalog.letters import get_type_id
-from todoku.extraction.catalog.data_files import load_data_file
 from todoku.extraction.catalog.document_type import DocumentType, get_phrase, load_phrases
 from todoku.extraction.catalog.document_types import load_document_types
+from todoku.extraction.data_files import load_data_file
 from todoku.extraction.result import Category
 
 GUIDES_DIRECTORY = Path(__file__).parents[3] / "guides"

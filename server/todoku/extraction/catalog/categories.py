@@ -2,10 +2,11 @@
 
 from functools import cache
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
 from todoku.extraction.catalog.keyword_matching import measure_subject_evidence
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
+from todoku.extraction.data_files import DataModel, load_data_file
 from todoku.extraction.result import Category
 
 

@@ -6,9 +6,10 @@ from typing import Annotated, Self
 
 from pydantic import BeforeValidator, Field, model_validator
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
 from todoku.extraction.catalog.keywords import Keywords
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
 from todoku.extraction.catalog.template import Template
+from todoku.extraction.data_files import DataModel, load_data_file
 from todoku.extraction.result import (
     AmountKind,
     Category,

@@ -2,8 +2,9 @@
 
 from functools import cache
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, load_data_file
 from todoku.extraction.catalog.document_type import DocumentType
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
+from todoku.extraction.data_files import load_data_file
 
 
 @cache

@@ -10,7 +10,8 @@ from typing import Annotated
 
 from pydantic import Field
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
+from todoku.extraction.data_files import DataModel, load_data_file
 from todoku.extraction.japanese.romanization import romanize_kana
 from todoku.extraction.result import AmountKind, Category, NonEmptyText
 

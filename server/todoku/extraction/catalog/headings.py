@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from itertools import groupby
 from statistics import fmean, median
 
+from todoku.extraction.layout.geometry import is_same_row
+from todoku.extraction.layout.paragraphs import is_prose
 from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
-from todoku.extraction.selection.geometry import is_same_row
-from todoku.extraction.selection.paragraphs import is_prose
 
 # Two kanji or kana in a row: 通知
 JAPANESE_WORD = re.compile(r"[一-鿿ぁ-んァ-ヶ]{2}")

@@ -5,7 +5,8 @@ from typing import Annotated
 
 from pydantic import BeforeValidator
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, load_data_file
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
+from todoku.extraction.data_files import load_data_file
 from todoku.extraction.result import NonEmptyText
 
 

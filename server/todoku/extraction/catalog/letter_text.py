@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from todoku.extraction.catalog.headings import Heading, find_headings
+from todoku.extraction.layout.paragraphs import is_prose, join_paragraphs
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.selection.paragraphs import is_prose, join_paragraphs
 
 # Text up to and including a full stop.
 SENTENCE = re.compile(r"[^。]+。?")

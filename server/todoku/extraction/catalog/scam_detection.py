@@ -8,12 +8,13 @@ from typing import Any
 
 from pydantic import Field, model_validator
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, DataModel, load_data_file
 from todoku.extraction.catalog.keyword_matching import count_keywords
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
 from todoku.extraction.catalog.pattern_expansion import expand_pattern
 from todoku.extraction.catalog.text_pattern import TextPattern
+from todoku.extraction.data_files import DataModel, load_data_file
 
 SCAM_THRESHOLD = 5
 # A flag hides the deadline, so the reader is asked to verify a flag with a lower weight.

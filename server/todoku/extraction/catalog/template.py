@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import BeforeValidator, model_validator
 
-from todoku.extraction.catalog.data_files import DataModel
+from todoku.extraction.data_files import DataModel
 from todoku.extraction.result import NonEmptyText
 
 ConditionNames = Annotated[

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 
-from todoku.extraction.catalog.data_files import DataModel
+from todoku.extraction.data_files import DataModel
 
 
 class TextPattern(DataModel):

@@ -2,9 +2,10 @@
 
 from functools import cache
 
-from todoku.extraction.catalog.data_files import CATALOG_DATA_DIRECTORY, load_data_file
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
 from todoku.extraction.catalog.text_pattern import TextPattern
+from todoku.extraction.data_files import load_data_file
 
 
 class UrgencyPattern(TextPattern):

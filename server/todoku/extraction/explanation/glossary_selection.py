@@ -13,9 +13,9 @@ from todoku.extraction.catalog.glossary import (
 from todoku.extraction.explanation.dictionary import capitalize_first_letter, find_dictionary_words
 from todoku.extraction.explanation.glossary_candidates import find_candidates
 from todoku.extraction.explanation.glossary_ranking import score_candidate
+from todoku.extraction.layout.paragraphs import join_paragraphs
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import AmountKind, Category, ExtractedTerm
-from todoku.extraction.selection.paragraphs import join_paragraphs
 from todoku.extraction.selection.selected_fields import SelectedFields
 
 MIN_TERM_COUNT = 3

@@ -5,7 +5,7 @@ import unicodedata
 from collections.abc import Iterator
 from functools import cache
 
-from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.data_files import DataModel, load_data_file
 from todoku.extraction.explanation.wording import DATA_DIRECTORY
 from todoku.extraction.japanese.names import transliterate_name
 from todoku.extraction.japanese.tokenizer import split_tokens

@@ -3,8 +3,8 @@
 import re
 from collections.abc import Iterator, Sequence
 
+from todoku.extraction.layout.geometry import is_same_row, measure_horizontal_gap
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.selection.geometry import is_same_row, measure_horizontal_gap
 
 MAX_GAP_BELOW_IN_LINE_HEIGHTS = 2.5
 

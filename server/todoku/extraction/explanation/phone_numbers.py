@@ -3,8 +3,8 @@
 import re
 from collections.abc import Iterator, Sequence
 
+from todoku.extraction.layout.geometry import is_same_row, measure_distance
 from todoku.extraction.ocr.text_line import TextLine
-from todoku.extraction.selection.geometry import is_same_row, measure_distance
 
 # Vertical text prints its digits as kanji.
 TO_ASCII = str.maketrans("〇一二三四五六七八九ー−‐", "0123456789---")

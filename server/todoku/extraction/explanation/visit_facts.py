@@ -11,10 +11,10 @@ from todoku.extraction.explanation.labeled_values import (
     list_row_lines,
 )
 from todoku.extraction.explanation.time_ranges import find_start_time, find_time_ranges
+from todoku.extraction.layout.geometry import measure_distance, measure_vertical_gap
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.result import DeadlineKind, SourceField
-from todoku.extraction.selection.geometry import measure_distance, measure_vertical_gap
 from todoku.extraction.selection.selected_fields import SelectedFields
 
 

@@ -3,11 +3,11 @@
 from functools import cache
 from pathlib import Path
 
-from todoku.extraction.catalog.data_files import DataModel, load_data_file
 from todoku.extraction.catalog.document_type import NamedPhrase
 from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.template import Template
 from todoku.extraction.catalog.text_pattern import TextPattern
+from todoku.extraction.data_files import DataModel, load_data_file
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 

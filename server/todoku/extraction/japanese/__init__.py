@@ -1,1 +1,1 @@
-"""Readings, romaji and dictionary look-ups for Japanese text."""
+"""Spellings, readings, romaji and dictionary look-ups for Japanese text."""

@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 
+from todoku.extraction.layout.paragraphs import join_paragraphs
 from todoku.extraction.model.answer import ModelAnswer
 from todoku.extraction.model.text_filter import filter_sentences, is_printed
 from todoku.extraction.model.value_search import find_source_region, list_field_values
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import ExtractedDocument, ExtractedStep, ExtractedTerm
-from todoku.extraction.selection.paragraphs import join_paragraphs
 
 DISAGREEMENT_CONFIDENCE = 0.5
 UNLOCATED_VALUE_CONFIDENCE = 0.3

@@ -4,12 +4,13 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from typing import Generic, Self, TypeVar
 
+from todoku.extraction.japanese.spelling import canonicalize_text, list_label_stems
+from todoku.extraction.japanese.wording import Wording
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.context import ValueContext, describe_value
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label, Link
-from todoku.extraction.selection.rules import Kind, Wording
-from todoku.extraction.selection.spelling import canonicalize_text, list_label_stems
+from todoku.extraction.selection.rules import Kind
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

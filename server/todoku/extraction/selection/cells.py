@@ -4,13 +4,13 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
+from todoku.extraction.layout.geometry import find_vertical_pages, is_same_row, to_reading_frame
+from todoku.extraction.layout.paragraphs import is_prose
 from todoku.extraction.ocr.text_line import Box, TextLine
 from todoku.extraction.parsing.amounts import AmountMatch, find_amounts
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.parsing.periods import PeriodMatch, find_periods
 from todoku.extraction.parsing.relative_days import RelativeDayMatch, find_relative_days
-from todoku.extraction.selection.geometry import find_vertical_pages, is_same_row, to_reading_frame
-from todoku.extraction.selection.paragraphs import is_prose
 
 ValueMatch = DateMatch | PeriodMatch | RelativeDayMatch | AmountMatch
 

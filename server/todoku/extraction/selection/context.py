@@ -4,8 +4,8 @@ import re
 from dataclasses import dataclass
 from statistics import median
 
+from todoku.extraction.layout.geometry import measure_horizontal_gap
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.geometry import measure_horizontal_gap
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.labels import Label, find_labels
 

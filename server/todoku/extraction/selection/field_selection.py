@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 from datetime import date
 
+from todoku.extraction.layout.paragraphs import join_paragraphs
 from todoku.extraction.ocr.text_line import TextLine
 from todoku.extraction.result import LOW_CONFIDENCE_THRESHOLD, ExtractedInstallment
 from todoku.extraction.selection.confidence.ratings import rate_selection
 from todoku.extraction.selection.issuer import select_issuer
-from todoku.extraction.selection.paragraphs import join_paragraphs
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.rereading import RegionReader, reread_doubtful_values
 from todoku.extraction.selection.selected_fields import Doubt, SelectedFields

@@ -4,14 +4,14 @@ from collections import defaultdict
 from collections.abc import Callable, Iterator, Sequence
 from functools import cache
 
-from todoku.extraction.ocr.text_line import merge_boxes
-from todoku.extraction.parsing.dates import DateMatch
-from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.geometry import (
+from todoku.extraction.layout.geometry import (
     is_same_row,
     measure_horizontal_gap,
     measure_vertical_gap,
 )
+from todoku.extraction.ocr.text_line import merge_boxes
+from todoku.extraction.parsing.dates import DateMatch
+from todoku.extraction.selection.cells import Cell
 
 # Distances are in heights of the cell from which a step starts.
 MAX_HORIZONTAL_GAP = 55

@@ -3,13 +3,13 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 
+from todoku.extraction.japanese.spelling import enlarge_small_kana
+from todoku.extraction.layout.geometry import measure_distance
 from todoku.extraction.ocr.text_line import TextLine, merge_boxes
 from todoku.extraction.selection.cells import Cell, split_into_cells
-from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.rules import Scope
 from todoku.extraction.selection.scoring import sum_modifiers
-from todoku.extraction.selection.spelling import enlarge_small_kana
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from itertools import groupby, pairwise, starmap
 
+from todoku.extraction.layout.geometry import measure_horizontal_gap, measure_vertical_gap
 from todoku.extraction.ocr.text_line import Box, merge_boxes
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.geometry import measure_horizontal_gap, measure_vertical_gap
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.vocabulary import load_vocabulary
 

@@ -1,51 +1,23 @@
-"""The schema of the vocabulary files. Every pattern has an English gloss and a checked example."""
+"""The schema of the vocabulary files."""
 
 import re
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Annotated
 
-from pydantic import BeforeValidator, model_validator
+from pydantic import BeforeValidator
 
-from todoku.extraction.catalog.data_files import DataModel
-from todoku.extraction.result import AmountKind, DeadlineKind
-from todoku.extraction.selection.spelling import (
-    canonicalize_text,
-    enlarge_small_kana,
+from todoku.extraction.data_files import DataModel
+from todoku.extraction.japanese.spelling import (
     list_label_stems,
 )
+from todoku.extraction.japanese.wording import Wording, compile_pattern
+from todoku.extraction.result import AmountKind, DeadlineKind
 
 Kind = DeadlineKind | AmountKind
 
 
-def _compile_pattern(pattern: str) -> re.Pattern[str]:
-    """Whitespace only wraps a long pattern in its file."""
-    return re.compile(enlarge_small_kana("".join(pattern.split())))
-
-
 def _compile_suffix_pattern(pattern: str) -> re.Pattern[str]:
-    return _compile_pattern(f"(?:{pattern})$")
-
-
-class Wording(DataModel):
-    """A regular expression over canonical text."""
-
-    meaning: str
-    example: str
-    pattern: Annotated[re.Pattern[str], BeforeValidator(_compile_pattern)]
-    unless: "Wording | None" = None
-
-    def search(self, canonical_text: str) -> re.Match[str] | None:
-        match = self.pattern.search(canonical_text)
-        return None if match and self.unless and self.unless.search(canonical_text) else match
-
-    def occurs_in(self, printed_text: str) -> bool:
-        return bool(self.search(canonicalize_text(printed_text)))
-
-    @model_validator(mode="after")
-    def check_example(self) -> Self:
-        if not self.occurs_in(self.example):
-            raise ValueError(f"pattern does not match example={self.example!r}")
-        return self
+    return compile_pattern(f"(?:{pattern})$")
 
 
 class Rule(Wording):

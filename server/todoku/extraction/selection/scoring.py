@@ -3,15 +3,15 @@
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 
-from todoku.extraction.selection.candidates import Candidate, Value
-from todoku.extraction.selection.context import ValueContext
-from todoku.extraction.selection.labels import Label, Link
-from todoku.extraction.selection.rules import Kind, LabelRule, Modifier, RuleSet, Scope
-from todoku.extraction.selection.spelling import (
+from todoku.extraction.japanese.spelling import (
     canonicalize_text,
     list_label_stems,
     remove_parentheses,
 )
+from todoku.extraction.selection.candidates import Candidate, Value
+from todoku.extraction.selection.context import ValueContext
+from todoku.extraction.selection.labels import Label, Link
+from todoku.extraction.selection.rules import Kind, LabelRule, Modifier, RuleSet, Scope
 from todoku.extraction.selection.weights import load_weights
 
 

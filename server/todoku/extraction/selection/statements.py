@@ -1,8 +1,8 @@
 """What a letter says to all its readers, as canonical text for patterns to match."""
 
+from todoku.extraction.japanese.spelling import canonicalize_text
 from todoku.extraction.selection.cells import Cell
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 
 

@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from functools import cache
 
-from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.data_files import DataModel, load_data_file
+from todoku.extraction.japanese.wording import Wording
 from todoku.extraction.result import AmountKind
-from todoku.extraction.selection.rules import Modifier, Rule, RuleSet, Wording
+from todoku.extraction.selection.rules import Modifier, Rule, RuleSet
 from todoku.extraction.selection.weights import DATA_DIRECTORY
 
 
@@ -18,13 +19,6 @@ class IssuerRules(DataModel):
     names: tuple[Rule, ...]
     """Each pattern captures the organization's core name in the group `name`."""
     modifiers: tuple[Modifier, ...]
-
-
-class LineBreaks(DataModel):
-    sentence: Wording
-    same_row_joins: tuple[Wording, ...]
-    next_row_joins: tuple[Wording, ...]
-    breaks: tuple[Wording, ...]
 
 
 class Markers(DataModel):
@@ -82,7 +76,6 @@ class Vocabulary:
     deadline_verbs: RuleList
     payment_statements: RuleList
     issuer: IssuerRules
-    line_breaks: LineBreaks
     markers: Markers
     complications: ComplicationRules
 
@@ -97,7 +90,6 @@ def load_vocabulary() -> Vocabulary:
         deadline_verbs=load_data_file(DATA_DIRECTORY / "deadline_verbs.yaml", RuleList),
         payment_statements=load_data_file(DATA_DIRECTORY / "payment_statements.yaml", RuleList),
         issuer=load_data_file(DATA_DIRECTORY / "issuer.yaml", IssuerRules),
-        line_breaks=load_data_file(DATA_DIRECTORY / "line_breaks.yaml", LineBreaks),
         markers=load_data_file(DATA_DIRECTORY / "markers.yaml", Markers),
         complications=load_data_file(DATA_DIRECTORY / "complications.yaml", ComplicationRules),
     )

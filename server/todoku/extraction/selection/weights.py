@@ -3,7 +3,7 @@
 from functools import cache
 from pathlib import Path
 
-from todoku.extraction.catalog.data_files import DataModel, load_data_file
+from todoku.extraction.data_files import DataModel, load_data_file
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 

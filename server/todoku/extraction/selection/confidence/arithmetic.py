@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
+from todoku.extraction.layout.geometry import measure_horizontal_gap
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.geometry import measure_horizontal_gap
 from todoku.extraction.selection.vocabulary import load_vocabulary
 
 # OCR can read the yen sign as this digit: ¥780 as 4780.

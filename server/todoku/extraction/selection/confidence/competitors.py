@@ -4,7 +4,7 @@ from datetime import date
 
 from todoku.extraction.parsing.amounts import AmountMatch
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.confidence.corroboration import (
+from todoku.extraction.selection.confidence.value_roles import (
     is_adjustment,
     is_labeled_as_net,
     is_marked_as_new,

@@ -5,6 +5,7 @@ value is doubted when the letter signals a complication, another value competes 
 corroborates it.
 """
 
+from todoku.extraction.japanese.wording import Wording
 from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.confidence.competitors import (
     list_competing_amounts,
@@ -15,7 +16,6 @@ from todoku.extraction.selection.confidence.corroboration import (
     is_deadline_corroborated,
     is_kind_corroborated,
 )
-from todoku.extraction.selection.rules import Wording
 from todoku.extraction.selection.selected_fields import Doubt
 from todoku.extraction.selection.value_selection import ValueSelection
 from todoku.extraction.selection.vocabulary import KindSignal, load_vocabulary

@@ -8,6 +8,11 @@ from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.amounts.amount_kinds import score_statements
 from todoku.extraction.selection.amounts.payment import MONEY_KINDS
 from todoku.extraction.selection.candidates import Candidate
+from todoku.extraction.selection.confidence.value_roles import (
+    is_adjustment,
+    is_labeled_as_net,
+    is_marked_as_new,
+)
 from todoku.extraction.selection.value_selection import ValueSelection
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
@@ -62,23 +67,6 @@ def is_kind_corroborated(selection: ValueSelection) -> bool:
     return (
         scores[kind] > rival_score
         and rival_score <= load_weights().confidence.max_incidental_kind_score
-    )
-
-
-def is_labeled_as_net(amount: Candidate[int]) -> bool:
-    return amount.has_label(load_vocabulary().complications.net_amount_label)
-
-
-def is_adjustment(amount: Candidate[int]) -> bool:
-    return amount.value < 0 or amount.has_label(load_vocabulary().complications.adjustment_label)
-
-
-def is_marked_as_new(day: Candidate[date]) -> bool:
-    rules = load_vocabulary().complications
-    return (
-        day.has_label(rules.new_date_label)
-        or rules.new_date_prefix.occurs_in(day.context.text_before)
-        or rules.new_date_phrase.occurs_in(day.context.text_after)
     )
 
 

@@ -2,12 +2,12 @@
 
 from dataclasses import replace
 
+from todoku.extraction.japanese.spelling import canonicalize_text
 from todoku.extraction.selection.candidates import Candidate, Value
 from todoku.extraction.selection.context import ValueContext
 from todoku.extraction.selection.legibility import check_weekday
 from todoku.extraction.selection.rules import Kind
 from todoku.extraction.selection.scoring import score_candidate
-from todoku.extraction.selection.spelling import canonicalize_text
 from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from statistics import mode
 
+from todoku.extraction.japanese.spelling import list_label_stems
 from todoku.extraction.parsing.dates import DateMatch, find_dates
 from todoku.extraction.parsing.duration import Duration
 from todoku.extraction.parsing.periods import PeriodMatch
@@ -19,7 +20,6 @@ from todoku.extraction.result import MAX_DATE, MIN_DATE
 from todoku.extraction.selection.candidates import Candidate, list_candidates
 from todoku.extraction.selection.dates.issue_date import select_issue_date
 from todoku.extraction.selection.grid import Grid
-from todoku.extraction.selection.spelling import list_label_stems
 from todoku.extraction.selection.vocabulary import load_vocabulary
 
 # A date further ahead is an expiry, which says little about when the letter was written.

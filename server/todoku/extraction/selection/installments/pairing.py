@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from todoku.extraction.layout.geometry import measure_distance
 from todoku.extraction.result import AmountKind
 from todoku.extraction.selection.amounts.letter_amounts import list_siblings
 from todoku.extraction.selection.candidates import Candidate
 from todoku.extraction.selection.cells import Cell
-from todoku.extraction.selection.geometry import measure_distance
 from todoku.extraction.selection.grid import Grid
 from todoku.extraction.selection.installments.paid_status import is_declared_paid, is_marked_paid
 from todoku.extraction.selection.installments.table_cells import list_installment_cells

@@ -3,13 +3,13 @@
 from collections.abc import Callable, Sequence
 from itertools import chain
 
-from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
-from todoku.extraction.selection.geometry import (
+from todoku.extraction.layout.geometry import (
     is_same_row,
     measure_horizontal_gap,
     to_reading_frame,
 )
-from todoku.extraction.selection.vocabulary import load_vocabulary
+from todoku.extraction.layout.line_breaks import load_line_breaks
+from todoku.extraction.ocr.text_line import Box, TextLine, merge_boxes
 
 MIN_PROSE_LENGTH = 11
 # Distances are in line heights.
@@ -22,9 +22,7 @@ _SuccessorFinder = Callable[[Sequence[TextLine], Sequence[TextLine]], TextLine |
 
 
 def is_prose(text: str) -> bool:
-    return len(text) >= MIN_PROSE_LENGTH and bool(
-        load_vocabulary().line_breaks.sentence.search(text)
-    )
+    return len(text) >= MIN_PROSE_LENGTH and bool(load_line_breaks().sentence.search(text))
 
 
 def join_paragraphs(lines: Sequence[TextLine]) -> list[TextLine]:
@@ -59,7 +57,7 @@ def _find_next_fragment(
         is_near = box.center_x < other.left < box.right + MAX_FRAGMENT_GAP * box.height
         if is_near and is_same_row(box, other):
             boundary = f"{parts[-1].text}\n{candidate.text}"
-            if any(rule.search(boundary) for rule in load_vocabulary().line_breaks.same_row_joins):
+            if any(rule.search(boundary) for rule in load_line_breaks().same_row_joins):
                 return candidate
     return None
 
@@ -71,7 +69,7 @@ def _find_wrapped_line(
     below = _find_line_below(line, candidates)
     if below is None:
         return None
-    rules = load_vocabulary().line_breaks
+    rules = load_line_breaks()
     boundary = f"{line.text}\n{below.text}"
     if any(rule.search(boundary) for rule in rules.next_row_joins):
         return below

@@ -2,9 +2,11 @@
 
 import re
 from functools import cache
+from pathlib import Path
 
-from todoku.extraction.catalog.data_files import DataModel, load_data_file
-from todoku.extraction.selection.weights import DATA_DIRECTORY
+from todoku.extraction.data_files import DataModel, load_data_file
+
+_SPELLINGS_PATH = Path(__file__).parent / "data" / "spellings.yaml"
 
 # OCR confuses small and full-size kana, so both are matched as full-size: キャ as キヤ.
 _SMALL_KANA_TO_FULL_SIZE = str.maketrans("ゃゅょっャュョッィェ", "やゆよつヤユヨツイエ")
@@ -56,7 +58,7 @@ def list_label_stems(label_text: str) -> list[str]:
 
 @cache
 def _load_variants() -> tuple[re.Pattern[str], dict[str, str]]:
-    words = load_data_file(DATA_DIRECTORY / "spellings.yaml", Spellings).words
+    words = load_data_file(_SPELLINGS_PATH, Spellings).words
     canonical_by_variant = {variant: word.canonical for word in words for variant in word.variants}
     longest_first = sorted(canonical_by_variant, key=len, reverse=True)
     return re.compile("|".join(map(re.escape, longest_first))), canonical_by_variant

@@ -6,8 +6,6 @@ from typing import TypeVar
 import yaml
 from pydantic import BaseModel, ConfigDict, TypeAdapter, ValidationError
 
-CATALOG_DATA_DIRECTORY = Path(__file__).parent / "data"
-
 T = TypeVar("T")
 
 

@@ -2,8 +2,8 @@ from dataclasses import replace
 from datetime import date
 
 from tests.extraction.selection.layouts import create_line, create_lines, select_from_lines
+from todoku.extraction.layout.paragraphs import join_paragraphs
 from todoku.extraction.ocr.text_line import Box
-from todoku.extraction.selection.paragraphs import join_paragraphs
 
 
 def list_paragraphs(lines):

@@ -1,0 +1,1 @@
+"""Spatial relations between OCR lines, and the paragraphs that they form."""
