@@ -56,6 +56,18 @@ def test_payment_slip_corroborates_the_amount():
     assert (fields.amount_yen, fields.doubts) == (30_000, set())
 
 
+def test_slip_on_another_page_does_not_corroborate_an_amount_that_it_omits():
+    letter = PART_PAYMENT + BILL_ROWS + "合計 | 30,000円\n" + UNKNOWN_AMOUNT_ROW
+
+    assert select_from_layout(letter, "払込取扱票").doubts == {Doubt.AMOUNT_UNCERTAIN}
+
+
+def test_addition_corroborates_an_amount_with_a_carried_balance():
+    fields = select_from_layout("今月分 | 18,000円\n前月繰越分 | 12,000円\n" + BILL_ROWS)
+
+    assert (fields.amount_yen, fields.doubts) == (30_000, set())
+
+
 def test_subtraction_corroborates_the_amount():
     fields = select_from_layout("代金 | 42,000円\n内金 | 12,000円\n" + BILL_ROWS)
 

@@ -69,6 +69,18 @@ def test_time_limit_that_was_not_understood_is_doubted(layout):
     assert select_from_layout(layout, priors=NO_PRIORS).doubts == {Doubt.DEADLINE_MISSING}
 
 
+def test_labeled_date_that_the_type_overrules_is_doubted():
+    fields = select_from_layout("申込期限 | 2027年1月31日", priors=INFORMATION)
+
+    assert (fields.deadline, fields.doubts) == (None, {Doubt.DEADLINE_UNCERTAIN})
+
+
+def test_labeled_amount_that_the_type_overrules_is_doubted():
+    fields = select_from_layout("提出期限 | 2027年1月31日\n負担額 | 24,000円", priors=FORM)
+
+    assert (fields.amount_yen, fields.doubts) == (None, {Doubt.AMOUNT_UNCERTAIN})
+
+
 def test_past_due_date_is_doubted_beside_a_coming_date_with_an_unknown_label():
     layout = "発行日 | 2027年2月20日\n" + CLEAR_BILL + "お願いする日 | 2027年3月5日"
 

@@ -112,7 +112,7 @@ def test_sentence_that_sets_a_new_time_limit_supplies_the_deadline():
 
 
 def test_unselected_date_is_doubted_when_a_right_lapses():
-    layout = "お申込み期限 | 2027年1月31日\n期間を過ぎると権利は失効します。"
+    layout = "有効期限 | 2027年1月31日\n期間を過ぎると権利は失効します。"
 
     assert select_from_layout(layout, priors=INFORMATION).doubts == {Doubt.DEADLINE_UNCERTAIN}
 

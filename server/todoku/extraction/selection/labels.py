@@ -108,7 +108,7 @@ def _reaches_value(label: Cell, values: Sequence[Cell], link: Link, grid: Grid) 
         return len(type_runs) <= MAX_ROW_TYPE_RUN_COUNT
     # A before-and-after table mixes quantities, amounts and dates, which are aligned differently.
     if load_vocabulary().markers.revision_header.occurs_in(label.text):
-        return True
+        return label.box.left < values[0].box.right
     is_one_column = not any(starmap(_is_misaligned, pairwise(values)))
     return is_one_column and not _has_row_value(label, values[0], grid)
 

@@ -12,7 +12,7 @@ from todoku.extraction.selection.amounts.letter_amounts import collect_amounts
 from todoku.extraction.selection.amounts.payment import PaymentChoice, select_payment
 from todoku.extraction.selection.amounts.totals import prefer_totals
 from todoku.extraction.selection.candidates import Candidate
-from todoku.extraction.selection.cells import split_into_cells
+from todoku.extraction.selection.cells import Cell, split_into_cells
 from todoku.extraction.selection.confidence.unread_values import UnreadValues, find_unread_values
 from todoku.extraction.selection.dates.deadline import (
     DeadlineChoice,
@@ -33,6 +33,7 @@ from todoku.extraction.selection.installments.schedule import (
     Schedule,
     find_schedule,
 )
+from todoku.extraction.selection.payment_slips import list_slip_markers
 from todoku.extraction.selection.priors import Priors, apply_presence_request
 from todoku.extraction.selection.statements import list_statements
 
@@ -40,6 +41,7 @@ from todoku.extraction.selection.statements import list_statements
 @dataclass(frozen=True)
 class ValueSelection:
     statements: Sequence[str]
+    slip_markers: Sequence[Cell]
     dates: LetterDates
     amounts: Sequence[Candidate[int]]
     payment: PaymentChoice
@@ -70,6 +72,7 @@ def select_values(
     )
     selection = ValueSelection(
         statements=statements,
+        slip_markers=list_slip_markers(grid),
         dates=dates,
         amounts=amounts,
         payment=payment,

@@ -94,10 +94,12 @@ class ConfidenceWeights(DataModel):
     reread_ocr_score: float
     min_reading_score: float
     min_unused_label_score: float
+    min_overruled_score: float
     min_explicit_refund_score: float
     max_incidental_kind_score: float
     unused_label: float
     complication: float
+    overruled_value: float
     borderline_scam: float
     unknown_type: float
     conflict: float

@@ -30,18 +30,15 @@ def list_competing_amounts(selection: ValueSelection) -> list[Candidate[int]]:
 
 def list_competing_dates(selection: ValueSelection) -> list[Candidate[date]]:
     selected, issue_date = selection.deadline.candidate, selection.dates.issue_date
+    if selected is None and selection.payment.kind in AUTOMATIC_AMOUNT_KINDS:
+        return []
     coming_dates = [
         score_as_deadline(day)
         for day in selection.dates.dates
         if issue_date is None or day.value > issue_date
     ]
     if selected is None:
-        is_automatic = selection.payment.kind in AUTOMATIC_AMOUNT_KINDS
-        return (
-            []
-            if is_automatic
-            else [day for day in coming_dates if day.score > 0 or is_marked_as_new(day)]
-        )
+        return [day for day in coming_dates if day.score > 0 or is_marked_as_new(day)]
     scheduled_dates = {installment.due_date.value for installment in selection.installments}
     return [
         day

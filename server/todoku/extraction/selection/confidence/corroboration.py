@@ -13,8 +13,8 @@ from todoku.extraction.selection.confidence.value_roles import (
     is_labeled_as_net,
     is_marked_as_new,
 )
+from todoku.extraction.selection.payment_slips import is_on_slip
 from todoku.extraction.selection.value_selection import ValueSelection
-from todoku.extraction.selection.vocabulary import load_vocabulary
 from todoku.extraction.selection.weights import load_weights
 
 
@@ -35,7 +35,7 @@ def is_amount_corroborated(
     is_verified = (
         _is_repeated_on_slip(copies, selection)
         or _is_difference(amount, selection)
-        or _is_sum(amount, competitors)
+        or _is_sum(amount, competitors, selection.amounts)
     )
     if any(map(is_labeled_as_net, competitors)):
         return is_net and is_verified
@@ -49,16 +49,15 @@ def is_deadline_corroborated(
     if deadline is None or any(map(is_marked_as_new, competitors)):
         return False
     copies = [copy for copy in selection.dates.dates if copy.value == deadline.value]
-    is_on_slip = selection.deadline.kind is DeadlineKind.PAY and _is_repeated_on_slip(
-        copies, selection
-    )
-    return is_on_slip or any(map(is_marked_as_new, copies))
+    if selection.deadline.kind is DeadlineKind.PAY and _is_repeated_on_slip(copies, selection):
+        return True
+    return any(map(is_marked_as_new, copies))
 
 
 def is_kind_corroborated(selection: ValueSelection) -> bool:
     """A slip, a label or the letter's statements decide the kind, without the document type."""
     kind = selection.payment.kind
-    if kind is AmountKind.DUE and _has_payment_slip(selection):
+    if kind is AmountKind.DUE and selection.slip_markers:
         return True
     if kind is AmountKind.REFUND and _has_explicit_refund_label(selection):
         return True
@@ -100,10 +99,18 @@ def _is_difference(amount: Candidate[int], selection: ValueSelection) -> bool:
     return any(value - amount.value in subtrahends for value in values)
 
 
-def _is_sum(amount: Candidate[int], competitors: Sequence[Candidate[int]]) -> bool:
+def _is_sum(
+    amount: Candidate[int], competitors: Sequence[Candidate[int]], amounts: Sequence[Candidate[int]]
+) -> bool:
     """All `competitors` are addends of `amount`. Below it, they could be a subtraction."""
-    is_last = all(other.cell.box.top < amount.cell.box.bottom for other in competitors)
-    return is_last and sum(other.value for other in competitors) == amount.value
+    is_last = all(
+        other.cell.line.page_index == amount.cell.line.page_index
+        and other.cell.box.top < amount.cell.box.bottom
+        for other in competitors
+    )
+    # A carried balance is an addend too, although its label keeps it from competing.
+    remainder = amount.value - sum(other.value for other in competitors)
+    return is_last and remainder in {0, *(other.value for other in amounts)}
 
 
 def _is_in_complete_series(amount: Candidate[int], selection: ValueSelection) -> bool:
@@ -127,8 +134,4 @@ def _list_adjustments(amount: Candidate[int], amounts: Sequence[Candidate[int]])
 
 
 def _is_repeated_on_slip(copies: Sequence[Candidate[object]], selection: ValueSelection) -> bool:
-    return len(copies) > 1 and _has_payment_slip(selection)
-
-
-def _has_payment_slip(selection: ValueSelection) -> bool:
-    return any(map(load_vocabulary().markers.payment_slip.search, selection.statements))
+    return len(copies) > 1 and any(is_on_slip(copy.cell, selection.slip_markers) for copy in copies)

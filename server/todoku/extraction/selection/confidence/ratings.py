@@ -10,6 +10,7 @@ from todoku.extraction.selection.confidence.missing_values import (
     is_amount_missing,
     is_deadline_missing,
 )
+from todoku.extraction.selection.confidence.overruled_values import find_overruled_value_doubts
 from todoku.extraction.selection.legibility import check_weekday, combine_scores, get_digit_score
 from todoku.extraction.selection.priors import Priors
 from todoku.extraction.selection.selected_fields import Doubt
@@ -39,6 +40,8 @@ def rate_selection(selection: ValueSelection, priors: Priors) -> dict[Doubt, flo
     }
     for doubt in find_complication_doubts(selection):
         ratings[doubt] = min(ratings[doubt], weights.complication)
+    for doubt in find_overruled_value_doubts(selection, priors):
+        ratings[doubt] = min(ratings[doubt], weights.overruled_value)
     return {
         doubt: round(min(max(rating, weights.minimum), weights.maximum), 2)
         for doubt, rating in ratings.items()

@@ -85,11 +85,13 @@ confidence:
   reread_ocr_score: 0.9 # A selected value with a lower OCR score is read again.
   min_reading_score: 0.5 # A second reading with a lower score is ignored.
   min_unused_label_score: 7 # A label this strong should have a value.
+  min_overruled_score: 6 # A field that stays empty despite a value this strong is doubted.
   min_explicit_refund_score: 8 # "Refund amount" reaches this, and "overpaid amount" does not.
   max_incidental_kind_score: 2 # A kind with stronger statements competes with the selected one.
   # The confidence in each of these cases.
   unused_label: 0.5
   complication: 0.5 # A signal of complications.yaml, a competing value and no corroboration.
+  overruled_value: 0.5
   borderline_scam: 0.5
   unknown_type: 0.5
   conflict: 0.35 # A missing value, a wrong weekday or an incomplete installment table.
