@@ -217,3 +217,9 @@ def test_event_is_a_deadline_only_if_presence_is_required(sentence, expected):
 )
 def test_changed_deadline_replaces_the_old_one(layout):
     assert select_from_layout(layout, priors=FORM).deadline == date(2027, 3, 19)
+
+
+def test_informal_request_for_a_transfer_is_a_payment_deadline():
+    fields = select_from_layout("1月15日までに、いつもの口座へお願いします。", priors=FORM)
+
+    assert fields.deadline_kind is DeadlineKind.PAY

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from tests.extraction.selection.layouts import (
+    NO_PRIORS,
     RECEIPT,
     REFUND_NOTICE,
     UNKNOWN_TYPE,
@@ -271,3 +272,21 @@ def test_items_of_a_subtotal_do_not_rival_the_total():
     """)
 
     assert (fields.amount_yen, fields.doubts) == (11_000, set())
+
+
+def test_informal_rent_reminder_asks_for_payment():
+    layout = "家賃52,000円の入金がまだのようです。1月15日までに、いつもの口座へお願いします。"
+
+    fields = select_from_layout(layout, priors=NO_PRIORS)
+
+    assert (fields.amount_yen, fields.amount_kind) == (52_000, AmountKind.DUE)
+
+
+def test_informal_deposit_return_is_a_refund():
+    layout = (
+        "敷金のお返しについて\nお預かり敷金 | 66,000円\n清掃代 | 27,500円\nお返しする額 | 38,500円"
+    )
+
+    fields = select_from_layout(layout, priors=NO_PRIORS)
+
+    assert (fields.amount_yen, fields.amount_kind) == (38_500, AmountKind.REFUND)

@@ -387,6 +387,16 @@ indicators:
     example: 受取にはセキュリティコードを登録してください。
     pattern:
       - (受け?取|受給|還付|返金)(には|のため).{0,40}(セキュリティー?コード|CVV|裏面の3桁)
+  - gloss: Asks for your online banking password to send you money
+    example: ネットバンキングのIDとログインパスワード
+    weight: 4
+    context: {還付: tax refund, 給付金: benefit, 過誤納: overpayment, 返金: refund}
+    pattern: バンキングの.{0,16}<secret>
+    unless: 不要|ません|ないで|忘れ|変更|再設定
+  - gloss: Tells you to ignore a withdrawal alert from your bank
+    example: 出金の通知が届いてもテストですので無視してください。
+    weight: 3
+    pattern: (出金|送金)の?(通知|メール|警告).{0,24}(試験|テスト|無視して)
   - gloss: Handles a refund through a chat or payment app
     weight: 3
     context: {返金: refund, 還付: tax refund, 払い戻: repayment}

@@ -122,7 +122,7 @@ phrases:
     kinds: [due]
   - meaning: we bill this amount, or it is unpaid
     example: が未納となっています
-    pattern: ^也?\)?(を.{0,10}(請求|集金|徴収)(いたし|し|させて|申し)|(が|の).{0,12}(未納|未払|滞納|確認でき|確認が))
+    pattern: ^也?\)?(を.{0,10}(請求|集金|徴収)(いたし|し|させて|申し)|(が|の).{0,12}(未納|未払|滞納|確認でき|確認が|(入金|支払い?|振込み?)がまだ))
     weight: 6.5
     kinds: [due, direct_debit]
   - meaning: this amount will be debited

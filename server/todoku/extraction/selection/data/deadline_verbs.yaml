@@ -1,5 +1,10 @@
 # The nearest of these verbs, preferably after the date, says what the reader must do by then.
 rules:
+  - meaning: to the account, please, which is an informal request for a transfer
+    example: いつもの口座へお願いします
+    pattern: 口座[にへ]お願い
+    weight: 1
+    kinds: [pay]
   - meaning: pay or transfer
     example: までにお振り込みください
     pattern: 納付(?!書)|納入(?!通知|書)|納め|納税|完納|支払|払込(?!票|用紙|取扱)|振込(?!先|口座|依頼|用紙)|入金|送金|返済|弁済

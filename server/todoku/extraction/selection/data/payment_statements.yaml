@@ -74,7 +74,7 @@ rules:
     unless: *conditional
   - meaning: payment is overdue
     example: ご入金の確認がとれておりません
-    pattern: (未納|滞納|未払い?)(と|に|の)(なって|まま)|(入金|納付|支払い?).{0,4}確認.{0,5}て(おり|い)ません
+    pattern: (未納|滞納|未払い?)(と|に|の)(なって|まま)|(入金|納付|支払い?).{0,4}確認.{0,5}て(おり|い)ません|(入金|支払い?|振込み?)がまだ(のよう|です)
     weight: 1.5
     kinds: [due]
     unless: *conditional
@@ -171,7 +171,7 @@ rules:
     unless: *conditional
   - meaning: a notice of a refund, a grant or a transfer
     example: 国税還付金振込通知書
-    pattern: (還付|返金|支給決定|支給|給付金?|振込)(\(充当\))?の?(通知書?|お知らせ|ご案内)$
+    pattern: (還付|返金|支給決定|支給|給付金?|振込)(\(充当\))?の?(通知書?|お知らせ|ご案内)$|(敷金|保証金)の?(お返し|ご?返金)について$
     weight: 2.5
     kinds: [refund]
 
