@@ -20,5 +20,5 @@ def derive_priors(classification: Classification) -> Priors:
         is_borderline_scam=classification.is_borderline_scam,
         has_warning_sign=has_warning_sign,
         has_several_bills=classification.has_several_bills,
-        quotes_other_letters=document_type.quotes_other_letters,
+        quotes_other_letters=document_type.quotes_other_letters or document_type.cancels_charge,
     )

@@ -164,3 +164,15 @@ def test_any_text_gets_a_category(layout):
 
 def test_finalized_subsidy_is_a_decision_and_not_a_guide():
     assert get_type_id("# 住宅改修補助金交付確定通知書") == "benefit_decision"
+
+
+@pytest.mark.parametrize(
+    ("layout", "expected"),
+    [
+        ("# 分割納付計画書\n納税相談 | 毎週水曜日\n担当 | 納税課", Category.TAX),
+        ("# 請求書\n修繕費 | 8,000円\n借主負担 | 4,000円\n振込先 | あかね", Category.HOUSING),
+        ("# 社宅使用料のお知らせ", Category.HOUSING),
+    ],
+)
+def test_subject_keywords_decide_the_category(layout, expected):
+    assert classify_layout(layout).category is expected

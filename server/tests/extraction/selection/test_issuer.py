@@ -35,3 +35,17 @@ def test_third_party_is_not_the_sender(third_party):
     assert (
         select_from_layout(f"{third_party}\n\n\nみどり日本語学校").issuer_ja == "みどり日本語学校"
     )
+
+
+@pytest.mark.parametrize(
+    "consignor_row",
+    ["差出人 | 横浜市役所", "差出人:あかね商事株式会社", "ご依頼主 | 日本年金機構"],
+)
+def test_consignor_is_not_the_issuer_of_a_delivery_notice(consignor_row):
+    layout = f"ご不在連絡票\n{consignor_row}\n\n\nみどり急便株式会社"
+
+    assert select_from_layout(layout).issuer_ja == "みどり急便"
+
+
+def test_sender_label_names_the_issuer_of_an_ordinary_letter():
+    assert select_from_layout("お知らせ\n差出人 | 横浜市役所").issuer_ja == "横浜市"

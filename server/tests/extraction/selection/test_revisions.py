@@ -6,6 +6,7 @@ from tests.extraction.selection.layouts import (
     COLUMN_WIDTH,
     FORM,
     INFORMATION,
+    NO_PRIORS,
     REFUND_NOTICE,
     ROW_HEIGHT,
     create_line,
@@ -13,7 +14,7 @@ from tests.extraction.selection.layouts import (
     select_from_layout,
     select_from_lines,
 )
-from todoku.extraction.result import AmountKind
+from todoku.extraction.result import AmountKind, DeadlineKind
 from todoku.extraction.selection.selected_fields import Doubt
 
 
@@ -139,3 +140,44 @@ def test_request_to_pay_back_makes_the_amount_due():
     layout = "返還額 | 20,000円\n過払いとなった手当を返還してください。"
 
     assert select_from_layout(layout, priors=FORM).amount_kind is AmountKind.DUE
+
+
+@pytest.mark.parametrize("wording", ["繰り上げます", "繰り下げて行います", "前倒しします"])
+def test_rescheduled_date_is_the_deadline(wording):
+    fields = select_from_layout(f"書類の受付を2027年2月12日に{wording}。", priors=FORM)
+
+    assert fields.deadline == date(2027, 2, 12)
+
+
+def test_extension_at_the_readers_request_is_not_a_reply_deadline():
+    fields = select_from_layout("お申出により、2027年2月12日まで延長します。", priors=FORM)
+
+    assert fields.deadline_kind is DeadlineKind.SUBMIT
+
+
+def test_postponed_debit_has_no_deadline():
+    layout = "引落日を2027年2月10日に変更します。\nご請求金額 | 8,000円"
+
+    fields = select_from_layout(layout, priors=NO_PRIORS)
+
+    assert (fields.deadline, fields.amount_kind) == (None, AmountKind.DIRECT_DEBIT)
+
+
+def test_settlement_balance_to_be_returned_is_a_refund():
+    layout = "代金を返金するため、口座をお知らせください。\n清算残額 | 8,000円"
+
+    fields = select_from_layout(layout, priors=NO_PRIORS)
+
+    assert (fields.amount_yen, fields.amount_kind) == (8000, AmountKind.REFUND)
+
+
+def test_overpaid_benefit_to_be_returned_is_due():
+    fields = select_from_layout("過払金 | 8,000円\n同封の納付書で返納してください。")
+
+    assert (fields.amount_yen, fields.amount_kind) == (8000, AmountKind.DUE)
+
+
+def test_returning_money_with_a_slip_is_a_payment_deadline():
+    fields = select_from_layout("2027年2月12日までに納付書で返納してください。", priors=FORM)
+
+    assert fields.deadline_kind is DeadlineKind.PAY

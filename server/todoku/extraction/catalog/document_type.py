@@ -10,6 +10,7 @@ from todoku.extraction.catalog.keywords import Keywords
 from todoku.extraction.catalog.paths import CATALOG_DATA_DIRECTORY
 from todoku.extraction.catalog.template import Template
 from todoku.extraction.data_files import DataModel, load_data_file
+from todoku.extraction.japanese.wording import Wording
 from todoku.extraction.result import (
     AmountKind,
     Category,
@@ -59,6 +60,8 @@ class MatchRule(DataModel):
     """Three of these, anywhere, stand in for the title. For slips that have none."""
     statements: Keywords = Field(default_factory=dict)
     """One of these, anywhere, stands in for the title. For letters whose title is vague."""
+    overriding_statement: Wording | None = None
+    """A sentence that matches outranks the title of any other type."""
     subject: Keywords = Field(default_factory=dict)
     """If given, the letter must also be about one of these."""
     min_subject_evidence: float = 0.3
@@ -67,6 +70,8 @@ class MatchRule(DataModel):
     """If given, one of these must also be printed somewhere."""
     not_in_title: Keywords = Field(default_factory=dict)
     not_in_text: Keywords = Field(default_factory=dict)
+    excluding_statements: tuple[Wording, ...] = ()
+    """A sentence that matches one of these rules the type out."""
     is_last_resort: bool = False
     """The rule identifies only the sender, so it yields to other broad types."""
 
@@ -79,6 +84,8 @@ class DocumentType(DataModel):
     match: MatchRule
     quotes_other_letters: bool = False
     """Its dates and sums are examples, such as those of the scam that a leaflet warns about."""
+    cancels_charge: bool = False
+    """Its dates and sums are those of a bill that no longer applies."""
     is_broad: bool = False
     """A fallback such as a general invoice, whose usual kinds are weak evidence."""
     is_scam: bool = False

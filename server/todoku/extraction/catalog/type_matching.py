@@ -11,6 +11,7 @@ from todoku.extraction.catalog.keyword_matching import (
 )
 from todoku.extraction.catalog.keywords import load_keyword_sets
 from todoku.extraction.catalog.letter_text import LetterText
+from todoku.extraction.japanese.wording import Wording
 from todoku.extraction.result import AmountKind
 
 TITLE_WEIGHT = 5.0
@@ -25,6 +26,7 @@ CONTRADICTION_PENALTY = 3.0
 MIN_LABEL_COUNT = 3
 LABELS_AS_TITLE_EVIDENCE = 0.65
 STATEMENT_AS_TITLE_EVIDENCE = 0.8
+OVERRIDING_STATEMENT_EVIDENCE = 2.5
 # A title that needs no subject, such as 源泉徴収票 (withholding slip), names the subject itself.
 IMPLIED_SUBJECT_EVIDENCE = 1.2
 SINGLE_MENTION_EVIDENCE = 0.3
@@ -50,6 +52,7 @@ def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | 
         measure_title_evidence(letter, rule.title),
         LABELS_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.labels) >= MIN_LABEL_COUNT),
         STATEMENT_AS_TITLE_EVIDENCE * (count_keywords(letter, rule.statements) > 0),
+        OVERRIDING_STATEMENT_EVIDENCE * _has_statement(letter, rule.overriding_statement),
     )
     if not title_evidence or _is_vetoed(letter, rule, title_evidence):
         return None
@@ -76,6 +79,10 @@ def _match_type(letter: LetterText, document_type: DocumentType) -> TypeMatch | 
     return TypeMatch(document_type, points)
 
 
+def _has_statement(letter: LetterText, wording: Wording | None) -> bool:
+    return wording is not None and any(map(wording.occurs_in, letter.sentences))
+
+
 def _demands_payment(letter: LetterText) -> bool:
     keyword_sets = load_keyword_sets()
     bill_titles = [*keyword_sets["bill"], *keyword_sets["payment_request"]]
@@ -92,4 +99,5 @@ def _is_vetoed(letter: LetterText, rule: MatchRule, title_evidence: float) -> bo
         measure_title_evidence(letter, rule.not_in_title) >= min_prominence
         or count_keywords(letter, rule.not_in_text) > 0
         or (bool(rule.text) and count_keywords(letter, rule.text) == 0)
+        or any(_has_statement(letter, wording) for wording in rule.excluding_statements)
     )

@@ -23,7 +23,7 @@ def select_issuer(lines: Sequence[TextLine]) -> str:
     weights = load_weights().issuer
     grid = Grid(split_into_cells(lines))
     scores: dict[str, float] = defaultdict(float)
-    for cell in grid.cells:
+    for cell in _list_candidate_cells(grid):
         for name, score in _score_names(cell, grid):
             if score > 0:
                 scores[name] = max(scores[name], score)
@@ -34,6 +34,18 @@ def select_issuer(lines: Sequence[TextLine]) -> str:
         return scores[name] + bonus, len(name)
 
     return max(scores, key=rank_name, default="")
+
+
+def _list_candidate_cells(grid: Grid) -> Sequence[Cell]:
+    """Return all cells except those that name the consignor on a delivery notice."""
+    rules = load_vocabulary().issuer
+    if not any(rules.delivery_notice.occurs_in(cell.text) for cell in grid.cells):
+        return grid.cells
+    return [
+        cell
+        for cell in grid.cells
+        if not any(map(rules.consignor_label.occurs_in, (cell.text, _find_label_text(cell, grid))))
+    ]
 
 
 def _score_names(cell: Cell, grid: Grid) -> Iterator[tuple[str, float]]:

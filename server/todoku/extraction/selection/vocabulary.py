@@ -16,6 +16,8 @@ class RuleList(DataModel):
 
 class IssuerRules(DataModel):
     prefix: Wording
+    delivery_notice: Wording
+    consignor_label: Wording
     names: tuple[Rule, ...]
     """Each pattern captures the organization's core name in the group `name`."""
     modifiers: tuple[Modifier, ...]

@@ -5,12 +5,12 @@
 - category: pension
   keywords: pension
 - category: tax
-  keywords: [resident_tax, property_tax, national_tax, other_tax, {税目: tax item, 普通徴収: paid by the taxpayer, 納税者: taxpayer}]
+  keywords: [resident_tax, property_tax, national_tax, other_tax, {税目: tax item, 普通徴収: paid by the taxpayer, 納税: tax payment}]
 - category: residence
   keywords: immigration
   min_evidence: 0.3
 - category: housing
-  keywords: [rent, building]
+  keywords: [rent, building, {貸主: landlord, 借主: tenant, 修繕: building repairs}]
 - category: utility
   keywords: [electricity, gas, water, mobile_phone, internet, nhk]
   min_evidence: 0.55

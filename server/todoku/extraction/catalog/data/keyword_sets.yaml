@@ -497,6 +497,8 @@ rent:
   賃貸借: lease
   共益費: common service fee
   住宅使用料: public housing rent
+  社宅使用料: company housing rent
+  社宅費: company housing fee
 building:
   入居者: tenants
   居住者各位: to all residents

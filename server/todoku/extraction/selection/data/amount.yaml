@@ -38,14 +38,19 @@ labels:
     kinds: [refund]
   - meaning: amount to be returned or settled, by either side
     example: お返しする金額
-    pattern: (返還|返|精算|清算)(予定)?(金額|額|金)
+    pattern: (返還|返|精算|清算)(予定|残)?(金額|額|金)
     weight: 8.5
     kinds: [refund, due, direct_debit]
   - meaning: overpaid amount or allowance
     example: 過誤納額
-    pattern: (過誤納|過納|過払|納過)(金額|額|金)|手当(月額|額)
+    pattern: (過誤納|過納|納過)(金額|額|金)|手当(月額|額)
     weight: 5.5
     kinds: [refund]
+  - meaning: amount overpaid by either side
+    example: 過払金
+    pattern: 過払(金額|額|金)
+    weight: 5.5
+    kinds: [refund, due]
   - meaning: amount that could not be debited
     example: 振替不能額
     pattern: 不能(金額|額)

@@ -57,6 +57,10 @@ kind_signals:
     example: 残高不足のため口座振替ができませんでした
     pattern: (振替|引落|決済|カード).{0,16}((でき|出来|され|行われ|行え)(ず|なかつた|ませんでした|て(おり|い)ません)|不能|不成立|未了|エラー|失敗|承認が)
     contradicted_kinds: [direct_debit, paid]
+  - meaning: a charge is withdrawn or waived
+    example: 上記のご請求は撤回いたします
+    pattern: ((?<!審査)請求|課税|賦課).{0,12}(取り?消|撤回|取り?下げ|放棄)|(全額|請求|支払).{0,8}免除.{0,8}ま(す|した)
+    contradicted_kinds: [due, direct_debit]
   - meaning: the debit is attempted again, or added to the next one
     example: 翌月分とあわせて振り替えます
     pattern: (再度|改めて|あらためて|もう一度|合算|(合わ|併|あわ)せて).{0,16}(振替|引落).{0,10}ます|再(振替|引落し?)(予定)?日

@@ -145,7 +145,7 @@ phrases:
     kinds: [submit, reply]
   - meaning: moved, extended or set to this date
     example: に変更します
-    pattern: ^[^、]{0,16}(に|へ|まで)(変更|延期|延長)((いた)?しま|[とに]なりま|させて)|^[^、]{0,8}までと(いた)?します
+    pattern: ^[^、]{0,16}(に|へ|まで)(変更|延期|延長|前倒し|繰り?[上下]げ)((いた)?し?ま|[とに]なりま|させて|し?て(実施|開催|行い))|^[^、]{0,8}までと(いた)?します
     weight: 7.5
   - meaning: strictly by this date, or this is the closing date
     example: 17時厳守

@@ -5,6 +5,14 @@ prefix:
   pattern: >-
     ^\W*([①-⑳]|お?[問間]い?合わ?せ先?|差出人|連絡先|送付先|提出先|お?振込先|(調査)?委託先|勤務先|担当|主催|(調査|実施)主体|保険者名?|発行[者元]?|
     (管理|引受保険)会社|名称|広告|原告|債権者|貸主(代理)?|支払者|加入者名|.{0,8}受取人|(施工|点検)?業者|施工者?|場所|会場|(販売|取扱)?(代理)?店|.{0,4}受託者|.{0,4}(認可|許可|認定)(法人)?)\W*
+delivery_notice:
+  meaning: a carrier holds an item or offers to deliver it again
+  example: ご不在連絡票
+  pattern: 不在(等?連絡|通知|票)|再配達|(荷物|郵便物).{0,12}(保管|お預か?り|持ち?帰)
+consignor_label:
+  meaning: the sender of the item, who on a delivery notice is not the issuer
+  example: ご依頼主
+  pattern: ^\W*ご?(差出人|依頼[主人]|送り主|荷送人|発送元|出荷元)
 names:
   - meaning: a mayor, who signs for the municipality
     example: 若葉市長

@@ -95,6 +95,12 @@ rules:
     weight: 5
     kinds: [direct_debit]
     unless: *conditional
+  - meaning: the debit is moved to another date
+    example: 引落日を2月10日に変更します
+    pattern: (振替|引落し?)(予定)?日[をは].{0,24}[0-9]日.{0,4}[にへ](変更|延期)((いた)?し|[とに]なり|させていただき)ます
+    weight: 5
+    kinds: [direct_debit]
+    unless: *conditional
   - meaning: we will charge your card
     example: ご登録のクレジットカードにて決済いたします
     pattern: カード.{0,20}((決済|請求)(いたし|され|し|させていただき)|(決済|請求|払い)[とに]なり)ます
@@ -166,6 +172,12 @@ rules:
   - meaning: we will refund or pay you
     example: 次のとおりお返しします
     pattern: (還付|返金|返還|お返し|払戻し?|支給|給付|振込み?)(を決定|することに決定|することと)?(いたし|し|され|させていただき)?ま(す|した)|振込む(予定|手続)|(お支払い(いたし|し)|口座[にへ]支払い)ま(す|した)
+    weight: 4
+    kinds: [refund]
+    unless: *conditional
+  - meaning: a request that is made so that we can refund you
+    example: 代金を返金するため、口座をお知らせください
+    pattern: (還付|返金|お返し)するため
     weight: 4
     kinds: [refund]
     unless: *conditional

@@ -46,6 +46,44 @@
   guides: [paying-bills]
   phrase: pay
 
+- id: charge_withdrawal
+  category: other
+  has_variable_category: true
+  match:
+    title: {請求取消: bill canceled, 請求の取消: bill canceled, 請求の取り消し: bill canceled, 請求撤回: bill withdrawn, 請求の撤回: bill withdrawn, 課税取消: assessment canceled, 賦課取消: assessment canceled}
+    not_in_title: [form, {一部: in part}]
+    not_in_text: {国民年金: national pension}
+    overriding_statement:
+      meaning: we withdraw the bill, or waive all of it
+      example: 上記のご請求は撤回いたします
+      pattern: >-
+        ((請求[書分]?|課税|賦課)(を|は|につ(いて|きまして)は?)、?(すべて|全て|全額)?(取り?消し?|撤回|取り?下げ|キャンセル|無効|放棄|免除)
+        |(全額を?|支払い?[をは]、?)免除)((す|する|る)こと)?[とに]?(いたし|し|され|なり|させていただき)?ま(す|した)
+      unless:
+        meaning: a condition, a part of the bill, a surcharge or an appeal
+        example: 延滞金のご請求は取り消します
+        pattern: 場合|とき|際[はに]|れば|たら|なら|と、|方(は|に|の)|一部|うち|残|次回|以降|延滞|遅延|利息|手数料|審査請求
+    excluding_statements:
+      - meaning: please pay
+        example: 期限までにお支払いください
+        pattern: (納付|納入|納め|支払い?|払込み?|振込み?|入金|送金)(して|て|んで|って|を|のほど|いただきますよう)?、?(よろしく)?(ください|お?願い)
+      - meaning: money will still be debited or refunded
+        example: お支払い済みの代金は返金いたします
+        pattern: (振替|引落し?|還付|返金|お返し)(いたし|し|され|させていただき)?ます
+      - meaning: a corrected amount, a new bill or a payment slip replaces the old bill
+        example: 訂正後のご請求額
+        pattern: (訂正|変更|更正|減額)後|正しい.{0,4}額|正しくは|(請求書|納付書|通知書|払込票)を同封|同封の.{0,6}(請求書|納付書|通知書|払込票)|日[付附]印|払込取扱票
+  cancels_charge: true
+  title: Charge withdrawn
+  summary:
+    - The sender says that it has withdrawn or waived a charge.
+    - Any amount and date shown seem to belong to the cancelled bill.
+  steps:
+    - Before you use an earlier bill or slip for this charge, confirm with the sender that nothing is left to settle.
+    - If you have already settled it, ask the sender for a refund.
+    - Keep this letter as proof.
+  phrase: ask_action
+
 - id: payment_plan
   category: other
   has_variable_category: true
