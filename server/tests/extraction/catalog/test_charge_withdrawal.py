@@ -25,12 +25,22 @@ def select_with_type_priors(layout):
         "ご請求をキャンセルしました。",
         "清掃費は全額免除となりました。",
         "本件のお支払いを免除いたします。",
+        "ご請求を取り消しますので、お支払いにならないでください。",
+        WITHDRAWAL + "お支払い済みの場合は返金いたします。",
     ],
 )
 def test_withdrawn_charge_has_no_deadline_or_amount(statement):
     fields = select_with_type_priors(BILL_LAYOUT + statement)
 
     assert (fields.deadline, fields.amount_yen, fields.amount_kind) == (None, None, AmountKind.NONE)
+
+
+def test_refund_of_a_withdrawn_charge_is_kept():
+    layout = BILL_LAYOUT + WITHDRAWAL + "代金は返金いたします。\n\nご返金額 | 12,000円"
+
+    fields = select_with_type_priors(layout)
+
+    assert (fields.deadline, fields.amount_kind) == (None, AmountKind.REFUND)
 
 
 def test_withdrawn_amount_is_doubted():

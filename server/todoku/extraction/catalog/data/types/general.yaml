@@ -51,7 +51,7 @@
   has_variable_category: true
   match:
     title: {請求取消: bill canceled, 請求の取消: bill canceled, 請求の取り消し: bill canceled, 請求撤回: bill withdrawn, 請求の撤回: bill withdrawn, 課税取消: assessment canceled, 賦課取消: assessment canceled}
-    not_in_title: [form, {一部: in part}]
+    not_in_title: [form, refund, {一部: in part}]
     not_in_text: {国民年金: national pension}
     overriding_statement:
       meaning: we withdraw the bill, or waive all of it
@@ -62,14 +62,14 @@
       unless:
         meaning: a condition, a part of the bill, a surcharge or an appeal
         example: 延滞金のご請求は取り消します
-        pattern: 場合|とき|際[はに]|れば|たら|なら|と、|方(は|に|の)|一部|うち|残|次回|以降|延滞|遅延|利息|手数料|審査請求
+        pattern: 場合|とき|際[はに]|れば|たら|なら(?!ない)|と、|方(は|に|の)|一部|うち|残|次回|以降|延滞|遅延|利息|手数料|審査請求
     excluding_statements:
       - meaning: please pay
         example: 期限までにお支払いください
         pattern: (納付|納入|納め|支払い?|払込み?|振込み?|入金|送金)(して|て|んで|って|を|のほど|いただきますよう)?、?(よろしく)?(ください|お?願い)
-      - meaning: money will still be debited or refunded
-        example: お支払い済みの代金は返金いたします
-        pattern: (振替|引落し?|還付|返金|お返し)(いたし|し|され|させていただき)?ます
+      - meaning: money will still be debited, or a refund has its own amount
+        example: ご返金額
+        pattern: (振替|引落し?)(いたし|し|され|させていただき)?ます|(還付|返金)(予定)?金?額
       - meaning: a corrected amount, a new bill or a payment slip replaces the old bill
         example: 訂正後のご請求額
         pattern: (訂正|変更|更正|減額)後|正しい.{0,4}額|正しくは|(請求書|納付書|通知書|払込票)を同封|同封の.{0,6}(請求書|納付書|通知書|払込票)|日[付附]印|払込取扱票
