@@ -5,15 +5,16 @@ import unicodedata
 from functools import cache
 from pathlib import Path
 
-import yaml
 from opencc import OpenCC
-from pydantic import BaseModel, field_validator
+from pydantic import field_validator
+
+from todoku.extraction.data_files import DataModel, load_data_file
 
 KATAKANA = "[ァ-ヺー]"
 KANJI = "[一-鿿]"
 
 
-class ContextRule(BaseModel):
+class ContextRule(DataModel):
     pattern: re.Pattern[str]
     misread: str
     printed: str
@@ -27,15 +28,13 @@ class ContextRule(BaseModel):
         return self.pattern.sub(lambda match: self.printed[self.misread.index(match[0])], text)
 
 
-class LookAlikes(BaseModel):
+class LookAlikes(DataModel):
     characters: dict[str, str]
     contexts: list[ContextRule]
     words: dict[str, str]
 
 
-_LOOK_ALIKES = LookAlikes.model_validate(
-    yaml.safe_load(Path(__file__).with_name("look_alikes.yaml").read_bytes())
-)
+_LOOK_ALIKES = load_data_file(Path(__file__).with_name("look_alikes.yaml"), LookAlikes)
 _TO_TRADITIONAL = OpenCC("s2t")
 _TO_JAPANESE = OpenCC("t2jp")
 
