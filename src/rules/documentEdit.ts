@@ -8,13 +8,18 @@ import type {
 } from '../api/types';
 import { getCurrentInstallment } from './installments';
 
-const EDITABLE_FIELDS: readonly EditableField[] = [
+/** The fields that Edit Fields sets. */
+export const FORM_FIELDS = [
   'titleEn',
   'deadline',
   'deadlineKind',
   'amountYen',
   'amountKind',
   'note',
+] as const;
+
+const EDITABLE_FIELDS: readonly EditableField[] = [
+  ...FORM_FIELDS,
   'isSuspectedScam',
 ];
 

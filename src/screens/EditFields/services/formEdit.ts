@@ -1,16 +1,8 @@
 import type { Document, DocumentEdit } from '../../../api/types';
+import { FORM_FIELDS } from '../../../rules/documentEdit';
 import { getCurrentInstallment } from '../../../rules/installments';
 import { parseAmountInput } from './amountInput';
 import type { FormValues } from './formValues';
-
-const FORM_FIELDS = [
-  'titleEn',
-  'deadline',
-  'deadlineKind',
-  'amountYen',
-  'amountKind',
-  'note',
-] as const;
 
 type FormFields = Pick<Document, (typeof FORM_FIELDS)[number]>;
 
